@@ -1,0 +1,66 @@
+/** A Slot: one piece of a design's content, typed by the user or bound to a connection. */
+import * as z from "zod/mini";
+
+import { recordIdSchema } from "./fields";
+
+export const SLOT_KINDS = ["text", "number", "progress", "date", "list", "series"] as const;
+export const SLOT_SOURCES = ["typed", "column", "cell", "fixed"] as const;
+export const AGGREGATES = [
+  "first",
+  "last",
+  "previous",
+  "sum",
+  "average",
+  "min",
+  "max",
+  "count",
+] as const;
+
+export const slotSchema = z.object({
+  key: z.string(),
+  kind: z.enum(SLOT_KINDS),
+  source: z.enum(SLOT_SOURCES),
+  /** Numbers use a decimal point, dates are ISO, and a list or series has one item per line. */
+  typedValue: z.nullable(z.string()),
+  connectionId: z.nullable(recordIdSchema),
+  selector: z.nullable(z.string()),
+  format: z.nullable(z.string()),
+  target: z.nullable(z.number()),
+  /** `null` means `last`. */
+  aggregate: z.nullable(z.enum(AGGREGATES)),
+  /** `null` means `first` for a list and `last` for a series. */
+  rowWindow: z.nullable(z.enum(["first", "last"])),
+  /** `null` means 1. */
+  scaleFactor: z.nullable(z.number()),
+  /** A cell or path on the same connection; `null` means that `target` applies. */
+  targetSelector: z.nullable(z.string()),
+});
+
+export type Slot = z.infer<typeof slotSchema>;
+export type SlotKind = Slot["kind"];
+export type SlotSource = Slot["source"];
+export type Aggregate = (typeof AGGREGATES)[number];
+
+/** A slot that a layout or a canvas declares; the Content tab shows one row for each. */
+export type SlotDefinition = {
+  key: string;
+  kind: SlotKind;
+  label: string;
+};
+
+/** Returns an empty typed slot with `fields` applied. */
+export function createSlot(fields: Pick<Slot, "key" | "kind"> & Partial<Slot>): Slot {
+  return {
+    source: "typed",
+    typedValue: null,
+    connectionId: null,
+    selector: null,
+    format: null,
+    target: null,
+    aggregate: null,
+    rowWindow: null,
+    scaleFactor: null,
+    targetSelector: null,
+    ...fields,
+  };
+}

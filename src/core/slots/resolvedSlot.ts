@@ -1,0 +1,65 @@
+/** The values that slots resolve to. They are plain JSON, so last good values can be stored. */
+
+/** How a slot writes numbers, so that a layout can write a derived number (a change, a total) alike. */
+export type NumberFormat = {
+  /** A numfmt pattern, `compact`, or `null` for the default format. */
+  pattern: string | null;
+};
+
+export type ResolvedText = {
+  kind: "text";
+  value: string | null;
+  /** Empty for an empty typed slot; the missing-value dash for an empty bound slot. */
+  text: string;
+};
+
+export type ResolvedNumber = {
+  kind: "number";
+  value: number | null;
+  text: string;
+  numberFormat: NumberFormat;
+};
+
+export type ResolvedProgress = Omit<ResolvedNumber, "kind"> & {
+  kind: "progress";
+  target: number | null;
+  targetText: string;
+  /** `value / target` clamped to 0..1; `null` without a value or a nonzero target. */
+  ratio: number | null;
+  /** The unclamped percentage, such as `130%`; an en dash without a target. */
+  percentText: string;
+};
+
+export type ResolvedDate = {
+  kind: "date";
+  /** A local `YYYY-MM-DD`. */
+  value: string | null;
+  text: string;
+};
+
+export type ResolvedList = {
+  kind: "list";
+  value: string[] | null;
+  /** Number of rows before the row window was applied. */
+  totalRowCount: number;
+};
+
+export type ResolvedSeries = {
+  kind: "series";
+  value: number[] | null;
+  totalRowCount: number;
+  /** Sum of the positive values outside the row window; a donut needs it for true shares. */
+  omittedPositiveSum: number;
+  numberFormat: NumberFormat;
+};
+
+export type ResolvedSlot =
+  | ResolvedText
+  | ResolvedNumber
+  | ResolvedProgress
+  | ResolvedDate
+  | ResolvedList
+  | ResolvedSeries;
+
+/** Indexed by slot key. */
+export type ResolvedSlots = Record<string, ResolvedSlot>;
