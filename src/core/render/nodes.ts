@@ -20,6 +20,8 @@ export type BaseNode = {
   flex?: number;
   /** Multiplies the opacity of the node and its descendants. */
   opacity?: number;
+  /** The stack omits the node, last first, before it shrinks any child. */
+  isOptional?: boolean;
   /** Replaces the text of the node and its descendants for VoiceOver; empty hides it. */
   accessibilityLabel?: string;
 };
@@ -57,7 +59,7 @@ export type TextNode = BaseNode & {
   minScale?: number;
   /** A fraction of the font size. */
   letterSpacing?: number;
-  /** Limits the box to the cap height of the first line and the baseline of the last. */
+  /** Removes the leading above the first line, so that capitals align with the top edge. */
   isTrimmed?: boolean;
 };
 
@@ -71,8 +73,8 @@ type ProgressFields = {
   shape?: MarkShape;
 };
 
-/** Fills the available width. */
-export type BarNode = BaseNode & ProgressFields & { type: "bar" };
+/** Fills the available width, or the available height when it is vertical. */
+export type BarNode = BaseNode & ProgressFields & { type: "bar"; isVertical?: boolean };
 
 /** The largest circle that fits; `child` is centered inside it. */
 export type RingNode = BaseNode &

@@ -1,0 +1,53 @@
+/** The bundled typefaces and their decoded metrics. */
+import memoize from "lodash/memoize";
+
+import type { FontWeight } from "../render/nodes";
+import {
+  ADVANCE_UNITS_PER_EM,
+  ADVANCE_ZERO_CODE,
+  CODE_POINT_RANGES,
+  ENCODED_ADVANCES,
+  FAMILY_METRICS,
+} from "./fontMetrics.generated";
+
+/** The cap height of every typeface, as a fraction of the normalized font size. */
+export const NORMALIZED_CAP_HEIGHT = 0.71;
+
+export type FontFamily = {
+  id: string;
+  name: string;
+  category: string;
+  capHeight: number;
+  /** PostScript names. */
+  faces: Record<FontWeight, string>;
+};
+
+export type FontFace = {
+  /** The PostScript name. */
+  name: string;
+  /** Converts a normalized font size to the size at which this face is drawn. */
+  sizeScale: number;
+  /** Advance widths in ems, by code point; zero or absent when the face lacks the glyph. */
+  advances: Map<number, number>;
+};
+
+export const FONT_FAMILIES: FontFamily[] = FAMILY_METRICS;
+export const FONT_IDS = FONT_FAMILIES.map(({ id }) => id);
+
+const decodeAdvances = memoize((faceName: string): Map<number, number> => {
+  const advances = new Map<number, number>();
+  for (const [first, last] of CODE_POINT_RANGES) {
+    for (let codePoint = first; codePoint <= last; codePoint += 1) {
+      const units = ENCODED_ADVANCES[faceName].charCodeAt(advances.size) - ADVANCE_ZERO_CODE;
+      advances.set(codePoint, units / ADVANCE_UNITS_PER_EM);
+    }
+  }
+  return advances;
+});
+
+/** An unknown `fontId` gives the first typeface. */
+export function getFontFace(fontId: string, weight: FontWeight): FontFace {
+  const { faces, capHeight } = FONT_FAMILIES.find(({ id }) => id === fontId) ?? FONT_FAMILIES[0];
+  const name = faces[weight];
+  return { name, sizeScale: NORMALIZED_CAP_HEIGHT / capHeight, advances: decodeAdvances(name) };
+}
