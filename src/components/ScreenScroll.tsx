@@ -1,0 +1,23 @@
+/** A screen's scrolling content, inside the margins. It keeps the focused field above the keyboard. */
+import type { ReactNode } from "react";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { SCREEN_MARGIN_PT } from "../styles/tokens";
+
+/** Leaves room for a field's error text between the caret and the keyboard. */
+const KEYBOARD_OFFSET_PT = 56;
+
+const CONTENT_STYLE = { flexGrow: 1, gap: 22, padding: SCREEN_MARGIN_PT, paddingTop: 12 };
+
+export function ScreenScroll({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_OFFSET_PT}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT_STYLE}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
