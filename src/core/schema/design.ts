@@ -39,7 +39,7 @@ const photoPlacementSchema = z.object({
   focusY: unitIntervalSchema,
   /** 1 is the smallest scale that covers the widget. */
   zoom: z.number().check(z.gte(1), z.lte(MAX_PHOTO_ZOOM)),
-  /** Opacity of the `colors.bg` scrim; `null` is the least that keeps text readable on any photo. */
+  /** Opacity of the scrim; `null` is the least that keeps text readable on any photo. */
   dim: z.nullable(unitIntervalSchema),
 });
 
