@@ -1,0 +1,55 @@
+/** Parses a Snapshot's payload into a table or a JSON tree. The result is never mutated. */
+import Papa from "papaparse";
+
+import type { Connection } from "../schema/connection";
+import { replaceJsonLiterals } from "./jsonLiterals";
+
+export type JsonValue =
+  | string
+  | number
+  | boolean
+  | null
+  | JsonValue[]
+  | { [key: string]: JsonValue };
+
+/** Empty rows and columns are kept, so indexes match the sheet. Rows can differ in length. */
+export type ParsedTable = { type: "table"; rows: string[][]; columnCount: number };
+
+export type ParsedSnapshot = ParsedTable | { type: "json"; root: JsonValue };
+
+function parseTable(payload: string): ParsedTable | null {
+  if (payload.includes("\0")) return null;
+  // Splitting at LF and then removing CR also reads a file that mixes both line endings.
+  const newline = payload.includes("\n") ? "\n" : "\r";
+  const { data: rows, errors } = Papa.parse<string[]>(payload, { delimiter: ",", newline });
+  if (errors.length > 0) return null;
+  let columnCount = 0;
+  for (const row of rows) {
+    const lastIndex = row.length - 1;
+    if (row[lastIndex].endsWith("\r")) row[lastIndex] = row[lastIndex].slice(0, -1);
+    if (row.length > columnCount) columnCount = row.length;
+  }
+  while (rows.at(-1)?.every((cell) => cell.trim() === "")) rows.pop();
+  return { type: "table", rows, columnCount };
+}
+
+/** An integer that a double cannot hold exactly becomes a string, so that its digits survive. */
+function parseJson(payload: string): JsonValue {
+  const root: JsonValue = JSON.parse(payload);
+  if (!/(?:^|[\s:,[-])\d{16}/.test(payload)) return root;
+  return JSON.parse(
+    replaceJsonLiterals(payload, (text, isNumber) =>
+      isNumber && /^-?\d+$/.test(text) && !Number.isSafeInteger(Number(text)) ? text : null,
+    ),
+  );
+}
+
+/** Returns `null` when `payload` is not valid CSV (for a sheet) or JSON. */
+export function parseSnapshot(type: Connection["type"], payload: string): ParsedSnapshot | null {
+  if (type === "sheet") return parseTable(payload);
+  try {
+    return { type: "json", root: parseJson(payload) };
+  } catch {
+    return null;
+  }
+}
