@@ -70,6 +70,8 @@ export const templateSnapshotSchema = z.object({
 
 export type Connection = z.infer<typeof connectionSchema>;
 export type ReadOptions = z.infer<typeof readOptionsSchema>;
+export type DecimalSeparator = NonNullable<ReadOptions["decimalSeparator"]>;
+export type DateOrder = NonNullable<ReadOptions["dateOrder"]>;
 export type FetchErrorCode = (typeof FETCH_ERROR_CODES)[number];
 export type Snapshot = z.infer<typeof snapshotSchema>;
 export type TemplateSnapshot = z.infer<typeof templateSnapshotSchema>;

@@ -4,6 +4,16 @@
 export type NumberFormat = {
   /** A numfmt pattern, `compact`, or `null` for the default format. */
   pattern: string | null;
+  /** A currency or unit around the digits, with its spacing. */
+  prefix?: string;
+  suffix?: string;
+  /** They replace the point and the commas that `pattern` produces. */
+  decimalSeparator?: string;
+  groupSeparator?: string;
+  /** Groups as in `12,34,567`. */
+  hasIndianGrouping?: boolean;
+  /** Writes a negative number as `(1,200)`. */
+  hasParentheses?: boolean;
 };
 
 export type ResolvedText = {

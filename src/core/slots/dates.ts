@@ -1,0 +1,18 @@
+/** Counts and writes dates in the device's time zone. */
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format as applyPattern } from "numfmt";
+
+/** Returns the calendar days from `now` to `date` (`YYYY-MM-DD`); a past date is negative. */
+export function getDaysUntil(date: string, now: number): number {
+  const [year, month, day] = date.split("-").map(Number);
+  return differenceInCalendarDays(new Date(year, month - 1, day), now);
+}
+
+/** Writes `time` (epoch milliseconds) with a spreadsheet date `pattern`. */
+export function formatDate(time: number, pattern = "mmm d, yyyy"): string {
+  return applyPattern(pattern, new Date(time), { throws: false, leap1900: false });
+}
+
+export function formatIsoDate(time: number): string {
+  return formatDate(time, "yyyy-mm-dd");
+}
