@@ -46,6 +46,8 @@ export const connectionSchema = z.object({
   revision: z.int(),
   /** Start time of the latest completed request, successful or not. */
   lastFetchAt: z.nullable(timestampSchema),
+  /** `fetchedAt` of the stored Snapshot, so that its age is known without loading it. */
+  snapshotFetchedAt: z.nullable(timestampSchema),
   lastStatus: z.enum(["ok", "error", "never"]),
   /** The message that the user sees; it never contains a secret. */
   lastError: z.nullable(z.string()),
@@ -90,6 +92,7 @@ export function createConnection(
     headerNames: [],
     revision: 1,
     lastFetchAt: null,
+    snapshotFetchedAt: null,
     lastStatus: "never",
     lastError: null,
     lastErrorCode: null,

@@ -22,9 +22,12 @@ export const slotSchema = z.object({
   source: z.enum(SLOT_SOURCES),
   /** Numbers use a decimal point, dates are ISO, and a list or series has one item per line. */
   typedValue: z.nullable(z.string()),
+  /** True while `typedValue` is a template, layout or canvas default that the user has not edited. */
+  isSample: z.boolean(),
   connectionId: z.nullable(recordIdSchema),
   selector: z.nullable(z.string()),
   format: z.nullable(z.string()),
+  /** In the units of the scaled value: 1 is 100% for a percent, and a duration is in days. */
   target: z.nullable(z.number()),
   /** `null` means `last`. */
   aggregate: z.nullable(z.enum(AGGREGATES)),
@@ -53,6 +56,7 @@ export function createSlot(fields: Pick<Slot, "key" | "kind"> & Partial<Slot>): 
   return {
     source: "typed",
     typedValue: null,
+    isSample: false,
     connectionId: null,
     selector: null,
     format: null,

@@ -50,6 +50,8 @@ export type ResolvedDate = {
 export type ResolvedList = {
   kind: "list";
   value: string[] | null;
+  /** The source row of each item of `value`; paired slots share these indexes. */
+  rowIndexes: number[];
   /** Number of rows before the row window was applied. */
   totalRowCount: number;
 };
@@ -57,6 +59,7 @@ export type ResolvedList = {
 export type ResolvedSeries = {
   kind: "series";
   value: number[] | null;
+  rowIndexes: number[];
   totalRowCount: number;
   /** Sum of the positive values outside the row window; a donut needs it for true shares. */
   omittedPositiveSum: number;
