@@ -1,0 +1,87 @@
+/** Splits arbitrary text into drawable graphemes and estimates their widths. */
+import { collectGraphemes } from "unicode-segmenter/grapheme";
+
+import type { FontFace } from "../appearance/fonts";
+
+export const ELLIPSIS = "…";
+
+/** More UTF-16 code units than a large widget can show. */
+const MAX_TEXT_LENGTH = 1200;
+const PRINTABLE_ASCII_PATTERN = /^[!-~]+(?: [!-~]+)*$/;
+/** Controls other than whitespace, soft hyphens, bidirectional overrides and noncharacters. */
+const INVISIBLE_PATTERN =
+  /[^\t-\r -~\xa0-\uffff]|[\xad\u200b\u202a-\u202e\u2066-\u2069\ufeff\ufffe\uffff]/g;
+const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+const STACKED_MARKS_PATTERN = /([\u0300-\u036f]{2})[\u0300-\u036f]+/g;
+/** Below U+0300, every code unit is a grapheme. */
+const CLUSTERING_PATTERN = /[^\n -\u02ff]/;
+const EMOJI_SUFFIX_PATTERN = /\ufe0f|\u20e3/;
+const EMOJI_WIDTH_EM = 1.4;
+/** Scripts below this code point build a grapheme from several spacing glyphs. */
+const FIRST_SYMBOL_CODE_POINT = 0x1e00;
+
+/** Upper bounds, in ems, for glyphs of the system's fallback fonts, by last code point of a range. */
+const FALLBACK_WIDTHS: [lastCodePoint: number, widthEm: number][] = [
+  [0x2ff, 0.9], // Latin
+  [0x36f, 0], // Combining marks
+  [0x58f, 0.9], // Greek, Cyrillic, Armenian
+  [0x632, 0.72], // Hebrew, Arabic
+  [0x638, 1.1], // Wide Arabic letters
+  [0x8ff, 0.72], // Arabic
+  [0xb7f, 0.8], // Northern Indic scripts
+  [0xdff, 1.2], // Southern Indic scripts
+  [0x1fff, 0.85], // Southeast Asian scripts, Vietnamese
+  [0x202f, 0.5], // Spaces and punctuation
+  [0x20cf, 0.9], // Currency signs
+  [0x2e7f, EMOJI_WIDTH_EM], // Symbols
+  [0xfdfc, 1.05], // CJK
+  [0xfdfd, 12], // The widest Arabic ligature
+  [0xffff, 1.1], // Fullwidth forms
+  [0x1254f, 5], // Cuneiform and other historic scripts
+];
+
+/** `width` is in ems. */
+export type Grapheme = { text: string; width: number };
+
+/** Bounds the length, removes invisible characters and collapses whitespace except line breaks. */
+export function sanitizeText(text: string): string {
+  if (text.length <= MAX_TEXT_LENGTH && PRINTABLE_ASCII_PATTERN.test(text)) return text;
+  const boundedText =
+    text.length > MAX_TEXT_LENGTH
+      ? collectGraphemes(text.slice(0, MAX_TEXT_LENGTH)).slice(0, -1).join("") + ELLIPSIS
+      : text;
+  return boundedText
+    .replace(INVISIBLE_PATTERN, "")
+    .replace(SURROGATE_PATTERN, "$1")
+    .normalize()
+    .replace(STACKED_MARKS_PATTERN, "$1")
+    .replace(/\s+/g, (whitespace) => (whitespace.includes("\n") ? "\n" : " "))
+    .trim();
+}
+
+function measureCodePoint(codePoint: number, face: FontFace): number {
+  return (
+    face.advances.get(Math.max(codePoint, 0x20)) ||
+    (FALLBACK_WIDTHS.find(([lastCodePoint]) => codePoint <= lastCodePoint)?.[1] ?? EMOJI_WIDTH_EM)
+  );
+}
+
+function measureGrapheme(grapheme: string, face: FontFace): number {
+  if (grapheme.length === 1) return measureCodePoint(grapheme.charCodeAt(0), face);
+  if (EMOJI_SUFFIX_PATTERN.test(grapheme)) return EMOJI_WIDTH_EM;
+  const codePoints = Array.from(grapheme, (character) => character.codePointAt(0) ?? 0);
+  if (codePoints[0] >= FIRST_SYMBOL_CODE_POINT) return measureCodePoint(codePoints[0], face);
+  return codePoints.reduce((width, codePoint) => width + measureCodePoint(codePoint, face), 0);
+}
+
+/** `letterSpacing` is in ems and is included in each width. */
+export function measureGraphemes(text: string, face: FontFace, letterSpacing: number): Grapheme[] {
+  const sanitized = sanitizeText(text);
+  const graphemes = CLUSTERING_PATTERN.test(sanitized)
+    ? collectGraphemes(sanitized)
+    : sanitized.split("");
+  return graphemes.map((grapheme) => ({
+    text: grapheme,
+    width: measureGrapheme(grapheme, face) + letterSpacing,
+  }));
+}

@@ -1,0 +1,119 @@
+/** Converts a Display List to the SVG elements that `renderSvg` and `WidgetView` both draw. */
+import type {
+  DisplayList,
+  ImagePrimitive,
+  ImageReference,
+  PathPrimitive,
+  TextPrimitive,
+} from "./displayList";
+import { forEachSegment, traceRectangle } from "./paths";
+
+const PATH_LETTERS = "MLCZ";
+
+export type SvgElement = {
+  tag: "svg" | "g" | "defs" | "clipPath" | "linearGradient" | "stop" | "path" | "text" | "image";
+  /** Names are in camel case, as react-native-svg takes them. */
+  attributes: Record<string, string | number>;
+  children?: SvgElement[] | string;
+};
+
+/** Returns the value of an image's `href`, or `null` to omit the image. */
+export type GetImageHref = (file: ImageReference) => string | number | null | undefined;
+
+function roundLength(length: number): number {
+  return Math.round(length * 100) / 100;
+}
+
+function formatPathData(commands: number[]): string {
+  let data = "";
+  forEachSegment(commands, (opcode, coordinates) => {
+    data += PATH_LETTERS[opcode] + coordinates.map(roundLength).join(" ");
+  });
+  return data;
+}
+
+function createDefinition(element: SvgElement): SvgElement {
+  return { tag: "defs", attributes: {}, children: [element] };
+}
+
+export function clipElements(id: string, commands: number[], children: SvgElement[]): SvgElement[] {
+  const path: SvgElement = { tag: "path", attributes: { d: formatPathData(commands) } };
+  return [
+    createDefinition({ tag: "clipPath", attributes: { id }, children: [path] }),
+    { tag: "g", attributes: { clipPath: `url(#${id})` }, children },
+  ];
+}
+
+function convertPath(
+  { commands, fill, gradient, stroke }: PathPrimitive,
+  id: string,
+): SvgElement[] {
+  const attributes: SvgElement["attributes"] = { d: formatPathData(commands), fill: "none" };
+  const path: SvgElement = { tag: "path", attributes };
+  if (fill) {
+    attributes.fill = fill.color;
+    attributes.fillOpacity = fill.opacity;
+  }
+  if (stroke) {
+    attributes.stroke = stroke.color;
+    attributes.strokeOpacity = stroke.opacity;
+    attributes.strokeWidth = roundLength(stroke.width);
+    attributes.strokeLinecap = stroke.cap;
+    attributes.strokeLinejoin = "round";
+  }
+  if (!gradient) return [path];
+
+  attributes.fill = `url(#${id})`;
+  const { stops, ...endpoints } = gradient;
+  const definition = createDefinition({
+    tag: "linearGradient",
+    attributes: { id, gradientUnits: "userSpaceOnUse", ...endpoints },
+    // react-native-svg discards the alpha of `stopColor` on iOS, so `stopOpacity` carries it.
+    children: stops.map(({ offset, color, opacity }) => ({
+      tag: "stop",
+      attributes: { offset, stopColor: color, stopOpacity: opacity },
+    })),
+  });
+  return [definition, path];
+}
+
+function convertText(text: TextPrimitive): SvgElement {
+  const attributes = {
+    x: roundLength(text.x),
+    y: roundLength(text.y),
+    textAnchor: text.anchor,
+    fontFamily: text.font,
+    fontSize: roundLength(text.fontSize),
+    letterSpacing: roundLength(text.letterSpacing),
+    fill: text.color,
+    fillOpacity: text.opacity,
+  };
+  return { tag: "text", attributes, children: text.text };
+}
+
+/** Draws the whole image at the scale that maps `crop` to `frame`, and clips it to `frame`. */
+function convertImage(image: ImagePrimitive, id: string, getImageHref: GetImageHref): SvgElement[] {
+  const { file, frame, crop, cornerRadius, opacity } = image;
+  const href = getImageHref(file);
+  if (!href) return [];
+  const [width, height] = [frame.width / crop.width, frame.height / crop.height];
+  const [x, y] = [frame.x - crop.x * width, frame.y - crop.y * height];
+  const attributes = { href, x, y, width, height, opacity, preserveAspectRatio: "none" };
+  return clipElements(id, traceRectangle(frame, cornerRadius), [{ tag: "image", attributes }]);
+}
+
+/** `idPrefix` must be unique among the widgets of one document. */
+export function createSvgElements(
+  { background, foreground }: DisplayList,
+  getImageHref: GetImageHref,
+  idPrefix: string,
+): SvgElement[] {
+  const elements: SvgElement[] = [];
+  [...background, ...foreground].forEach((primitive, index) => {
+    const id = `${idPrefix}-${index}`;
+    if (primitive.type === "text") elements.push(convertText(primitive));
+    else if (primitive.type === "path") elements.push(...convertPath(primitive, id));
+    else elements.push(...convertImage(primitive, id, getImageHref));
+  });
+  return elements;
+}
