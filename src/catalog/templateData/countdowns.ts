@@ -1,4 +1,7 @@
 /** The templates of the Countdowns category. */
+import { addYears } from "date-fns/addYears";
+import { startOfYear } from "date-fns/startOfYear";
+
 import { createRelativeDate, type TemplateDefinition } from "./template";
 
 export const COUNTDOWN_TEMPLATES: TemplateDefinition[] = [
