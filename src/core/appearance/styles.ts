@@ -23,7 +23,7 @@ export type Style = {
   thicknessScale: number;
   /** How rows and cells are set apart. */
   separator: "rule" | "panel" | "none";
-  listMarker: "bullet" | "number" | "index";
+  listMarker: "bullet" | "number" | "prompt";
 };
 
 const MINIMAL_STYLE: Style = {
@@ -95,6 +95,6 @@ export const STYLES: Record<StyleId, Style> = {
     markShape: "segmented",
     thicknessScale: 1.1,
     separator: "none",
-    listMarker: "index",
+    listMarker: "prompt",
   },
 };

@@ -83,6 +83,8 @@ export type RingNode = BaseNode &
     child?: LayoutNode;
     /** In radians; less than a full turn leaves an opening at the bottom, as in a gauge. */
     sweepAngle?: number;
+    /** Consecutive shares of a donut chart; they replace the track and the progress. */
+    slices?: { ratio: number; paint: Paint }[];
   };
 
 /** Has `flex: 1` unless it has a length on its stack's main axis. */

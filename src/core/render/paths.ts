@@ -10,6 +10,11 @@ const MAX_TINTED_PANEL_OPACITY = 0.22;
 
 export type Point = [x: number, y: number];
 
+/** A hundredth of a point is invisible, and shorter numbers keep a serialized list small. */
+export function roundLength(length: number): number {
+  return Math.round(length * 100) / 100;
+}
+
 export function getCenter({ x, y, width, height }: Frame): Point {
   return [x + width / 2, y + height / 2];
 }
@@ -98,7 +103,7 @@ export function forEachSegment(
 }
 
 export function fillPath(commands: number[], fill: Paint): PathPrimitive {
-  return { type: "path", commands, fill };
+  return { type: "path", commands: commands.map(roundLength), fill };
 }
 
 export function strokePath(
@@ -107,7 +112,7 @@ export function strokePath(
   width: number,
   cap: "butt" | "round" = "butt",
 ): PathPrimitive {
-  return { type: "path", commands, stroke: { ...paint, width, cap } };
+  return { type: "path", commands: commands.map(roundLength), stroke: { ...paint, width, cap } };
 }
 
 /** Fills a rectangle that lies behind text. */
@@ -128,5 +133,5 @@ export function fillFade(
     { ...paint, offset: 0 },
     { color: paint.color, opacity: 0, offset: 1 },
   ];
-  return { type: "path", commands, gradient: { x1, y1, x2, y2, stops } };
+  return { type: "path", commands: commands.map(roundLength), gradient: { x1, y1, x2, y2, stops } };
 }

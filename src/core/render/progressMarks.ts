@@ -64,9 +64,19 @@ export function drawRing(node: RingNode, frame: Frame, thickness: number): Primi
   const isClosed = sweepAngle === FULL_TURN;
   const startAngle = isClosed ? 0 : -sweepAngle / 2;
   const radius = (frame.width - thickness) / 2;
-  const layers = traceProgress(node, radius * sweepAngle, isClosed, (start, end) =>
-    traceArc(getCenter(frame), radius, startAngle + start * sweepAngle, (end - start) * sweepAngle),
-  );
+  const length = radius * sweepAngle;
+  const traceRange: TraceRange = (start, end) =>
+    traceArc(getCenter(frame), radius, startAngle + start * sweepAngle, (end - start) * sweepAngle);
+  if (node.slices) {
+    let end = 0;
+    return node.slices.map(({ ratio, paint }) => {
+      const inset = ratio === 1 ? 0 : Math.min(SEGMENT_GAP / length, ratio / 2) / 2;
+      end += ratio;
+      return strokePath(traceRange(end - ratio + inset, end - inset), paint, thickness);
+    });
+  }
   const cap = shape === "round" ? "round" : "butt";
-  return layers.map(([commands, paint]) => strokePath(commands, paint, thickness, cap));
+  return traceProgress(node, length, isClosed, traceRange).map(([commands, paint]) =>
+    strokePath(commands, paint, thickness, cap),
+  );
 }

@@ -6,7 +6,7 @@ import type {
   PathPrimitive,
   TextPrimitive,
 } from "./displayList";
-import { forEachSegment, traceRectangle } from "./paths";
+import { forEachSegment, roundLength, traceRectangle } from "./paths";
 
 const PATH_LETTERS = "MLCZ";
 
@@ -19,10 +19,6 @@ export type SvgElement = {
 
 /** Returns the value of an image's `href`, or `null` to omit the image. */
 export type GetImageHref = (file: ImageReference) => string | number | null | undefined;
-
-function roundLength(length: number): number {
-  return Math.round(length * 100) / 100;
-}
 
 function formatPathData(commands: number[]): string {
   let data = "";

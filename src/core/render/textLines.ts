@@ -71,7 +71,9 @@ export function truncateLine(line: Grapheme[], maxWidth: number, ellipsis: Graph
   if (getLineWidth(line) <= maxWidth) return line;
   if (ellipsis.width > maxWidth) return [];
   let count = 0;
-  for (let width = ellipsis.width; (width += line[count].width) <= maxWidth; ) count += 1;
+  for (let width = ellipsis.width; width + line[count].width <= maxWidth; count += 1) {
+    width += line[count].width;
+  }
   while (count > 0 && (isSpace(line[count - 1]) || isInsideNumber(line, count))) count -= 1;
   // The mark keeps the ellipsis at the end of right-to-left text in a left-to-right paragraph.
   const suffix = RIGHT_TO_LEFT_PATTERN.test(line[count - 1]?.text ?? "") ? RIGHT_TO_LEFT_MARK : "";

@@ -1,0 +1,64 @@
+/** Sample content for the slots of built-in layouts. */
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import range from "lodash/range";
+
+import type { Design } from "../schema/design";
+import type { Slot } from "../schema/slot";
+import { formatDate, formatIsoDate } from "../slots/dates";
+
+const SAMPLE_TEXTS: Record<string, string> = {
+  value: "8200",
+  value2: "1340",
+  value3: "96",
+  value4: "27",
+  previousValue: "7300",
+  caption: "This month",
+  caption2: "This week",
+  caption3: "Today",
+  caption4: "Last hour",
+  text: "Small steps, every day.",
+};
+const SAMPLE_CATEGORIES = ["Home", "Food", "Travel", "Health", "Gifts"];
+
+/** Returns a round target that `value` has mostly reached, or `null` unless `value` is positive. */
+export function getSampleTarget(value: number): number | null {
+  const step = 10 ** Math.floor(Math.log10(value)) / 2;
+  const target = Number((Math.ceil((value * 1.2) / step) * step).toPrecision(3));
+  return Number.isFinite(target) ? target : null;
+}
+
+/** Values and labels get as many rows as their counterpart already has. */
+function getSampleText({ layoutId, slots }: Design, key: string, now: number): string {
+  const hasCategories = ["donut-chart", "value-list", "list"].includes(layoutId);
+  const pairedSlot = slots.find((slot) => slot.key === (key === "values" ? "labels" : "values"));
+  const pairedRowCount = pairedSlot?.typedValue?.split("\n").length;
+  const rowCount = layoutId === "heatmap" ? 35 : (pairedRowCount ?? (hasCategories ? 5 : 7));
+  const joinRows = (getRow: (index: number) => string | number): string =>
+    range(rowCount).map(getRow).join("\n");
+  switch (key) {
+    case "date":
+      return formatIsoDate(addDays(now, 24).getTime());
+    case "startDate":
+      return formatIsoDate(addDays(now, -36).getTime());
+    case "values":
+      return joinRows((index) => 420 + 40 * index + 55 * ((index * 4) % 5));
+    case "labels":
+      return joinRows((index) =>
+        hasCategories
+          ? (SAMPLE_CATEGORIES[index] ?? `Item ${index + 1}`)
+          : formatDate(addMonths(now, index + 1 - rowCount).getTime(), "mmm"),
+      );
+    default:
+      return SAMPLE_TEXTS[key];
+  }
+}
+
+/** Fills a slot that `design` lacks, and gives a sample that became a progress slot a target. */
+export function addSampleContent(design: Design, slot: Slot, now: number): Slot {
+  const sample = design.slots.some(({ key }) => key === slot.key)
+    ? slot
+    : { ...slot, typedValue: getSampleText(design, slot.key, now), isSample: true };
+  if (!sample.isSample || sample.kind !== "progress" || sample.target !== null) return sample;
+  return { ...sample, target: getSampleTarget(Number(sample.typedValue)) };
+}

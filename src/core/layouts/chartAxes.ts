@@ -1,0 +1,113 @@
+/** Builds a plot with its value axis, and the labels under it. */
+import range from "lodash/range";
+
+import type { LayoutNode } from "../render/nodes";
+import { fillPath, traceRectangle } from "../render/paths";
+import { drawColumns, drawLine, getDomain, getZeroBasedDomain, type Domain } from "./chartMarks";
+import { createColumn, createLabel, createRow, getNaturalWidth } from "./elements";
+import { createNumberText, type LayoutContext, type Series } from "./layoutContext";
+
+const AXIS_FONT_SIZE = 10;
+const AXIS_LABEL_HEIGHT = 12;
+const AXIS_GAP = 6;
+const MAX_AXIS_WIDTH = 72;
+/** A narrower label would be truncated to too few letters. */
+const MIN_TRUNCATED_LABEL_WIDTH = 36;
+
+export type PlotType = "line" | "column";
+type Tick = { value: number; text: string };
+
+/** Returns round values that enclose `domain`, or none when their labels would not be distinct. */
+function getTicks([min, max]: Domain, { values, numberFormat }: Series): Tick[] {
+  const minStep = Math.max((max - min) / 4, values.every(Number.isInteger) ? 1 : 0);
+  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
+  const [firstIndex, lastIndex] = [Math.floor(min / step), Math.ceil(max / step)];
+  if (!Number.isFinite(lastIndex * step - firstIndex * step) || firstIndex === lastIndex) return [];
+  for (const form of ["compactText", "text"] as const) {
+    const ticks = range(lastIndex - firstIndex + 1).map((index) => {
+      const value = (firstIndex + index) * step;
+      return { value, text: createNumberText(value, numberFormat)[form] };
+    });
+    if (new Set(ticks.map(({ text }) => text)).size === ticks.length) return ticks;
+  }
+  return [];
+}
+
+/** Labels every column where that fits, by name or by initial; otherwise labels both ends. */
+function createCategoryLabels(
+  context: LayoutContext,
+  plotType: PlotType,
+  labels: string[],
+  plotWidth: number,
+): LayoutNode | null {
+  if (!labels.some(Boolean)) return null;
+  const pitch = plotWidth / labels.length;
+  const hasInitials = labels.every((label) => /^[a-z]\D*$/i.test(label));
+  const candidates = hasInitials ? [labels, labels.map((label) => label[0])] : [labels];
+  for (const texts of plotType === "column" || labels.length === 1 ? candidates : []) {
+    const nodes = texts.map((text) =>
+      createLabel(context, text, AXIS_FONT_SIZE, { alignment: "center" }),
+    );
+    if (pitch >= MIN_TRUNCATED_LABEL_WIDTH || getNaturalWidth(nodes) <= pitch - 2) {
+      const padding = { left: 1, right: 1 };
+      const cells = nodes.map((node) => createColumn([node], { flex: 1, padding }));
+      return createRow(cells, { width: plotWidth });
+    }
+  }
+  const endLabels = [labels[0], labels[labels.length - 1]].map((text) =>
+    createColumn([createLabel(context, text, AXIS_FONT_SIZE)]),
+  );
+  return createRow(endLabels, { width: plotWidth, gap: 8, distribution: "space-between" });
+}
+
+/** `series` has at least one value, and `labels` is empty or has one label for each. */
+export function createPlot(
+  context: LayoutContext,
+  plotType: PlotType,
+  series: Series,
+  labels: string[],
+  width: number,
+): LayoutNode {
+  const { theme, size } = context;
+  const { values } = series;
+  const dataDomain = plotType === "line" ? getDomain(values) : getZeroBasedDomain(values);
+  const ticks = size === "large" ? getTicks(dataDomain, series) : [];
+  const domain = getDomain([...dataDomain, ...ticks.map(({ value }) => value)]);
+  const tickLabels = ticks
+    .map(({ text }) =>
+      createLabel(context, text, AXIS_FONT_SIZE, { compactText: text, alignment: "end" }),
+    )
+    .reverse();
+  const axisWidth = Math.min(MAX_AXIS_WIDTH, getNaturalWidth(tickLabels));
+  const plotWidth = ticks.length > 0 ? width - axisWidth - AXIS_GAP : width;
+
+  const marks: LayoutNode = {
+    type: "chart",
+    draw: (frame) => [
+      ...ticks.map((_, index) => {
+        const y = frame.y + (frame.height * index) / (ticks.length - 1);
+        return fillPath(traceRectangle({ ...frame, y: y - 0.25, height: 0.5 }), theme.rule);
+      }),
+      ...(plotType === "line" ? drawLine : drawColumns)(theme, frame, values, domain),
+    ],
+  };
+  // The inset centers the outer grid lines on their labels and keeps the line's dot inside.
+  const inset = ticks.length > 0 || plotType === "line" ? AXIS_LABEL_HEIGHT / 2 : 0;
+  const plot = createRow(
+    [
+      createColumn([marks], { width: plotWidth, padding: { top: inset, bottom: inset } }),
+      ticks.length > 0 && createColumn(tickLabels, { flex: 1, distribution: "space-between" }),
+    ],
+    { flex: 1, gap: AXIS_GAP },
+  );
+  const [minText, maxText] = getDomain(values).map(
+    (value) => createNumberText(value, series.numberFormat).text,
+  );
+  return createColumn([plot, createCategoryLabels(context, plotType, labels, plotWidth)], {
+    flex: 1,
+    gap: inset > 0 ? 0 : 3,
+    accessibilityLabel:
+      values.length > 1 ? `Chart of ${values.length} values from ${minText} to ${maxText}` : "",
+  });
+}

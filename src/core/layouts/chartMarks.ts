@@ -1,0 +1,159 @@
+/** Draws the lines, columns and cell grids of charts in the design's style. */
+import { curveLinear, curveMonotoneX, curveStep, line } from "d3-shape";
+import maxBy from "lodash/maxBy";
+import range from "lodash/range";
+
+import type { Theme } from "../appearance/theme";
+import { type Frame, type Paint, PATH_OPCODE, type Primitive } from "../render/displayList";
+import {
+  centerFrame,
+  fillFade,
+  fillPath,
+  type Point,
+  strokePath,
+  traceCircle,
+  traceRectangle,
+} from "../render/paths";
+
+const CURVES = { round: curveMonotoneX, square: curveLinear, segmented: curveStep };
+const COLUMN_SEGMENT_PITCH = 6;
+const MAX_SEGMENTED_COLUMN_COUNT = 16;
+const MIN_COLUMN_HEIGHT = 1.5;
+
+export type Domain = [min: number, max: number];
+
+export function getDomain(values: number[]): Domain {
+  return [Math.min(...values), Math.max(...values)];
+}
+
+/** Columns start at zero; a series of zeros lies on the bottom edge. */
+export function getZeroBasedDomain(values: number[]): Domain {
+  return values.some(Boolean) ? getDomain([0, ...values]) : [0, 1];
+}
+
+/** Maps `value` to 0..1. Halving keeps the differences of extreme values finite. */
+export function normalizeValue(value: number, [min, max]: Domain): number {
+  const halfRange = max / 2 - min / 2;
+  return halfRange > 0 ? (value / 2 - min / 2) / halfRange : 0.5;
+}
+
+function getY(frame: Frame, value: number, domain: Domain): number {
+  return frame.y + frame.height * (1 - normalizeValue(value, domain));
+}
+
+function traceCurve({ style }: Theme, points: Point[]): number[] {
+  const commands: number[] = [];
+  const record =
+    (opcode: number) =>
+    (...coordinates: number[]): void => {
+      commands.push(opcode, ...coordinates);
+    };
+  const recorder = {
+    moveTo: record(PATH_OPCODE.move),
+    lineTo: record(PATH_OPCODE.line),
+    bezierCurveTo: record(PATH_OPCODE.cubic),
+  };
+  line()
+    .curve(CURVES[style.markShape])
+    .context(recorder as unknown as CanvasRenderingContext2D)(points);
+  return commands;
+}
+
+/** Draws at least one value; the last has a dot. */
+export function drawLine(
+  theme: Theme,
+  frame: Frame,
+  values: number[],
+  domain: Domain,
+): Primitive[] {
+  const strokeWidth = 1 + 1.4 * theme.style.thicknessScale;
+  const dotRadius = strokeWidth + 1.4;
+  const left = frame.x + strokeWidth / 2;
+  const right = frame.x + frame.width - dotRadius;
+  const bottom = frame.y + frame.height;
+  const points = values.map(
+    (value, index): Point => [
+      left + (right - left) * normalizeValue(index, [0, values.length - 1]),
+      getY(frame, value, domain),
+    ],
+  );
+  const dot = fillPath(traceCircle(points[points.length - 1], dotRadius), theme.accent);
+  if (points.length === 1) return [dot];
+  const curve = traceCurve(theme, points);
+  const { line: lineTo, close } = PATH_OPCODE;
+  const area = [...curve, lineTo, right, bottom, lineTo, left, bottom, close];
+  return [
+    fillFade(area, { ...theme.accent, opacity: 0.28 }, [left, frame.y], [left, bottom]),
+    strokePath(curve, theme.accent, strokeWidth, "round"),
+    dot,
+  ];
+}
+
+function traceSegments(column: Frame): number[] {
+  const count = Math.max(1, Math.round(column.height / COLUMN_SEGMENT_PITCH));
+  const pitch = (column.height + MIN_COLUMN_HEIGHT) / count;
+  return range(count).flatMap((index) =>
+    traceRectangle({ ...column, y: column.y + index * pitch, height: pitch - MIN_COLUMN_HEIGHT }),
+  );
+}
+
+/** Centers each column in an equal share of the width and emphasizes the last. */
+export function drawColumns(
+  { style, accent, rule }: Theme,
+  frame: Frame,
+  values: number[],
+  domain: Domain,
+): Primitive[] {
+  const pitch = frame.width / values.length;
+  const width = Math.min(pitch, frame.width / 2) * (0.3 + 0.37 * style.thicknessScale);
+  const zeroY = getY(frame, 0, domain);
+  const isSegmented =
+    style.markShape === "segmented" && values.length <= MAX_SEGMENTED_COLUMN_COUNT;
+  const cornerRadius = style.markShape === "round" ? Math.min(7, width / 3) : 0;
+  const columns = values.map((value, index) => {
+    if (value === 0) return [];
+    const height = Math.max(MIN_COLUMN_HEIGHT, Math.abs(getY(frame, value, domain) - zeroY));
+    const x = frame.x + pitch * (index + 0.5) - width / 2;
+    const column = { x, y: value > 0 ? zeroY - height : zeroY, width, height };
+    return isSegmented ? traceSegments(column) : traceRectangle(column, cornerRadius);
+  });
+  const hasZeroLine = values.some((value) => value <= 0);
+  return [
+    fillPath(hasZeroLine ? traceRectangle({ ...frame, y: zeroY - 0.5, height: 1 }) : [], rule),
+    fillPath(columns.slice(0, -1).flat(), { ...accent, opacity: 0.5 }),
+    fillPath(columns[columns.length - 1], accent),
+  ].filter(({ commands }) => commands.length > 0);
+}
+
+/** Fills `frame` row by row with one cell for each of `paints`, in the most nearly square grid. */
+export function drawCellGrid(
+  { style }: Theme,
+  frame: Frame,
+  paints: Paint[],
+  cellType: "tile" | "dot",
+): Primitive[] {
+  const getRowCount = (count: number): number => Math.ceil(paints.length / count);
+  const columnCount =
+    maxBy(range(1, paints.length + 1), (count) => {
+      const occupancy = paints.length / (count * getRowCount(count));
+      return Math.min(frame.width / count, frame.height / getRowCount(count)) * occupancy ** 2;
+    }) ?? 1;
+  const rowCount = getRowCount(columnCount);
+  const shortPitch = Math.min(frame.width / columnCount, frame.height / rowCount);
+  const gap = Math.min(cellType === "dot" ? 10 : 5, shortPitch * (cellType === "dot" ? 0.3 : 0.16));
+  const width = (frame.width + gap) / columnCount - gap;
+  const height = (frame.height + gap) / rowCount - gap;
+  const side = Math.min(width, height);
+  const roundRadius = cellType === "dot" ? side : Math.min(8, side / 4);
+
+  const commandsByPaint = new Map<Paint, number[]>(paints.map((paint) => [paint, []]));
+  paints.forEach((paint, index) => {
+    const x = frame.x + (index % columnCount) * (width + gap);
+    const y = frame.y + Math.floor(index / columnCount) * (height + gap);
+    const tile = { x, y, width, height };
+    const cell = cellType === "dot" ? centerFrame(tile, side, side) : tile;
+    const commands = traceRectangle(cell, style.markShape === "round" ? roundRadius : 0);
+    commandsByPaint.get(paint)?.push(...commands);
+  });
+  return Array.from(commandsByPaint, ([paint, commands]) => fillPath(commands, paint));
+}

@@ -1,0 +1,189 @@
+/** Layouts that count the days until a date. */
+import clamp from "lodash/clamp";
+import range from "lodash/range";
+
+import type { Paint } from "../render/displayList";
+import type { Alignment, LayoutNode, StackNode } from "../render/nodes";
+import { formatDate, getDaysUntil } from "../slots/dates";
+import { DEFAULT_NUMBER_FORMAT, formatPercent, MISSING_VALUE_TEXT } from "../slots/formatNumber";
+import { drawCellGrid } from "./chartMarks";
+import {
+  COLUMN_GAP,
+  createBar,
+  createCaption,
+  createColumn,
+  createFigure,
+  createLabel,
+  createRow,
+  createValue,
+  getPanelFields,
+  SPACER,
+} from "./elements";
+import {
+  createFixedText,
+  createNumberText,
+  type LayoutContext,
+  type NumberText,
+  selectBySize,
+} from "./layoutContext";
+import { getAnchorDistribution } from "./numberLayouts";
+import { createStatistics } from "./statistics";
+
+const MAX_DOT_COUNT = 126;
+/** A countdown's grid is padded to a multiple of this count, so that its rows are complete. */
+const DOT_BLOCK_COUNT = 14;
+
+type SlotDate = NumberText & { time: number; daysUntil: number };
+
+function readDate({ resolvedSlots, now }: LayoutContext, key: string): SlotDate | null {
+  const slot = resolvedSlots[key];
+  if (slot?.kind !== "date" || slot.value === null) return null;
+  const time = new Date(`${slot.value}T12:00:00`).getTime();
+  const daysUntil = getDaysUntil(slot.value, now);
+  return { text: slot.text, compactText: formatDate(time, "mmm d"), time, daysUntil };
+}
+
+/** The day count with its unit, above the caption. */
+function createSummary(
+  context: LayoutContext,
+  date: SlotDate | null,
+  fontSize: number,
+  alignment: Alignment = context.theme.style.alignment,
+): StackNode {
+  const dayCount = date && Math.max(0, date.daysUntil);
+  const isToday = date?.daysUntil === 0;
+  const count = isToday
+    ? createFixedText("Today")
+    : createNumberText(dayCount, DEFAULT_NUMBER_FORMAT);
+  const unit = createLabel(context, dayCount === 1 ? "day" : "days", 8 + fontSize * 0.15, {
+    fontWeight: "medium",
+    paint: context.theme.accentText,
+  });
+  return createColumn([
+    createRow([createValue(context, count, fontSize), date && !isToday && unit], {
+      gap: fontSize * 0.11,
+      alignment: "baseline",
+      distribution: alignment,
+    }),
+    createCaption(context, { alignment, paint: context.theme.primary }),
+  ]);
+}
+
+function createDateLabel(context: LayoutContext, date: SlotDate, alignment: Alignment): LayoutNode {
+  const { text, compactText } = date;
+  return createLabel(context, text, 12, { compactText, alignment, minScale: 0.95 });
+}
+
+function createDateTile(context: LayoutContext, { time, text }: SlotDate): LayoutNode {
+  const createLine = (pattern: string, fontSize: number, paint: Paint): LayoutNode =>
+    createFigure(context, createFixedText(formatDate(time, pattern)), fontSize, {
+      paint,
+      alignment: "center",
+    });
+  const { accentText, primary, secondary } = context.theme;
+  return createColumn(
+    [
+      createLine("dddd", 12, accentText),
+      createLine("mmm d", 24, primary),
+      createLine("yyyy", 12, secondary),
+    ],
+    {
+      ...getPanelFields(context, 14),
+      width: 104,
+      height: 96,
+      padding: 9,
+      gap: 2,
+      distribution: "center",
+      accessibilityLabel: text,
+    },
+  );
+}
+
+/** Draws `filledDayCount` of `totalDayCount` days, with several days to a dot in a long span. */
+function createDayGrid(
+  context: LayoutContext,
+  filledDayCount: number,
+  totalDayCount: number | null,
+): LayoutNode {
+  const { theme } = context;
+  const dayCount = totalDayCount ?? filledDayCount;
+  const weeksPerDot = dayCount > MAX_DOT_COUNT ? Math.ceil(dayCount / 7 / MAX_DOT_COUNT) : 0;
+  const daysPerDot = weeksPerDot * 7 || 1;
+  const spanDotCount = Math.ceil(dayCount / daysPerDot);
+  const filledCount = spanDotCount - Math.ceil((dayCount - filledDayCount) / daysPerDot);
+  const dotCount = totalDayCount
+    ? spanDotCount
+    : Math.max(2, Math.ceil(spanDotCount / DOT_BLOCK_COUNT)) * DOT_BLOCK_COUNT;
+  const paints = range(dotCount).map((index) => (index < filledCount ? theme.accent : theme.track));
+  const unit = ["day", "week"][weeksPerDot] ?? `${weeksPerDot} weeks`;
+  return createColumn(
+    [
+      { type: "chart", flex: 1, draw: (frame) => drawCellGrid(theme, frame, paints, "dot") },
+      createLabel(context, `One mark per ${unit}`, 11, { alignment: theme.style.alignment }),
+    ],
+    { flex: 1, gap: 8, accessibilityLabel: "" },
+  );
+}
+
+export function buildCountdown(context: LayoutContext): LayoutNode {
+  const { size, theme } = context;
+  const date = readDate(context, "date");
+  const summary = createSummary(context, date, selectBySize(context, 52, 66, 76));
+  const distribution = getAnchorDistribution(context);
+  if (size === "small" || !date) {
+    const dateLabel = date && createDateLabel(context, date, theme.style.alignment);
+    return createColumn([summary, dateLabel], { gap: 1, distribution });
+  }
+  const header = createRow([{ ...summary, flex: 1 }, createDateTile(context, date)], {
+    gap: COLUMN_GAP,
+    alignment: distribution === "end" ? "end" : "center",
+  });
+  const hasGrid = size === "large" && date.daysUntil > 0;
+  return createColumn([header, hasGrid && createDayGrid(context, date.daysUntil, null)], {
+    gap: 18,
+    distribution,
+  });
+}
+
+export function buildCountdownProgress(context: LayoutContext): LayoutNode {
+  const { size, theme } = context;
+  const [date, startDate] = [readDate(context, "date"), readDate(context, "startDate")];
+  const totalDayCount = date && startDate ? Math.max(0, date.daysUntil - startDate.daysUntil) : 0;
+  const elapsedDayCount = clamp(-(startDate?.daysUntil ?? 0), 0, totalDayCount);
+  const ratio = totalDayCount > 0 ? elapsedDayCount / totalDayCount : null;
+  // Rounding down keeps 100% for the day itself.
+  const percent = createFixedText(
+    formatPercent(Math.floor((100 * elapsedDayCount) / totalDayCount) / 100),
+  );
+  const bar = createBar(context, ratio, selectBySize(context, 9, 11, 12));
+  const summary = createSummary(context, date, selectBySize(context, 38, 42, 62));
+  if (size === "large") {
+    const missingDate = createFixedText(MISSING_VALUE_TEXT);
+    const statistics = createStatistics(context, [
+      ["Start", startDate ?? missingDate],
+      ["Elapsed", percent],
+      ["End", date ?? missingDate],
+    ]);
+    const progress =
+      totalDayCount > DOT_BLOCK_COUNT
+        ? [summary, createDayGrid(context, elapsedDayCount, totalDayCount)]
+        : [
+            createColumn([createSummary(context, date, 104)], { flex: 1, distribution: "center" }),
+            bar,
+          ];
+    return createColumn([...progress, statistics], { gap: 14 });
+  }
+  const percentLabel = createFigure(context, percent, 12, { paint: theme.accentText });
+  const footer = createRow(
+    [
+      ...(size === "medium" && startDate
+        ? [createDateLabel(context, startDate, "start"), SPACER]
+        : []),
+      percentLabel,
+      SPACER,
+      date && createDateLabel(context, date, "end"),
+    ],
+    { gap: 3 },
+  );
+  return createColumn([summary, bar, footer], { gap: 6, distribution: "end" });
+}

@@ -1,0 +1,72 @@
+/** The input of a layout, and typed access to its resolved slots. */
+import type { Theme } from "../appearance/theme";
+import type { WidgetContent } from "../design/widgetContent";
+import type { Dimensions } from "../render/displayList";
+import type { WidgetSize } from "../schema/design";
+import {
+  DEFAULT_NUMBER_FORMAT,
+  formatCompactNumber,
+  formatNumber,
+  MISSING_VALUE_TEXT,
+} from "../slots/formatNumber";
+import type { NumberFormat, ResolvedNumber } from "../slots/resolvedSlot";
+
+/** The dimensions are those of the area inside the margins and below the title. */
+export type LayoutContext = WidgetContent &
+  Dimensions & { theme: Theme; size: WidgetSize; now: number };
+
+export type NumberText = { text: string; compactText: string };
+export type NumberValue = NumberText & Pick<ResolvedNumber, "value" | "numberFormat">;
+
+export type Series = {
+  values: number[];
+  totalRowCount: number;
+  omittedPositiveSum: number;
+  numberFormat: NumberFormat;
+};
+
+export function selectBySize<T>({ size }: LayoutContext, small: T, medium: T, large: T): T {
+  return { small, medium, large }[size];
+}
+
+/** For a value that has no compact form and still must not be truncated. */
+export function createFixedText(text: string): NumberText {
+  return { text, compactText: text };
+}
+
+export function createNumberText(value: number | null, numberFormat: NumberFormat): NumberText {
+  if (value === null) return createFixedText(MISSING_VALUE_TEXT);
+  return {
+    text: formatNumber(value, numberFormat),
+    compactText: formatCompactNumber(value, numberFormat),
+  };
+}
+
+export function readNumber({ resolvedSlots }: LayoutContext, key: string): NumberValue {
+  const slot = resolvedSlots[key];
+  const { value, text, numberFormat } =
+    slot?.kind === "number" || slot?.kind === "progress"
+      ? slot
+      : { value: null, text: MISSING_VALUE_TEXT, numberFormat: DEFAULT_NUMBER_FORMAT };
+  const compactText = value === null ? text : formatCompactNumber(value, numberFormat);
+  return { value, text, compactText, numberFormat };
+}
+
+export function readText({ resolvedSlots }: LayoutContext, key: string): string {
+  const slot = resolvedSlots[key];
+  return slot?.kind === "text" ? slot.text : "";
+}
+
+export function readSeries({ resolvedSlots: { values: slot } }: LayoutContext): Series {
+  if (slot?.kind === "series") return { ...slot, values: slot.value ?? [] };
+  return {
+    values: [],
+    totalRowCount: 0,
+    omittedPositiveSum: 0,
+    numberFormat: DEFAULT_NUMBER_FORMAT,
+  };
+}
+
+export function readLabels({ resolvedSlots: { labels: slot } }: LayoutContext): string[] {
+  return (slot?.kind === "list" && slot.value) || [];
+}

@@ -1,0 +1,121 @@
+/** The layout that compares a number with its previous value. */
+import type { Paint } from "../render/displayList";
+import type { LayoutNode } from "../render/nodes";
+import { tracePolyline } from "../render/paths";
+import { formatPercent, isPercentFormat } from "../slots/formatNumber";
+import { drawColumns, getZeroBasedDomain } from "./chartMarks";
+import {
+  COLUMN_GAP,
+  createCaption,
+  createColumn,
+  createFigure,
+  createLabel,
+  createRow,
+  createValue,
+} from "./elements";
+import {
+  createFixedText,
+  createNumberText,
+  type LayoutContext,
+  type NumberText,
+  type NumberValue,
+  readNumber,
+  selectBySize,
+} from "./layoutContext";
+import { getAnchorDistribution } from "./numberLayouts";
+import { createStatistics } from "./statistics";
+
+const PERCENTAGE_POINT_FORMAT = { pattern: null, suffix: " pts" };
+
+type Change = { sign: number; difference: NumberText; percent: NumberText; summary: NumberText };
+
+/** A change between percentages is summarized in points, and one from zero as a difference. */
+function getChange(current: NumberValue, previous: NumberValue): Change | null {
+  if (current.value === null || previous.value === null) return null;
+  const sign = Math.sign(current.value - previous.value);
+  const magnitude = Math.abs(current.value - previous.value);
+  const addSign = ({ text, compactText }: NumberText): NumberText => {
+    const prefix = /[1-9]/.test(text) ? (sign > 0 ? "+" : "-") : "";
+    return { text: prefix + text, compactText: prefix + compactText };
+  };
+  const isPercent = isPercentFormat(current.numberFormat);
+  const difference = addSign(
+    isPercent
+      ? createNumberText(magnitude * 100, PERCENTAGE_POINT_FORMAT)
+      : createNumberText(magnitude, current.numberFormat),
+  );
+  const ratio = magnitude / Math.abs(previous.value);
+  const percent = addSign(createFixedText(formatPercent(ratio, ratio < 0.01 ? 2 : 1)));
+  const hasUsefulPercent = !isPercent && ratio < 100 && (ratio >= 0.0001 || sign === 0);
+  return { sign, difference, percent, summary: hasUsefulPercent ? percent : difference };
+}
+
+function createArrow(sign: number, width: number, paint: Paint): LayoutNode {
+  const commands = tracePolyline([
+    [5, 5 - 4 * sign],
+    [10, 5 + 4 * sign],
+    [0, 5 + 4 * sign],
+  ]);
+  return { type: "icon", commands, viewBoxSize: 10, width, paint };
+}
+
+function createChangeRow(context: LayoutContext, { sign, summary }: Change): LayoutNode {
+  const { accent, accentText } = context.theme;
+  const fontSize = selectBySize(context, 14, 15, 19);
+  return createRow(
+    [
+      sign !== 0 && createArrow(sign, fontSize * 0.64, accent),
+      createFigure(context, summary, fontSize, { paint: accentText }),
+    ],
+    { gap: 4 },
+  );
+}
+
+function createComparison(context: LayoutContext, numbers: NumberValue[]): LayoutNode {
+  const values = numbers.map(({ value }) => value ?? 0);
+  const cellFields = { flex: 1, alignment: "center" } as const;
+  const fontSize = context.size === "large" ? 13 : 11;
+  return createColumn(
+    [
+      createRow(
+        numbers.map((number) => createFigure(context, number, fontSize, cellFields)),
+        { gap: 4 },
+      ),
+      {
+        type: "chart",
+        flex: 1,
+        draw: (frame) => drawColumns(context.theme, frame, values, getZeroBasedDomain(values)),
+      },
+      createRow(["Before", "Now"].map((text) => createLabel(context, text, fontSize, cellFields))),
+    ],
+    { flex: 2, gap: 3, accessibilityLabel: `previously ${numbers[0].text}` },
+  );
+}
+
+export function buildNumberChange(context: LayoutContext): LayoutNode {
+  const current = readNumber(context, "value");
+  const previous = readNumber(context, "previousValue");
+  const change = getChange(current, previous);
+  const { alignment } = context.theme.style;
+  const summary = createColumn(
+    [
+      createValue(context, current, selectBySize(context, 44, 48, 60), { alignment }),
+      change && createChangeRow(context, change),
+      createCaption(context, { alignment }),
+    ],
+    { alignment, gap: 1 },
+  );
+  const distribution = getAnchorDistribution(context);
+  if (context.size === "small" || !change) return { ...summary, distribution };
+
+  const comparison = createComparison(context, [previous, current]);
+  if (context.size === "medium") {
+    return createRow([{ ...summary, distribution, flex: 3 }, comparison], { gap: COLUMN_GAP });
+  }
+  const statistics = createStatistics(context, [
+    ["Previous", previous],
+    ["Difference", change.difference],
+    ["Change", change.percent],
+  ]);
+  return createColumn([summary, comparison, statistics], { gap: 10 });
+}

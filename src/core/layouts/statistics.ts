@@ -1,0 +1,62 @@
+/** The row of labeled figures at the bottom of large widgets. */
+import sumBy from "lodash/sumBy";
+
+import type { LayoutNode } from "../render/nodes";
+import {
+  createColumn,
+  createFigure,
+  createLabel,
+  createRow,
+  createRule,
+  equalizeFontSizes,
+  getPanelFields,
+} from "./elements";
+import {
+  createNumberText,
+  type LayoutContext,
+  type NumberText,
+  type Series,
+} from "./layoutContext";
+
+const CELL_GAP = 6;
+const PANEL_PADDING = { top: 7, bottom: 7, left: 9, right: 9 };
+
+export function createStatistics(
+  context: LayoutContext,
+  statistics: [label: string, figure: NumberText][],
+): LayoutNode {
+  const { separator, alignment } = context.theme.style;
+  const hasPanels = separator === "panel";
+  const cellWidth = (context.width + CELL_GAP) / statistics.length - CELL_GAP;
+  const figures = equalizeFontSizes(
+    statistics.map(([, figure]) => createFigure(context, figure, 17, { alignment })),
+    cellWidth - (hasPanels ? PANEL_PADDING.left + PANEL_PADDING.right : CELL_GAP),
+  );
+  const cells = statistics.map(([label], index) =>
+    createColumn(
+      [createLabel(context, label, 11.5, { alignment, minScale: 0.8 }), figures[index]],
+      {
+        flex: 1,
+        gap: 1,
+        ...(hasPanels && { ...getPanelFields(context, 12), padding: PANEL_PADDING }),
+      },
+    ),
+  );
+  const row = createRow(cells, { gap: CELL_GAP, alignment: "stretch" });
+  return hasPanels ? row : createColumn([createRule(context), row], { gap: 10 });
+}
+
+/** The labels give the row count when the series is only a window of its column. */
+export function createSeriesStatistics(
+  context: LayoutContext,
+  { values, totalRowCount, numberFormat }: Series,
+): LayoutNode | null {
+  if (values.length < 2) return null;
+  const suffix = totalRowCount > values.length ? ` of ${values.length}` : "";
+  const average = sumBy(values, (value) => value / values.length);
+  return createStatistics(context, [
+    [`Lowest${suffix}`, createNumberText(Math.min(...values), numberFormat)],
+    [`Average${suffix}`, createNumberText(average, numberFormat)],
+    [`Highest${suffix}`, createNumberText(Math.max(...values), numberFormat)],
+  ]);
+}
