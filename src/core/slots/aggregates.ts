@@ -1,0 +1,151 @@
+/** Reduces a selection to one number, or to the one cell that an aggregate names. */
+import { round } from "numfmt";
+
+import type { Aggregate } from "../schema/slot";
+import { isFilled } from "./cellText";
+import { isContainer } from "./jsonPath";
+import { memoizeResult } from "./memoize";
+import { createProfile, type NumberProfile } from "./numberProfile";
+import { type Numbers, readNumbers } from "./readNumbers";
+import { describeCell, readCellText, type Selection } from "./selection";
+import { createIssue, SlotError, type SlotIssue } from "./slotIssues";
+
+export type Quantity = {
+  value: number;
+  profile: NumberProfile;
+  /** The text of the cell, when `value` is that of one cell. */
+  cellText?: string;
+  notice?: SlotIssue;
+};
+
+const DOUBLE_DIGIT_COUNT = 15;
+
+export function isPositional(aggregate: Aggregate): aggregate is "first" | "last" | "previous" {
+  return aggregate === "first" || aggregate === "last" || aggregate === "previous";
+}
+
+/** Removes the binary rounding error from a result computed from terms as large as `magnitude`. */
+export function removeFloatError(value: number, magnitude = Math.abs(value)): number {
+  if (Number.isInteger(value) || !Number.isFinite(magnitude)) return value + 0;
+  return round(value, DOUBLE_DIGIT_COUNT - 1 - Math.floor(Math.log10(magnitude))) + 0;
+}
+
+export function createEmptyError({ name }: Selection): SlotError {
+  return new SlotError("empty", `${name} is empty.`);
+}
+
+/** Returns the indexes of up to `maxCount` cells that pass `isIncluded`, from one end, ascending. */
+export function findEndIndexes(
+  { cells }: Selection,
+  end: "first" | "last",
+  maxCount: number,
+  isIncluded = isFilled,
+): number[] {
+  const indexes: number[] = [];
+  for (let offset = 0; offset < cells.length && indexes.length < maxCount; offset++) {
+    const index = end === "first" ? offset : cells.length - 1 - offset;
+    if (isIncluded(cells[index])) indexes.push(index);
+  }
+  return end === "first" ? indexes : indexes.reverse();
+}
+
+/** Returns the trimmed text of a cell; throws a SlotError unless it is one value. */
+export function readValueText(selection: Selection, index: number): string {
+  const cell = selection.cells[index];
+  if (typeof cell === "number" && !Number.isFinite(cell)) {
+    throw new SlotError("not-a-value", `${selection.getCellName(index)} is too large to show.`);
+  }
+  if (!isContainer(cell)) return readCellText(selection, index);
+  const message = `${selection.getCellName(index)} holds several values. Choose one of them.`;
+  throw new SlotError("not-a-value", message);
+}
+
+export function findCellIndex(
+  selection: Selection,
+  position: "first" | "last" | "previous",
+): number {
+  return memoizeResult(selection, position, () => {
+    const count = position === "previous" ? 2 : 1;
+    const indexes = findEndIndexes(selection, position === "first" ? "first" : "last", count);
+    if (indexes.length === 0) throw createEmptyError(selection);
+    if (indexes.length === count) return indexes[0];
+    throw new SlotError("empty", `${selection.name} has only one value so far.`);
+  });
+}
+
+/** Returns the notice about skipped text; throws a SlotError when there is no number at all. */
+export function checkNumberCount(selection: Selection, numbers: Numbers): SlotIssue | undefined {
+  const { numberCount, textCount, firstTextIndex } = numbers;
+  if (textCount === 0) {
+    if (numberCount === 0) throw createEmptyError(selection);
+    return undefined;
+  }
+  const example = describeCell(selection, firstTextIndex);
+  if (numberCount === 0) {
+    readValueText(selection, firstTextIndex);
+    throw new SlotError("not-a-number", `${example}, which isn't a number.`);
+  }
+  const subject = textCount === 1 ? "1 cell isn't a number" : `${textCount} cells aren't numbers`;
+  const verb = textCount === 1 ? "is" : "are";
+  return createIssue("skipped-text", `${subject} and ${verb} left out. ${example}.`);
+}
+
+export function readAllNumbers(selection: Selection): Numbers {
+  return memoizeResult(selection, "numbers", () =>
+    readNumbers(selection, 0, selection.cells.length),
+  );
+}
+
+/** Uses Neumaier's compensated summation, so that the error does not grow with the row count. */
+function computeStatistics(values: Float64Array): Record<"sum" | "min" | "max", number> {
+  let [sum, compensation, min, max] = [0, 0, Infinity, -Infinity];
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
+    if (Number.isNaN(value)) continue;
+    const nextSum = sum + value;
+    compensation +=
+      Math.abs(sum) >= Math.abs(value) ? sum - nextSum + value : value - nextSum + sum;
+    sum = nextSum;
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  const magnitude = Math.max(Math.abs(sum), -min, max);
+  return { sum: removeFloatError(sum + compensation, magnitude), min, max };
+}
+
+function countValues(selection: Selection): number {
+  let count = 0;
+  for (let index = 0; index < selection.cells.length; index++) {
+    if (readCellText(selection, index) !== "") count++;
+  }
+  return count;
+}
+
+function computeQuantity(selection: Selection, aggregate: Aggregate): Quantity {
+  if (aggregate === "count")
+    return { value: countValues(selection), profile: createProfile(false) };
+  if (isPositional(aggregate)) {
+    const index = findCellIndex(selection, aggregate);
+    const numbers = readNumbers(selection, index, index + 1);
+    checkNumberCount(selection, numbers);
+    const cellText = readCellText(selection, index);
+    return { value: numbers.values[0], profile: numbers.profile, cellText };
+  }
+  const { statistics, profile, notice } = memoizeResult(selection, "statistics", () => {
+    const numbers = readAllNumbers(selection);
+    const { sum, min, max } = computeStatistics(numbers.values);
+    return {
+      statistics: { sum, min, max, average: removeFloatError(sum / numbers.numberCount) },
+      profile: numbers.profile,
+      notice: checkNumberCount(selection, numbers),
+    };
+  });
+  return { value: statistics[aggregate], profile, notice };
+}
+
+/** Covers all rows. The result is memoized, so a second call takes constant time. */
+export function aggregateNumbers(selection: Selection, aggregate: Aggregate): Quantity {
+  return memoizeResult(selection, `number ${aggregate}`, () =>
+    computeQuantity(selection, aggregate),
+  );
+}

@@ -1,0 +1,115 @@
+/** Infers a sheet's decimal separator and date order: from one column first, then from all cells. */
+import type { DateOrder, DecimalSeparator, ReadOptions } from "../schema/connection";
+import type { ParsedTable } from "../sources/parseSnapshot";
+import { memoizeResult } from "./memoize";
+import { findDateOrderEvidence } from "./parseDate";
+import { parseNumber } from "./parseNumber";
+
+/** Both are evaluated on first use, because most cells have one reading. `null` is undecided. */
+export type CellLocale = {
+  getDecimalSeparator: () => DecimalSeparator | null;
+  getDateOrder: () => DateOrder | null;
+};
+
+const MAX_EVIDENCE_COUNT = 100;
+/** Other columns hold notes and codes, so the sheet decides by majority; a column must agree. */
+const MIN_SHEET_MAJORITY_RATIO = 0.8;
+
+function findSeparatorEvidence(text: string): DecimalSeparator | null {
+  // The pattern rejects dates, prose and `1,250` more cheaply than a parse.
+  if (!/^\D{0,8}(?:\d[\d\s'’]{0,30})?[.,](?!\d\d?\.\d)\d/.test(text)) return null;
+  if (/^[^\d.,]*[1-9]\d{0,2}[.,]\d{3}(?:$|[^\d.,eE])/.test(text)) return null;
+  const number = parseNumber(text.trim(), () => null);
+  if (!number || number === "ambiguous") return null;
+  // A duration has a decimal point in every locale.
+  if (number.digits.includes(":")) return null;
+  if (number.decimalSeparator === "." || number.groupSeparator === ",") return ".";
+  return number.decimalSeparator === "," || number.groupSeparator === "." ? "," : null;
+}
+
+/** Only locales with a decimal comma write `1.250 €` or `R$ 1.250`; prices have two decimals. */
+function findCurrencyEvidence(text: string): DecimalSeparator | null {
+  return /^[-−( ]?(?:(?:R\$|Rp)\s?\d{1,3}\.\d{3}|\d{1,3}\.\d{3}\s?(?:€|₫|kr|EUR))/.test(text)
+    ? ","
+    : null;
+}
+
+/** Returns `undefined` without evidence and `null` when the evidence conflicts. */
+function weighEvidence<Choice>(
+  { rows }: ParsedTable,
+  columnIndex: number | null,
+  findEvidence: (text: string) => Choice | null,
+): Choice | null | undefined {
+  const evidence: Choice[] = [];
+  for (
+    let rowIndex = 0;
+    rowIndex < rows.length && evidence.length < MAX_EVIDENCE_COUNT;
+    rowIndex++
+  ) {
+    const row = rows[rowIndex];
+    const lastIndex = columnIndex ?? row.length - 1;
+    for (let index = columnIndex ?? 0; index <= lastIndex; index++) {
+      const choice = row[index] ? findEvidence(row[index]) : null;
+      if (choice) evidence.push(choice);
+    }
+  }
+  if (evidence.length === 0) return undefined;
+  const minCount = evidence.length * (columnIndex === null ? MIN_SHEET_MAJORITY_RATIO : 1);
+  const isMajority = (choice: Choice): boolean =>
+    evidence.filter((item) => item === choice).length >= minCount;
+  return [...new Set(evidence)].find(isMajority) ?? null;
+}
+
+function inferChoice<Choice>(
+  table: ParsedTable,
+  columnIndex: number | null,
+  name: string,
+  findEvidence: (text: string) => Choice | null,
+): Choice | null | undefined {
+  return memoizeResult(table, `${name} ${columnIndex}`, () => {
+    const choice = weighEvidence(table, columnIndex, findEvidence);
+    const needsSheet = choice === undefined && columnIndex !== null && table.columnCount > 1;
+    return needsSheet ? inferChoice(table, null, name, findEvidence) : choice;
+  });
+}
+
+function inferDecimalSeparator(
+  table: ParsedTable,
+  columnIndex: number | null,
+): DecimalSeparator | null {
+  const separator = inferChoice(table, columnIndex, "separator", findSeparatorEvidence);
+  if (separator !== undefined) return separator;
+  return memoizeResult(
+    table,
+    `currency ${columnIndex}`,
+    () => weighEvidence(table, columnIndex, findCurrencyEvidence) ?? ".",
+  );
+}
+
+/** A `columnIndex` of `null` gives the locale of the whole sheet. */
+export function getTableLocale(
+  table: ParsedTable,
+  columnIndex: number | null,
+  { decimalSeparator, dateOrder }: ReadOptions,
+): CellLocale {
+  return {
+    getDecimalSeparator: () => (decimalSeparator ??= inferDecimalSeparator(table, columnIndex)),
+    getDateOrder: () =>
+      (dateOrder ??= inferChoice(table, columnIndex, "order", findDateOrderEvidence) ?? null),
+  };
+}
+
+/** The locale of JSON and typed values: a point, and the date order that `getTexts` proves. */
+export function getValueLocale(
+  getTexts: () => unknown[],
+  { decimalSeparator, dateOrder }: Partial<ReadOptions> = {},
+): CellLocale {
+  const inferDateOrder = (): DateOrder | null => {
+    const rows = getTexts().flatMap((text) => (typeof text === "string" ? [[text]] : []));
+    return weighEvidence({ type: "table", rows, columnCount: 1 }, 0, findDateOrderEvidence) ?? null;
+  };
+  return {
+    getDecimalSeparator: () => decimalSeparator ?? ".",
+    getDateOrder: () => dateOrder ?? memoizeResult(getTexts, "order", inferDateOrder),
+  };
+}

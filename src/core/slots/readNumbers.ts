@@ -1,0 +1,135 @@
+/** Reads the numbers of a selection in one pass, checks that they share a unit and finds their format. */
+import { getCellText } from "./cellText";
+import { addToProfile, createProfile, type NumberProfile } from "./numberProfile";
+import { isDuration, type ParsedNumber, parseNumber } from "./parseNumber";
+import { describeCell, readCellText, type Selection } from "./selection";
+import { SlotError } from "./slotIssues";
+
+export type Numbers = {
+  /** One per cell that was read; `NaN` for an empty cell or text. */
+  values: Float64Array;
+  numberCount: number;
+  textCount: number;
+  firstTextIndex: number;
+  profile: NumberProfile;
+};
+
+/** The cell with the largest magnitude among those that write their unit in one way. */
+type UnitExample = { number: ParsedNumber; index: number };
+
+/** The midpoint, as a factor, between reading `26:10` as hours and as minutes. */
+const MINUTE_READING_FACTOR = Math.sqrt(60);
+
+/** The `h` of `1:30 h` adds nothing, whereas the `/km` of a pace does. */
+function getUnit(number: ParsedNumber): string {
+  const { unit } = number.affixes;
+  return isDuration(number) ? unit.replace(/^\w+/, "") : unit;
+}
+
+/** True when `plain`, which has no unit, can be in the unit of `other`, as `6` beside `5.2 km`. */
+function canOmitUnit(plain: ParsedNumber, other: ParsedNumber): boolean {
+  if (other.affixes.unit === "%") return Math.abs(plain.value) <= 1;
+  // Beside distances, `5k` is not five thousand.
+  return plain.affixes.exponent === 0 || other.affixes.isCurrency;
+}
+
+export function haveSameUnit(first: ParsedNumber, second: ParsedNumber): boolean {
+  if (first.value === 0 || second.value === 0) return true;
+  if (isDuration(first) !== isDuration(second)) return false;
+  const [firstUnit, secondUnit] = [getUnit(first), getUnit(second)];
+  if (firstUnit === secondUnit) return true;
+  if (firstUnit === "") return canOmitUnit(first, second);
+  return secondUnit === "" && canOmitUnit(second, first);
+}
+
+function checkUnit(
+  selection: Selection,
+  examples: UnitExample[],
+  number: ParsedNumber,
+  index: number,
+): void {
+  const { unit, exponent } = number.affixes;
+  let exampleIndex = 0;
+  for (; exampleIndex < examples.length; exampleIndex++) {
+    const { affixes, notation, value } = examples[exampleIndex].number;
+    if (affixes.unit !== unit || affixes.exponent !== exponent || notation !== number.notation)
+      continue;
+    if (Math.abs(number.value) <= Math.abs(value)) return;
+    break;
+  }
+  for (const example of examples) {
+    if (haveSameUnit(example.number, number)) continue;
+    const message = `The units differ: ${describeCell(selection, example.index)}, but ${describeCell(selection, index)}.`;
+    throw new SlotError("mixed-units", message);
+  }
+  examples[exampleIndex] = { number, index };
+}
+
+/** True when `shortDays`, read from two fields as hours, is nearer to `longDays` as minutes. */
+export function isMinuteReading(shortDays: number, longDays: number): boolean {
+  return longDays > 0 && shortDays > longDays * MINUTE_READING_FACTOR;
+}
+
+/** Rereads the `45:30` of a column that also has `1:02:15` as minutes and seconds. */
+function alignDurations({ values, numberCount, profile }: Numbers, shortOffsets: number[]): void {
+  const total = values.reduce((sum, value) => sum + Math.abs(value || 0), 0);
+  const shortTotal = shortOffsets.reduce((sum, offset) => sum + Math.abs(values[offset]), 0);
+  const longMean = (total - shortTotal) / (numberCount - shortOffsets.length);
+  if (
+    profile.notations.has("m:ss") ||
+    isMinuteReading(shortTotal / shortOffsets.length, longMean)
+  ) {
+    for (const offset of shortOffsets) values[offset] /= 60;
+  }
+}
+
+function readNumber(selection: Selection, index: number, text: string): ParsedNumber | null {
+  const { getDecimalSeparator } = selection.locale;
+  const number = parseNumber(text, getDecimalSeparator);
+  const isAmbiguous =
+    number === "ambiguous" ||
+    (selection.origin === "json" &&
+      number?.decimalSeparator === "," &&
+      getDecimalSeparator() !== ",");
+  if (!isAmbiguous) return number;
+  const message = `${describeCell(selection, index)}. Choose whether decimals follow a point or a comma.`;
+  throw new SlotError("ambiguous-number", message);
+}
+
+/**
+ * Reads the cells from `startIndex` up to but not including `endIndex`. Throws a SlotError for a
+ * formula error, an ambiguous number or a second unit.
+ */
+export function readNumbers(selection: Selection, startIndex: number, endIndex: number): Numbers {
+  const values = new Float64Array(endIndex - startIndex).fill(NaN);
+  const profile = createProfile(selection.origin === "sheet");
+  const numbers: Numbers = { values, numberCount: 0, textCount: 0, firstTextIndex: -1, profile };
+  const shortDurationOffsets: number[] = [];
+  const examples: UnitExample[] = [];
+
+  for (let index = startIndex; index < endIndex; index++) {
+    const cell = selection.cells[index];
+    if (typeof cell === "number" && Number.isFinite(cell)) {
+      values[index - startIndex] = cell;
+      numbers.numberCount++;
+      continue;
+    }
+    const text = getCellText(cell);
+    if (text === "") continue;
+    const number = readNumber(selection, index, text);
+    if (!number) {
+      readCellText(selection, index);
+      if (numbers.textCount++ === 0) numbers.firstTextIndex = index;
+      continue;
+    }
+    values[index - startIndex] = number.value;
+    numbers.numberCount++;
+    addToProfile(profile, number);
+    if (number.notation === "h:mm") shortDurationOffsets.push(index - startIndex);
+    if (number.value !== 0) checkUnit(selection, examples, number, index);
+  }
+  if (shortDurationOffsets.length > 0 && shortDurationOffsets.length < numbers.numberCount) {
+    alignDurations(numbers, shortDurationOffsets);
+  }
+  return numbers;
+}

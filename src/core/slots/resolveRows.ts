@@ -1,0 +1,133 @@
+/** Resolves list and series slots: the row window, and the rows that paired slots share. */
+import type { Slot } from "../schema/slot";
+import { checkNumberCount, createEmptyError, findEndIndexes, readAllNumbers } from "./aggregates";
+import { type Cell, getCellText, isFilled, isFormulaError } from "./cellText";
+import { memoizeResult } from "./memoize";
+import { parseNumber } from "./parseNumber";
+import { readNumbers } from "./readNumbers";
+import type { ResolvedList, ResolvedSeries } from "./resolvedSlot";
+import { resolveCellText } from "./resolveText";
+import type { Selection } from "./selection";
+import { getNumberFormat, scaleValue } from "./slotFormat";
+import { catchSlotError, limitLength, SlotError, type SlotIssue } from "./slotIssues";
+
+/** The rows that the leading slot of a group chose. */
+export type SharedRows = Pick<ResolvedList, "rowIndexes" | "totalRowCount">;
+
+const MAX_ROW_COUNT = 50;
+const MAX_ITEM_LENGTH = 500;
+
+/** A single cell, like a typed value, holds one item per line. */
+function splitLines(selection: Selection): Selection {
+  const [cell] = selection.cells;
+  if (selection.isColumn || typeof cell !== "string") return selection;
+  return memoizeResult(selection, "lines", () => ({
+    ...selection,
+    cells: cell.split("\n"),
+    getCellName: (index) => (selection.origin === "typed" ? `Line ${index + 1}` : selection.name),
+  }));
+}
+
+export function resolveList(slot: Slot, source: Selection, sharedRows?: SharedRows): ResolvedList {
+  const selection = splitLines(source);
+  const end = slot.rowWindow ?? "first";
+  const { rowIndexes, totalRowCount } =
+    sharedRows ??
+    memoizeResult(selection, `list ${end}`, () => ({
+      rowIndexes: findEndIndexes(selection, end, MAX_ROW_COUNT),
+      totalRowCount: selection.cells.filter(isFilled).length,
+    }));
+  if (rowIndexes.length === 0) throw createEmptyError(selection);
+  const key = `items ${slot.scaleFactor} ${rowIndexes} ${slot.format}`;
+  const value = memoizeResult(selection, key, () =>
+    rowIndexes.map((index) =>
+      limitLength(resolveCellText(slot, selection, index), MAX_ITEM_LENGTH),
+    ),
+  );
+  return { kind: "list", value, rowIndexes, totalRowCount };
+}
+
+/** Returns `NaN` for a cell that occupies a row of a series but cannot be read, `null` for text. */
+function readLeniently(cell: Cell, { locale }: Selection): number | null {
+  const text = getCellText(cell);
+  const number = parseNumber(text, locale.getDecimalSeparator);
+  if (number === null) return isFormulaError(text) ? NaN : null;
+  return number === "ambiguous" ? NaN : number.value;
+}
+
+/** Totals the rows outside the window. A fault among them does not affect the rows that are shown. */
+function summarizeOmittedRows(
+  selection: Selection,
+  startIndex: number,
+  endIndex: number,
+): { rowCount: number; positiveSum: number; negativeSum: number } {
+  const summary = { rowCount: 0, positiveSum: 0, negativeSum: 0 };
+  if (endIndex - startIndex === selection.cells.length) return summary;
+  const numbers = catchSlotError(() => readAllNumbers(selection));
+  const values =
+    numbers instanceof SlotError
+      ? selection.cells.map((cell) => readLeniently(cell, selection) ?? NaN)
+      : numbers.values;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
+    if (Number.isNaN(value) || (index >= startIndex && index < endIndex)) continue;
+    summary.rowCount++;
+    if (value > 0) summary.positiveSum += value;
+    else summary.negativeSum += value;
+  }
+  return summary;
+}
+
+/** Returns the start index and the exclusive end index of the cells that hold a series' window. */
+function findSeriesRange(selection: Selection, end: "first" | "last"): [number, number] {
+  return memoizeResult(selection, `range ${end}`, () => {
+    const isRow = (cell: Cell): boolean =>
+      isFilled(cell) && readLeniently(cell, selection) !== null;
+    const indexes = findEndIndexes(selection, end, MAX_ROW_COUNT, isRow);
+    if (indexes.length < MAX_ROW_COUNT) return [0, selection.cells.length];
+    return end === "first"
+      ? [0, indexes[MAX_ROW_COUNT - 1] + 1]
+      : [indexes[0], selection.cells.length];
+  });
+}
+
+export function resolveSeries(
+  slot: Slot,
+  source: Selection,
+  sharedRows?: SharedRows,
+): { resolvedSlot: ResolvedSeries; notice?: SlotIssue } {
+  const selection = splitLines(source);
+  const [startIndex, endIndex] = sharedRows
+    ? [sharedRows.rowIndexes[0], Math.max(...sharedRows.rowIndexes) + 1]
+    : findSeriesRange(selection, slot.rowWindow ?? "last");
+  const { numbers, ownIndexes, omitted } = memoizeResult(
+    selection,
+    `series ${startIndex} ${endIndex}`,
+    () => {
+      const numbers = readNumbers(selection, startIndex, endIndex);
+      const ownIndexes: number[] = [];
+      numbers.values.forEach((value, offset) => {
+        if (!Number.isNaN(value)) ownIndexes.push(startIndex + offset);
+      });
+      return {
+        numbers,
+        ownIndexes,
+        omitted: summarizeOmittedRows(selection, startIndex, endIndex),
+      };
+    },
+  );
+  const notice = checkNumberCount(selection, numbers);
+  const getValue = (index: number): number => numbers.values[index - startIndex];
+  const rowIndexes =
+    sharedRows?.rowIndexes.filter((index) => !Number.isNaN(getValue(index))) ?? ownIndexes;
+  const isNegated = (slot.scaleFactor ?? 1) < 0;
+  const resolvedSlot: ResolvedSeries = {
+    kind: "series",
+    value: rowIndexes.map((index) => scaleValue(getValue(index), slot)),
+    rowIndexes,
+    totalRowCount: ownIndexes.length + omitted.rowCount,
+    omittedPositiveSum: scaleValue(isNegated ? omitted.negativeSum : omitted.positiveSum, slot),
+    numberFormat: getNumberFormat(slot, numbers.profile),
+  };
+  return { resolvedSlot, notice };
+}

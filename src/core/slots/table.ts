@@ -1,0 +1,70 @@
+/** The structure of a sheet: its header, the rows that hold data, and its named values. */
+import type { ReadOptions } from "../schema/connection";
+import type { ParsedTable } from "../sources/parseSnapshot";
+import type { CellAddress } from "./a1Notation";
+import { isFilled } from "./cellText";
+import { inferHeaderRowIndex } from "./headerRow";
+import { memoizeResult } from "./memoize";
+import { findTotalsRows, type TotalsRows } from "./totalsRows";
+
+type TableBody = {
+  /** The first non-empty row below the header. */
+  firstRowIndex: number;
+  totalsRows: TotalsRows;
+  /** The totals rows, and repetitions of the header. */
+  excludedRowIndexes: number[];
+};
+
+/** Returns -1 for a sheet without a header. */
+export function getHeaderRowIndex(table: ParsedTable, readOptions: ReadOptions): number {
+  const headerRowIndex =
+    readOptions.headerRowIndex ?? memoizeResult(table, "header", () => inferHeaderRowIndex(table));
+  return Math.max(-1, headerRowIndex);
+}
+
+/** A log that is kept in blocks, such as one per month, repeats its header. */
+function findRepeatedHeaders({ rows }: ParsedTable, headerRowIndex: number): number[] {
+  const header = rows[headerRowIndex] ?? [];
+  const rowIndexes: number[] = [];
+  if (header.filter(isFilled).length < 2) return rowIndexes;
+  for (let rowIndex = headerRowIndex + 1; rowIndex < rows.length; rowIndex++) {
+    const row = rows[rowIndex];
+    if (row[0] === header[0] && header.every((text, index) => text === row[index])) {
+      rowIndexes.push(rowIndex);
+    }
+  }
+  return rowIndexes;
+}
+
+export function getTableBody(table: ParsedTable, readOptions: ReadOptions): TableBody {
+  const headerRowIndex = getHeaderRowIndex(table, readOptions);
+  const key = `body ${headerRowIndex} ${readOptions.hasTotalsRow} ${readOptions.decimalSeparator}`;
+  return memoizeResult(table, key, () => {
+    let firstRowIndex = headerRowIndex + 1;
+    while (table.rows[firstRowIndex]?.some(isFilled) === false) firstRowIndex++;
+    const totalsRows = findTotalsRows(table, firstRowIndex, readOptions);
+    const repeatedHeaders = findRepeatedHeaders(table, headerRowIndex);
+    return {
+      firstRowIndex,
+      totalsRows,
+      excludedRowIndexes: [...totalsRows.rowIndexes, ...repeatedHeaders],
+    };
+  });
+}
+
+function normalizeName(text: string): string {
+  const name = text.trim().toLowerCase();
+  return name.endsWith(":") ? name.slice(0, -1).trimEnd() : name;
+}
+
+/** Returns the cell to the right of the first cell whose text is `name`. */
+export function findFixedCell(table: ParsedTable, name: string): CellAddress | null {
+  const normalizedName = normalizeName(name);
+  if (normalizedName === "") return null;
+  const isName = (text: string): boolean => normalizeName(text) === normalizedName;
+  for (let rowIndex = 0; rowIndex < table.rows.length; rowIndex++) {
+    const columnIndex = table.rows[rowIndex].findIndex(isName);
+    if (columnIndex >= 0) return { rowIndex, columnIndex: columnIndex + 1 };
+  }
+  return null;
+}
