@@ -2,6 +2,7 @@
 import { createTheme, type Theme } from "../appearance/theme";
 import { buildCanvasTree } from "../canvas/buildCanvasTree";
 import { drawsOwnTitle, getCanvasDocument } from "../canvas/canvasDocument";
+import { getFrameDesign } from "../canvas/frameDesign";
 import { createEmptyState } from "../layouts/elements";
 import { LAYOUT_BUILDERS } from "../layouts/layoutBuilders";
 import { buildDisplayList } from "../render/buildDisplayList";
@@ -35,8 +36,8 @@ export function renderDesign(
 ): DisplayList {
   const { design, isStale } = content;
   const { layoutId, hideTitle } = design;
-  const theme = createTheme(design);
   const canvas = layoutId === "custom" ? getCanvasDocument(design) : null;
+  const theme = createTheme(canvas ? getFrameDesign(canvas, content, now) : design);
   const body: LayoutNode = canvas
     ? buildCanvasTree(canvas, content, { size, now })
     : {

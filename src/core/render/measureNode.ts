@@ -38,7 +38,9 @@ function measureBar(node: BarNode, available: Dimensions): LayoutBox {
     node.thickness ?? node[axis] ?? DEFAULT_BAR_THICKNESS,
     available[axis],
   );
-  const { width, height } = { ...available, [axis]: thickness };
+  const [width, height] = node.isVertical
+    ? [thickness, available.height]
+    : [available.width, thickness];
   return createLeafBox({ width, height }, (frame) =>
     drawBar(node, centerFrame(frame, width, height)),
   );

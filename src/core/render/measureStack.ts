@@ -25,14 +25,18 @@ function sumLengths(items: Item[], axis: Axis): number {
   return items.reduce((sum, { box }) => sum + box[axis], 0);
 }
 
-/** Removes optional items, last first, until the rest fit. An item that fills the axis can shrink. */
-function removeOverflowingItems(items: Item[], axis: Axis, length: number, gap: number): void {
+/** Omits optional items until the rest fit. Any other item that fills the axis can shrink. */
+function omitOverflowingItems(stack: StackNode, items: Item[], axis: Axis, length: number): Item[] {
+  const { gap = 0, omitsFromStart } = stack;
   const getRequiredLength = ({ node, box }: Item): number =>
     gap + (box[axis] < length || node.isOptional ? box[axis] : 0);
   let overflow = items.reduce((sum, item) => sum + getRequiredLength(item), -gap - length);
-  for (let index = items.length - 1; index >= 0 && overflow > FIT_TOLERANCE; index -= 1) {
-    if (items[index].node.isOptional) overflow -= getRequiredLength(items.splice(index, 1)[0]);
-  }
+  const keepItem = (item: Item): boolean => {
+    if (!item.node.isOptional || overflow <= FIT_TOLERANCE) return true;
+    overflow -= getRequiredLength(item);
+    return false;
+  };
+  return omitsFromStart ? items.filter(keepItem) : items.reverse().filter(keepItem).reverse();
 }
 
 /**
@@ -45,11 +49,11 @@ function measureItems(
   inner: Dimensions,
   measureNode: MeasureNode,
 ): { items: Item[]; gap: number } {
-  const items = stack.children.map((node) => {
+  const allItems = stack.children.map((node) => {
     const flex = node.flex ?? (node.type === "spacer" && node[axis] === undefined ? 1 : 0);
     return { node, flex, box: flex > 0 ? EMPTY_BOX : measureNode(node, inner) };
   });
-  removeOverflowingItems(items, axis, inner[axis], stack.gap ?? 0);
+  const items = omitOverflowingItems(stack, allItems, axis, inner[axis]);
   const gapCount = Math.max(0, items.length - 1);
   const gap = gapCount && Math.min(stack.gap ?? 0, inner[axis] / gapCount);
 

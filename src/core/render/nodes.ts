@@ -36,6 +36,8 @@ export type StackNode = BaseNode & {
   alignment?: Alignment | "stretch" | "baseline";
   /** Main axis. */
   distribution?: Alignment | "space-between" | "space-evenly";
+  /** Omits optional children first to last, so that a list of the latest rows loses its oldest. */
+  omitsFromStart?: boolean;
   background?: Paint;
   border?: Paint;
   cornerRadius?: number;
