@@ -1,0 +1,8 @@
+/** The react-redux hooks, typed for this store. */
+import { useDispatch, useSelector } from "react-redux";
+
+import type { RootState } from "./rootReducer";
+import type { AppDispatch } from "./thunkTypes";
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
