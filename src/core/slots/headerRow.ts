@@ -24,7 +24,7 @@ const MAX_TITLE_ROW_COUNT = 3;
 const HEADER_WORD_PATTERN =
   /^(?:(?:item|name|task|title|date|day|month|value|amount|cost|price|score|count|metric|step|note|weight|distance|label|state|quote|to-?do|description)s?|status|category|qty|quantity|km|timestamp|datum|betrag|posten)(?: \(.{1,8}\))?$/i;
 
-function classifyCell(text: string): CellType {
+export function classifyCell(text: string): CellType {
   if (text === "") return "empty";
   if (/^(?:true|false)$/i.test(text)) return "checkbox";
   if (isFormulaError(text) || parseNumberWith(text, ".")) return "number";

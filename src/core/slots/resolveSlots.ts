@@ -1,4 +1,5 @@
 /** Resolves a design's slots: pairs their rows, and falls back to last good values. */
+import type { Connection } from "../schema/connection";
 import type { Slot } from "../schema/slot";
 import { hashText } from "./hashText";
 import type { LastGoodValues } from "./lastGoodValues";
@@ -9,7 +10,7 @@ import { isBadResponse, type SlotIssue } from "./slotIssues";
 
 export type { SlotData };
 
-export type SlotResolution = {
+type SlotResolution = {
   resolvedSlots: ResolvedSlots;
   slotIssues: Record<string, SlotIssue>;
   /** To store and pass to the next call; it has entries only for the bound slots of this one. */
@@ -20,84 +21,102 @@ export type SlotResolution = {
   updatedAt: string | null;
 };
 
-type Member = { slot: Slot; data: SlotData | undefined };
-type Outcome = SlotResult & { isStale: boolean; lastGoodValue?: LastGoodValues[string] };
+type Outcome = SlotResult & { key: string; isStale?: boolean; entry?: LastGoodValues[string] };
 
 const DEFAULT_ROW_GROUPS = [["values", "labels"]];
 
-/** Partitions `members`; the one that chooses a group's rows, a series if there is one, comes first. */
-function groupMembers(members: Member[], rowGroups: string[][]): Member[][] {
-  let groups = members.map((member) => [member]);
+/** Partitions `slots`. The slot that chooses a group's rows, a series if there is one, comes first. */
+function groupSlots(slots: readonly Slot[], rowGroups: string[][]): Slot[][] {
+  let groups = slots.map((slot) => [slot]);
   for (const keys of rowGroups) {
     const pairedGroups = keys.flatMap((key) =>
       groups.filter((group) =>
-        group.some(
-          ({ slot }) => slot.key === key && (slot.kind === "list" || slot.kind === "series"),
-        ),
+        group.some((slot) => slot.key === key && (slot.kind === "list" || slot.kind === "series")),
       ),
     );
-    const paired = [...new Set(pairedGroups)].flat();
+    const pairedSlots = [...new Set(pairedGroups)].flat();
     groups = groups.filter((group) => !pairedGroups.includes(group));
     groups.push(
-      ["series", "list"].flatMap((kind) => paired.filter(({ slot }) => slot.kind === kind)),
+      ["series", "list"].flatMap((kind) => pairedSlots.filter((slot) => slot.kind === kind)),
     );
   }
   return groups;
 }
 
-function hashBindings(group: Member[]): string {
-  const bindings = group.map(({ slot, data }) => {
-    const { kind, source, format, target, aggregate, rowWindow, scaleFactor } = slot;
-    const options = [kind, source, format, target, aggregate, rowWindow, scaleFactor];
-    if (!data) return [options, slot.typedValue];
-    const { id, revision, headerRowIndex, hasTotalsRow, decimalSeparator, dateOrder } =
-      data.connection;
-    const readOptions = [headerRowIndex, hasTotalsRow, decimalSeparator, dateOrder];
-    return [options, slot.selector, slot.targetSelector, id, revision, readOptions];
-  });
-  return hashText(JSON.stringify(bindings));
+function getConnectionId({ source, connectionId }: Slot): string | null {
+  return source === "typed" ? null : connectionId;
 }
 
-function resolveCurrentValues(group: Member[]): SlotResult[] {
-  let sharedRows: SharedRows | undefined;
-  return group.map(({ slot, data }) => {
-    const result = resolveSlot(slot, data, sharedRows);
-    const { resolvedSlot } = result;
-    if ("rowIndexes" in resolvedSlot && resolvedSlot.value) sharedRows ??= resolvedSlot;
-    return result;
-  });
+function findSharedRows(outcomes: Outcome[]): SharedRows | undefined {
+  for (const { resolvedSlot } of outcomes) {
+    if ("rowIndexes" in resolvedSlot && resolvedSlot.value) return resolvedSlot;
+  }
+  return undefined;
 }
 
-/** The slots of a group fall back together, so that no label is shown beside another row's value. */
-function resolveGroup(group: Member[], lastGoodValues: LastGoodValues): Outcome[] {
-  const results = resolveCurrentValues(group);
-  const boundData = group.flatMap(({ data }) => data ?? []);
-  if (boundData.length === 0) return results.map((result) => ({ ...result, isStale: false }));
+function hashBindings(slots: Slot[], connection: Connection, sharedRows?: SharedRows): string {
+  const { id, revision, headerRowIndex, hasTotalsRow, decimalSeparator, dateOrder } = connection;
+  const bindings = slots.map((slot) => [
+    [slot.kind, slot.source, slot.selector, slot.aggregate, slot.rowWindow],
+    [slot.format, slot.scaleFactor, slot.target, slot.targetSelector],
+  ]);
+  const readOptions = [headerRowIndex, hasTotalsRow, decimalSeparator, dateOrder];
+  return hashText(JSON.stringify([id, revision, readOptions, bindings, sharedRows?.rowIndexes]));
+}
 
-  const bindingHash = hashBindings(group);
-  const fetchTimes = boundData.flatMap(({ snapshot }) => snapshot?.fetchedAt ?? []).sort();
-  const hasBadResponse = results.some(({ issue }) => isBadResponse(issue));
-  if (!hasBadResponse && fetchTimes.length === boundData.length) {
-    const fields = { bindingHash, fetchedAt: fetchTimes[0], isStale: false };
-    return results.map((result) => ({
-      ...result,
-      isStale: false,
-      lastGoodValue: { ...fields, resolvedSlot: result.resolvedSlot },
+/** Resolves the paired slots of one connection. They fall back together or not at all. */
+function resolveTogether(
+  slots: Slot[],
+  data: SlotData | undefined,
+  lastGoodValues: LastGoodValues,
+  sharedRows?: SharedRows,
+): Outcome[] {
+  const outcomes: Outcome[] = [];
+  for (const slot of slots) {
+    outcomes.push({
+      key: slot.key,
+      ...resolveSlot(slot, data, sharedRows ?? findSharedRows(outcomes)),
+    });
+  }
+  if (!data) return outcomes;
+
+  const bindingHash = hashBindings(slots, data.connection, sharedRows);
+  const hasFailed = data.connection.lastStatus === "error";
+  const hasBadResponse = outcomes.some(({ issue }) => isBadResponse(issue));
+  if (data.snapshot && !hasBadResponse) {
+    const fields = { bindingHash, fetchedAt: data.snapshot.fetchedAt, isStale: false };
+    return outcomes.map((outcome) => ({
+      ...outcome,
+      isStale: hasFailed,
+      entry: { ...fields, resolvedSlot: outcome.resolvedSlot },
     }));
   }
-
-  const entries = group.map(({ slot }) => lastGoodValues[slot.key]);
-  const canFallBack = entries.every((entry) => entry?.bindingHash === bindingHash);
-  return results.map((result, index) => {
-    if (!canFallBack) return { ...result, isStale: hasBadResponse };
-    const { resolvedSlot } = entries[index];
-    const isStale = hasBadResponse || entries[index].isStale;
-    let { issue } = result;
-    if (issue && isBadResponse(issue) && resolvedSlot.value !== null) {
-      issue = { ...issue, message: `${issue.message} Showing the last good value.` };
-    }
-    return { resolvedSlot, issue, isStale, lastGoodValue: { ...entries[index], isStale } };
+  if (slots.some(({ key }) => lastGoodValues[key]?.bindingHash !== bindingHash)) {
+    return outcomes.map((outcome) => ({ ...outcome, isStale: hasFailed || hasBadResponse }));
+  }
+  return outcomes.map(({ key, issue }) => {
+    const entry = {
+      ...lastGoodValues[key],
+      isStale: lastGoodValues[key].isStale || hasBadResponse,
+    };
+    const isReplaced = isBadResponse(issue) && entry.resolvedSlot.value !== null;
+    const note = isReplaced ? " Showing the last good value." : "";
+    return {
+      key,
+      resolvedSlot: entry.resolvedSlot,
+      issue: issue && { ...issue, message: issue.message + note },
+      isStale: hasFailed || entry.isStale,
+      entry,
+    };
   });
+}
+
+function indexByKey<Value>(
+  outcomes: Outcome[],
+  getValue: (outcome: Outcome) => Value | null | undefined,
+): Record<string, Value> {
+  const entries = outcomes.map((outcome) => [outcome.key, getValue(outcome)]);
+  return Object.fromEntries(entries.filter(([, value]) => value));
 }
 
 /**
@@ -110,33 +129,22 @@ export function resolveSlots(
   lastGoodValues: LastGoodValues,
   rowGroups: string[][] = DEFAULT_ROW_GROUPS,
 ): SlotResolution {
-  const members = slots.map((slot) => ({
-    slot,
-    data: slot.source !== "typed" && slot.connectionId ? getSlotData(slot.connectionId) : undefined,
-  }));
-  const outcomes = groupMembers(members, rowGroups).flatMap((group) =>
-    resolveGroup(group, lastGoodValues).map((outcome, index) => ({
-      key: group[index].slot.key,
-      outcome,
-    })),
-  );
-  const collect = <Value>(
-    getValue: (outcome: Outcome) => Value | null | undefined,
-  ): Record<string, Value> =>
-    Object.fromEntries(
-      outcomes.flatMap(({ key, outcome }) => {
-        const value = getValue(outcome);
-        return value ? [[key, value]] : [];
-      }),
-    );
+  const outcomes = groupSlots(slots, rowGroups).flatMap((group) => {
+    const groupOutcomes: Outcome[] = [];
+    for (const connectionId of new Set(group.map(getConnectionId))) {
+      const members = group.filter((slot) => getConnectionId(slot) === connectionId);
+      const data = connectionId ? getSlotData(connectionId) : undefined;
+      groupOutcomes.push(
+        ...resolveTogether(members, data, lastGoodValues, findSharedRows(groupOutcomes)),
+      );
+    }
+    return groupOutcomes;
+  });
   return {
-    resolvedSlots: collect((outcome) => outcome.resolvedSlot),
-    slotIssues: collect((outcome) => outcome.issue),
-    lastGoodValues: collect((outcome) => outcome.lastGoodValue),
-    isStale:
-      outcomes.some(({ outcome }) => outcome.isStale) ||
-      members.some(({ data }) => data?.connection.lastStatus === "error"),
-    updatedAt:
-      outcomes.flatMap(({ outcome }) => outcome.lastGoodValue?.fetchedAt ?? []).sort()[0] ?? null,
+    resolvedSlots: indexByKey(outcomes, (outcome) => outcome.resolvedSlot),
+    slotIssues: indexByKey(outcomes, (outcome) => outcome.issue),
+    lastGoodValues: indexByKey(outcomes, (outcome) => outcome.entry),
+    isStale: outcomes.some((outcome) => outcome.isStale),
+    updatedAt: outcomes.flatMap(({ entry }) => entry?.fetchedAt ?? []).sort()[0] ?? null,
   };
 }
