@@ -13,7 +13,7 @@ import { SCENES } from "./scenes/scenes";
 
 const OUTPUT_DIRECTORY = "assets/scenes";
 const FULL_FORMAT: ImageFormat = { sizePx: 1100, maxBytes: 115_000 };
-const TILE_FORMAT: ImageFormat = { sizePx: 440, maxBytes: 22_000 };
+const TILE_FORMAT: ImageFormat = { sizePx: 440, maxBytes: 26_000 };
 
 async function writeScene(id: string): Promise<void> {
   const background = findBackground(id);
