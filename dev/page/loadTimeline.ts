@@ -1,9 +1,10 @@
 /** Stands in for the widget extension: it reads only the fake App Group and the fake keychain. */
 import { Asset } from "expo-asset";
+import uniqueId from "lodash/uniqueId";
 
 import { SCENE_ASSETS } from "../../src/catalog/sceneAssets.generated";
 import { getPhotoPath } from "../../src/core/refresh/appGroupFiles";
-import type { DisplayList } from "../../src/core/render/displayList";
+import type { DisplayList, ImageReference } from "../../src/core/render/displayList";
 import { renderSvg } from "../../src/core/render/renderSvg";
 import { getWidgetDimensions } from "../../src/core/render/widgetDimensions";
 import { buildTimeline } from "../../src/core/timeline/buildTimeline";
@@ -31,9 +32,11 @@ async function drawDisplayList(displayList: DisplayList): Promise<string> {
       await timelineHost.readFile(getPhotoPath(primitive.file.name)),
     );
   }
-  return renderSvg(displayList, ({ kind, name }) =>
-    kind === "scene" ? Asset.fromModule(SCENE_ASSETS[name].full).uri : (photoUrls.get(name) ?? ""),
-  );
+  const getImageHref = ({ kind, name }: ImageReference): string => {
+    const source = kind === "scene" ? SCENE_ASSETS[name]?.full : undefined;
+    return source ? Asset.fromModule(source).uri : (photoUrls.get(name) ?? "");
+  };
+  return renderSvg(displayList, getImageHref, uniqueId("widget"));
 }
 
 export async function loadTimeline(

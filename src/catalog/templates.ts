@@ -2,6 +2,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import compact from "lodash/compact";
 import kebabCase from "lodash/kebabCase";
+import keyBy from "lodash/keyBy";
 import unzip from "lodash/unzip";
 
 import { PALETTE_COLORS } from "../core/appearance/palettes";
@@ -73,9 +74,8 @@ export function createTemplateDesign(template: Template, size: WidgetSize, now: 
   });
 }
 
-/** Returns the small drafts of the templates with `templateIds`, in catalog order. */
+/** Returns a small draft of each template in `templateIds`. */
 export function createSampleDesigns(templateIds: string[], now: number): Design[] {
-  return TEMPLATES.filter(({ id }) => templateIds.includes(id)).map((template) =>
-    createTemplateDesign(template, "small", now),
-  );
+  const templatesById = keyBy(TEMPLATES, "id");
+  return templateIds.map((id) => createTemplateDesign(templatesById[id], "small", now));
 }

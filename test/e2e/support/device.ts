@@ -6,6 +6,13 @@ import { buildSync } from "esbuild";
 
 import type { Connection, Snapshot } from "../../../src/core/schema/connection";
 import type { Design } from "../../../src/core/schema/design";
+import {
+  encodeRecord,
+  getRecordId,
+  getRecordKey,
+  type RecordData,
+  type RecordKind,
+} from "../../../src/storage/records";
 import type { DeviceCommands } from "./pageScript";
 
 const PAGE_SCRIPT = buildSync({
@@ -23,8 +30,8 @@ type SeedRecords = {
   nonStarterSavedCount?: number;
 };
 
-function createRecordEntry(kind: string, id: string, data: unknown) {
-  return [`inlay/${kind}/${id}`, JSON.stringify({ version: 1, data })];
+function createRecordEntry<Kind extends RecordKind>(kind: Kind, data: RecordData[Kind]) {
+  return [getRecordKey(kind, getRecordId(kind, data)), encodeRecord(kind, data)];
 }
 
 async function emulateSafeArea(page: Page) {
@@ -70,16 +77,12 @@ export async function createDevice(page: Page) {
     nonStarterSavedCount,
   }: SeedRecords) {
     const entries = [
-      ...designs.map((design) => createRecordEntry("design", design.id, design)),
-      ...connections.map((connection) =>
-        createRecordEntry("connection", connection.id, connection),
-      ),
-      ...snapshots.map((snapshot) =>
-        createRecordEntry("snapshot", snapshot.connectionId, snapshot),
-      ),
+      ...designs.map((design) => createRecordEntry("design", design)),
+      ...connections.map((connection) => createRecordEntry("connection", connection)),
+      ...snapshots.map((snapshot) => createRecordEntry("snapshot", snapshot)),
     ];
     if (nonStarterSavedCount !== undefined) {
-      entries.push(createRecordEntry("counters", "current", { nonStarterSavedCount }));
+      entries.push(createRecordEntry("counters", { nonStarterSavedCount }));
     }
     await writeStore("storage", Object.fromEntries(entries));
     await writeStore("keychain", secrets);

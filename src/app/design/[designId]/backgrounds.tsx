@@ -1,0 +1,1 @@
+export { BackgroundsScreen as default } from "../../../backgrounds/BackgroundsScreen";
