@@ -2,12 +2,12 @@
 import type { DesignColors } from "../schema/design";
 
 export const PALETTE_COLORS = {
-  Paper: { fg: "#16171a", bg: "#ffffff", accent: "#2160f0" },
+  Paper: { fg: "#16171a", bg: "#ffffff", accent: "#1c5be8" },
   Graphite: { fg: "#f7f7f8", bg: "#1c1c1f", accent: "#ffb340" },
   Newsprint: { fg: "#211b16", bg: "#f7f1e5", accent: "#ab3420" },
   Phosphor: { fg: "#e2f7e7", bg: "#0b100d", accent: "#4ee585" },
-  Sunflower: { fg: "#1b1503", bg: "#ffd335", accent: "#9c2a00" },
-  Twilight: { fg: "#ffffff", bg: "#2b238c", accent: "#8fe0ff" },
+  Sunflower: { fg: "#1b1503", bg: "#ffd335", accent: "#a11f05" },
+  Twilight: { fg: "#ffffff", bg: "#221a7d", accent: "#9be4ff" },
   Sage: { fg: "#14261b", bg: "#e2ecdf", accent: "#226b41" },
   Forest: { fg: "#f3f8ec", bg: "#12352a", accent: "#c5ec6d" },
   Blush: { fg: "#38121f", bg: "#fde8e8", accent: "#b81f55" },

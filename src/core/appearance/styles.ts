@@ -51,7 +51,7 @@ export const STYLES: Record<StyleId, Style> = {
     id: "bold",
     name: "Bold",
     fontId: "oswald",
-    colors: PALETTE_COLORS.Cobalt,
+    colors: PALETTE_COLORS.Sunflower,
     photoAccent: "#ffe066",
     valueWeight: "bold",
     labelWeight: "medium",

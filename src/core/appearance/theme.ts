@@ -4,11 +4,11 @@ import { colord } from "colord";
 import type { Paint } from "../render/displayList";
 import type { Design, DesignColors } from "../schema/design";
 import { type Backdrop, getBackdrop } from "./backdrop";
-import { blendColors, getExtremes, isReadable } from "./colorMath";
+import { BLACK, blendColors, getExtremes, isReadable, WHITE } from "./colorMath";
 import { type Style, STYLES } from "./styles";
 
 const SECONDARY_OPACITIES = [0.62, 0.7, 0.8, 0.9];
-const PANEL_OPACITY = 0.08;
+const PANEL_OPACITIES: Record<string, number> = { [BLACK]: 0.1, [WHITE]: 0.06 };
 const IMAGE_PANEL_OPACITY = 0.28;
 /** The strongest tint that the Glass style's glow leaves behind text. */
 const GLOW_OPACITY = 0.24;
@@ -24,6 +24,8 @@ export type Theme = {
   accent: Paint;
   /** The accent where it is readable as text, and `primary` elsewhere. */
   accentText: Paint;
+  /** The color of translucent chart marks. */
+  tintColor: string;
   track: Paint;
   rule: Paint;
   /** A fill that keeps all three text paints readable. */
@@ -31,11 +33,19 @@ export type Theme = {
   glow: Paint;
 };
 
+/** A translucent accent turns gray over a saturated background of the opposite hue. */
+function getTintColor({ fg, bg, accent }: DesignColors): string {
+  const [base, overlay] = [colord(bg).toHsv(), colord(accent).toHsv()];
+  const isOpposite = Math.abs(Math.abs(base.h - overlay.h) - 180) < 55;
+  return isOpposite && base.s * base.v > 2400 ? fg : accent;
+}
+
 export function createTheme(design: Design): Theme {
   const { colors, fontId, styleId } = design;
   const { fg, bg, accent } = colors;
   const backdrop = getBackdrop(design);
   const [deepColor] = getExtremes(bg);
+  const tintColor = getTintColor(colors);
   const backdrops = [...backdrop.colors];
 
   /** Records a tint in `backdrops`, or replaces it with one that can only raise the contrast. */
@@ -47,8 +57,9 @@ export function createTheme(design: Design): Theme {
   }
 
   const imageTint = { color: deepColor, opacity: IMAGE_PANEL_OPACITY };
-  const glow = styleId === "glass" && !backdrop.image ? addTint(accent, GLOW_OPACITY) : imageTint;
-  const panel = backdrop.image ? imageTint : addTint(fg, PANEL_OPACITY);
+  const glow =
+    styleId === "glass" && !backdrop.image ? addTint(tintColor, GLOW_OPACITY) : imageTint;
+  const panel = backdrop.image ? imageTint : addTint(fg, PANEL_OPACITIES[deepColor]);
   const secondaryOpacity = SECONDARY_OPACITIES.find((value) => isReadable(fg, backdrops, value));
   return {
     style: STYLES[styleId],
@@ -59,18 +70,10 @@ export function createTheme(design: Design): Theme {
     secondary: { color: fg, opacity: secondaryOpacity ?? 1 },
     accent: { color: accent, opacity: 1 },
     accentText: { color: isReadable(accent, backdrops) ? accent : fg, opacity: 1 },
-    track: { color: accent, opacity: backdrop.image ? 0.24 : 0.17 },
+    tintColor,
+    track: { color: tintColor, opacity: backdrop.image ? 0.24 : 0.17 },
     rule: { color: fg, opacity: backdrop.image ? 0.24 : 0.14 },
     panel,
     glow,
   };
-}
-
-/** Returns the paint of the chart series at `index`; neighbors differ in hue and in lightness. */
-export function getSeriesPaint({ colors: { fg, bg, accent } }: Theme, index: number): Paint {
-  const hueShifted = colord(accent)
-    .rotate(-24 * index)
-    .toHex();
-  const [overlay, amount] = index % 2 === 1 ? [bg, 0.22 + 0.08 * index] : [fg, 0.16 * index];
-  return { color: index === 0 ? accent : blendColors(hueShifted, overlay, amount), opacity: 1 };
 }

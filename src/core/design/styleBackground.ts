@@ -10,7 +10,7 @@ const PANE_INSET = 6;
 const MIN_PANE_OPACITY = 0.3;
 
 /** Over an image, the pane is the scrim, so the border around it shows the image undimmed. */
-function drawGlassPane({ backdrop, colors, accent, glow }: Theme, frame: Frame): Primitive[] {
+function drawGlassPane({ backdrop, colors, tintColor, glow }: Theme, frame: Frame): Primitive[] {
   const { width, height } = frame;
   const paneFrame = centerFrame(frame, width - 2 * PANE_INSET, height - 2 * PANE_INSET);
   const pane = traceRectangle(paneFrame, WIDGET_CORNER_RADIUS - PANE_INSET);
@@ -23,7 +23,7 @@ function drawGlassPane({ backdrop, colors, accent, glow }: Theme, frame: Frame):
     return [fillPath(pane, paint), edge];
   }
   return [
-    fillFade(traceRectangle(frame), { ...accent, opacity: 0.6 }, [0, 0], [width, height]),
+    fillFade(traceRectangle(frame), { color: tintColor, opacity: 0.6 }, [0, 0], [width, height]),
     fillPath(pane, { color: colors.bg, opacity: 1 }),
     fillFade(pane, glow, [0, 0], [width, height]),
     edge,

@@ -1,4 +1,5 @@
 /** Surrounds a widget's content with the style's margins and title header. */
+import { MIN_TEXT_CONTRAST, raiseContrast } from "../appearance/colorMath";
 import type { Theme } from "../appearance/theme";
 import { createColumn, createLabel, createRow } from "../layouts/elements";
 import { sanitizeText } from "../render/graphemes";
@@ -22,11 +23,12 @@ function buildHeader(theme: Theme, title: string, fontSize: number): LayoutNode 
     case "minimal":
       return createColumn([createTitle({ isTrimmed: true })], { padding });
     case "glass": {
-      const label = createTitle({ paint: primary, alignment: "center", isTrimmed: true });
+      const label = createTitle({ fontWeight: "medium", alignment: "center", isTrimmed: true });
       return createColumn([label], { padding });
     }
     case "bold": {
-      const paint = { color: theme.colors.bg, opacity: 1 };
+      const { fg, bg } = theme.colors;
+      const paint = { color: raiseContrast(bg, [fg], MIN_TEXT_CONTRAST), opacity: 1 };
       const tag = createRow([createTitle({ ...capitals, paint, letterSpacing: 0.05 })], {
         background: primary,
         cornerRadius: 4,
@@ -61,7 +63,7 @@ export function buildStyleFrame(
   const { margin } = theme.style;
   const text = sanitizeText(title);
   const hasHeader = isTitleVisible && text !== "";
-  const [fontSize, headerGap] = size === "large" ? [15, 12] : [13.5, 7];
+  const [fontSize, headerGap] = size === "large" ? [15, 12] : [13.5, 8];
   const padding = {
     top: hasHeader ? headerGap : margin,
     right: margin,

@@ -2,8 +2,14 @@
 import range from "lodash/range";
 
 import type { LayoutNode } from "../render/nodes";
-import { fillPath, traceRectangle } from "../render/paths";
-import { drawColumns, drawLine, getDomain, getZeroBasedDomain, type Domain } from "./chartMarks";
+import {
+  drawColumns,
+  drawGridLine,
+  drawLine,
+  getDomain,
+  getZeroBasedDomain,
+  type Domain,
+} from "./chartMarks";
 import { createColumn, createLabel, createRow, getNaturalWidth } from "./elements";
 import { createNumberText, type LayoutContext, type Series } from "./layoutContext";
 
@@ -13,6 +19,9 @@ const AXIS_GAP = 6;
 const MAX_AXIS_WIDTH = 72;
 /** A narrower label would be truncated to too few letters. */
 const MIN_TRUNCATED_LABEL_WIDTH = 36;
+
+const CALENDAR_NAME_PATTERN =
+  /^((mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?|(jan|febr?)(uary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|(sept?|oct|nov|dec)(ember|ober)?)$/i;
 
 export type PlotType = "line" | "column";
 type Tick = { value: number; text: string };
@@ -34,7 +43,7 @@ function getTicks([min, max]: Domain, { values, numberFormat }: Series): Tick[] 
   return [];
 }
 
-/** Labels every column where that fits, by name or by initial; otherwise labels both ends. */
+/** Labels every column where that fits, abbreviated if necessary; otherwise labels both ends. */
 function createCategoryLabels(
   context: LayoutContext,
   plotType: PlotType,
@@ -43,8 +52,13 @@ function createCategoryLabels(
 ): LayoutNode | null {
   if (!labels.some(Boolean)) return null;
   const pitch = plotWidth / labels.length;
-  const hasInitials = labels.every((label) => /^[a-z]\D*$/i.test(label));
-  const candidates = hasInitials ? [labels, labels.map((label) => label[0])] : [labels];
+  const abbreviateLabels = (length: number): string[] =>
+    labels.map((label) => label.slice(0, length));
+  const abbreviations = abbreviateLabels(3);
+  const distinctCount = new Set(abbreviations.filter((text) => /^[a-z]+$/i.test(text))).size;
+  const candidates = labels.every((label) => CALENDAR_NAME_PATTERN.test(label))
+    ? [abbreviations, abbreviateLabels(1)]
+    : [labels, ...(distinctCount === labels.length ? [abbreviations] : [])];
   for (const texts of plotType === "column" || labels.length === 1 ? candidates : []) {
     const nodes = texts.map((text) =>
       createLabel(context, text, AXIS_FONT_SIZE, { alignment: "center" }),
@@ -85,10 +99,9 @@ export function createPlot(
   const marks: LayoutNode = {
     type: "chart",
     draw: (frame) => [
-      ...ticks.map((_, index) => {
-        const y = frame.y + (frame.height * index) / (ticks.length - 1);
-        return fillPath(traceRectangle({ ...frame, y: y - 0.25, height: 0.5 }), theme.rule);
-      }),
+      ...ticks.map((_, index) =>
+        drawGridLine(theme, frame, frame.y + (frame.height * index) / (ticks.length - 1)),
+      ),
       ...(plotType === "line" ? drawLine : drawColumns)(theme, frame, values, domain),
     ],
   };

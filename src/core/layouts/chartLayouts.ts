@@ -1,4 +1,5 @@
 /** Layouts that plot a series: sparkline, line chart, bar chart and heatmap. */
+import { measureText } from "../render/measureText";
 import type { LayoutNode, TextNode } from "../render/nodes";
 import { createPlot, type PlotType } from "./chartAxes";
 import { drawCellGrid, getDomain, normalizeValue } from "./chartMarks";
@@ -25,7 +26,7 @@ import { createSeriesStatistics } from "./statistics";
 
 export const NO_VALUES_MESSAGE = "No values yet";
 
-const HEATMAP_OPACITIES = [0.13, 0.32, 0.54, 0.77, 1];
+const HEATMAP_OPACITIES = [0.13, 0.32, 0.54, 0.77];
 
 /** Stacks a summary above a plot; a large widget adds the statistics of the series. */
 function createChartColumn(context: LayoutContext, children: LayoutNode[]): LayoutNode {
@@ -64,9 +65,11 @@ function buildLabeledChart(context: LayoutContext, plotType: PlotType): LayoutNo
   const slotLabels = readLabels(context);
   const labels = series.values.map((_, index) => slotLabels[index] ?? "");
   const lastValue = createNumberText(series.values[lastIndex], series.numberFormat);
+  const value = createValue(context, lastValue, selectBySize(context, 24, 25, 42));
+  const maxValueWidth = context.width * (labels[lastIndex] ? 0.66 : 1);
   const summary = createRow(
     [
-      createValue(context, lastValue, selectBySize(context, 24, 25, 42)),
+      { ...value, width: measureText(value, { width: maxValueWidth, height: Infinity }).width },
       createCaption(context, { text: labels[lastIndex], flex: 1 }),
     ],
     { gap: 6, alignment: "baseline" },
@@ -90,7 +93,10 @@ export function buildHeatmap(context: LayoutContext): LayoutNode {
   const { values, numberFormat } = readSeries(context);
   if (values.length === 0) return createEmptyState(context, NO_VALUES_MESSAGE);
   const domain = getDomain(values);
-  const levels = HEATMAP_OPACITIES.map((opacity) => ({ ...theme.accent, opacity }));
+  const levels = [
+    ...HEATMAP_OPACITIES.map((opacity) => ({ color: theme.tintColor, opacity })),
+    theme.accent,
+  ];
   const maxLevel = values.some(Boolean) ? levels.length - 1 : 0;
   const paints = values.map((value) => levels[Math.ceil(normalizeValue(value, domain) * maxLevel)]);
   const [minLabel, maxLabel] = domain.map(

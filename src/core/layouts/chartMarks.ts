@@ -4,7 +4,13 @@ import maxBy from "lodash/maxBy";
 import range from "lodash/range";
 
 import type { Theme } from "../appearance/theme";
-import { type Frame, type Paint, PATH_OPCODE, type Primitive } from "../render/displayList";
+import {
+  type Frame,
+  type Paint,
+  PATH_OPCODE,
+  type PathPrimitive,
+  type Primitive,
+} from "../render/displayList";
 import {
   centerFrame,
   fillFade,
@@ -19,6 +25,8 @@ const CURVES = { round: curveMonotoneX, square: curveLinear, segmented: curveSte
 const COLUMN_SEGMENT_PITCH = 6;
 const MAX_SEGMENTED_COLUMN_COUNT = 16;
 const MIN_COLUMN_HEIGHT = 1.5;
+/** Fewer cells leave part of the grid empty instead of growing. */
+const MIN_GRID_CELL_COUNT = 5;
 
 export type Domain = [min: number, max: number];
 
@@ -59,6 +67,10 @@ function traceCurve({ style }: Theme, points: Point[]): number[] {
   return commands;
 }
 
+export function drawGridLine({ rule }: Theme, frame: Frame, y: number): PathPrimitive {
+  return fillPath(traceRectangle({ ...frame, y: y - 0.3, height: 0.6 }), rule);
+}
+
 /** Draws at least one value; the last has a dot. */
 export function drawLine(
   theme: Theme,
@@ -66,7 +78,8 @@ export function drawLine(
   values: number[],
   domain: Domain,
 ): Primitive[] {
-  const strokeWidth = 1 + 1.4 * theme.style.thicknessScale;
+  const strokeWidth =
+    1 + Math.min(1.4 * theme.style.thicknessScale, frame.width / values.length / 4);
   const dotRadius = strokeWidth + 1.4;
   const left = frame.x + strokeWidth / 2;
   const right = frame.x + frame.width - dotRadius;
@@ -78,12 +91,12 @@ export function drawLine(
     ],
   );
   const dot = fillPath(traceCircle(points[points.length - 1], dotRadius), theme.accent);
-  if (points.length === 1) return [dot];
+  if (points.length === 1) return [drawGridLine(theme, frame, points[0][1]), dot];
   const curve = traceCurve(theme, points);
   const { line: lineTo, close } = PATH_OPCODE;
   const area = [...curve, lineTo, right, bottom, lineTo, left, bottom, close];
   return [
-    fillFade(area, { ...theme.accent, opacity: 0.28 }, [left, frame.y], [left, bottom]),
+    fillFade(area, { color: theme.tintColor, opacity: 0.28 }, [left, frame.y], [left, bottom]),
     strokePath(curve, theme.accent, strokeWidth, "round"),
     dot,
   ];
@@ -99,11 +112,12 @@ function traceSegments(column: Frame): number[] {
 
 /** Centers each column in an equal share of the width and emphasizes the last. */
 export function drawColumns(
-  { style, accent, rule }: Theme,
+  theme: Theme,
   frame: Frame,
   values: number[],
   domain: Domain,
 ): Primitive[] {
+  const { style, accent, tintColor } = theme;
   const pitch = frame.width / values.length;
   const width = Math.min(pitch, frame.width / 2) * (0.3 + 0.37 * style.thicknessScale);
   const zeroY = getY(frame, 0, domain);
@@ -119,23 +133,28 @@ export function drawColumns(
   });
   const hasZeroLine = values.some((value) => value <= 0);
   return [
-    fillPath(hasZeroLine ? traceRectangle({ ...frame, y: zeroY - 0.5, height: 1 }) : [], rule),
-    fillPath(columns.slice(0, -1).flat(), { ...accent, opacity: 0.5 }),
+    ...(hasZeroLine ? [drawGridLine(theme, frame, zeroY)] : []),
+    fillPath(columns.slice(0, -1).flat(), { color: tintColor, opacity: 0.5 }),
     fillPath(columns[columns.length - 1], accent),
   ].filter(({ commands }) => commands.length > 0);
 }
 
-/** Fills `frame` row by row with one cell for each of `paints`, in the most nearly square grid. */
+/**
+ * Fills `frame` row by row with one nearly square cell for each of `paints`.
+ * Cells of `paddingPaint` complete the last row.
+ */
 export function drawCellGrid(
   { style }: Theme,
   frame: Frame,
   paints: Paint[],
   cellType: "tile" | "dot",
+  paddingPaint?: Paint,
 ): Primitive[] {
-  const getRowCount = (count: number): number => Math.ceil(paints.length / count);
+  const cellCount = Math.max(MIN_GRID_CELL_COUNT, paints.length);
+  const getRowCount = (count: number): number => Math.ceil(cellCount / count);
   const columnCount =
-    maxBy(range(1, paints.length + 1), (count) => {
-      const occupancy = paints.length / (count * getRowCount(count));
+    maxBy(range(1, cellCount + 1), (count) => {
+      const occupancy = cellCount / (count * getRowCount(count));
       return Math.min(frame.width / count, frame.height / getRowCount(count)) * occupancy ** 2;
     }) ?? 1;
   const rowCount = getRowCount(columnCount);
@@ -146,8 +165,11 @@ export function drawCellGrid(
   const side = Math.min(width, height);
   const roundRadius = cellType === "dot" ? side : Math.min(8, side / 4);
 
-  const commandsByPaint = new Map<Paint, number[]>(paints.map((paint) => [paint, []]));
-  paints.forEach((paint, index) => {
+  const cellPaints = paddingPaint
+    ? range(columnCount * rowCount).map((index) => paints[index] ?? paddingPaint)
+    : paints;
+  const commandsByPaint = new Map<Paint, number[]>(cellPaints.map((paint) => [paint, []]));
+  cellPaints.forEach((paint, index) => {
     const x = frame.x + (index % columnCount) * (width + gap);
     const y = frame.y + Math.floor(index / columnCount) * (height + gap);
     const tile = { x, y, width, height };

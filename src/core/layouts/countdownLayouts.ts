@@ -30,8 +30,9 @@ import { getAnchorDistribution } from "./numberLayouts";
 import { createStatistics } from "./statistics";
 
 const MAX_DOT_COUNT = 126;
-/** A countdown's grid is padded to a multiple of this count, so that its rows are complete. */
-const DOT_BLOCK_COUNT = 14;
+const MIN_COUNTDOWN_DOT_COUNT = 54;
+/** A shorter span is drawn as a bar. */
+const MIN_SPAN_DOT_COUNT = 21;
 
 type SlotDate = NumberText & { time: number; daysUntil: number };
 
@@ -44,12 +45,8 @@ function readDate({ resolvedSlots, now }: LayoutContext, key: string): SlotDate 
 }
 
 /** The day count with its unit, above the caption. */
-function createSummary(
-  context: LayoutContext,
-  date: SlotDate | null,
-  fontSize: number,
-  alignment: Alignment = context.theme.style.alignment,
-): StackNode {
+function createSummary(context: LayoutContext, date: SlotDate | null, fontSize: number): StackNode {
+  const { alignment } = context.theme.style;
   const dayCount = date && Math.max(0, date.daysUntil);
   const isToday = date?.daysUntil === 0;
   const count = isToday
@@ -59,14 +56,16 @@ function createSummary(
     fontWeight: "medium",
     paint: context.theme.accentText,
   });
-  return createColumn([
-    createRow([createValue(context, count, fontSize), date && !isToday && unit], {
-      gap: fontSize * 0.11,
-      alignment: "baseline",
-      distribution: alignment,
-    }),
-    createCaption(context, { alignment, paint: context.theme.primary }),
-  ]);
+  return createColumn(
+    [
+      createRow([createValue(context, count, fontSize), date && !isToday && unit], {
+        gap: fontSize * 0.13,
+        alignment: "baseline",
+      }),
+      createCaption(context, { alignment, paint: context.theme.primary }),
+    ],
+    { alignment },
+  );
 }
 
 function createDateLabel(context: LayoutContext, date: SlotDate, alignment: Alignment): LayoutNode {
@@ -111,14 +110,17 @@ function createDayGrid(
   const daysPerDot = weeksPerDot * 7 || 1;
   const spanDotCount = Math.ceil(dayCount / daysPerDot);
   const filledCount = spanDotCount - Math.ceil((dayCount - filledDayCount) / daysPerDot);
-  const dotCount = totalDayCount
-    ? spanDotCount
-    : Math.max(2, Math.ceil(spanDotCount / DOT_BLOCK_COUNT)) * DOT_BLOCK_COUNT;
+  const dotCount = totalDayCount ? spanDotCount : Math.max(MIN_COUNTDOWN_DOT_COUNT, spanDotCount);
+  const paddingPaint = totalDayCount ? undefined : theme.track;
   const paints = range(dotCount).map((index) => (index < filledCount ? theme.accent : theme.track));
   const unit = ["day", "week"][weeksPerDot] ?? `${weeksPerDot} weeks`;
   return createColumn(
     [
-      { type: "chart", flex: 1, draw: (frame) => drawCellGrid(theme, frame, paints, "dot") },
+      {
+        type: "chart",
+        flex: 1,
+        draw: (frame) => drawCellGrid(theme, frame, paints, "dot", paddingPaint),
+      },
       createLabel(context, `One mark per ${unit}`, 11, { alignment: theme.style.alignment }),
     ],
     { flex: 1, gap: 8, accessibilityLabel: "" },
@@ -128,7 +130,11 @@ function createDayGrid(
 export function buildCountdown(context: LayoutContext): LayoutNode {
   const { size, theme } = context;
   const date = readDate(context, "date");
-  const summary = createSummary(context, date, selectBySize(context, 52, 66, 76));
+  const summary = createSummary(
+    context,
+    date,
+    context.height * selectBySize(context, 0.52, 0.66, 0.26),
+  );
   const distribution = getAnchorDistribution(context);
   if (size === "small" || !date) {
     const dateLabel = date && createDateLabel(context, date, theme.style.alignment);
@@ -156,7 +162,11 @@ export function buildCountdownProgress(context: LayoutContext): LayoutNode {
     formatPercent(Math.floor((100 * elapsedDayCount) / totalDayCount) / 100),
   );
   const bar = createBar(context, ratio, selectBySize(context, 9, 11, 12));
-  const summary = createSummary(context, date, selectBySize(context, 38, 42, 62));
+  const summary = createSummary(
+    context,
+    date,
+    context.height * selectBySize(context, 0.42, 0.55, 0.21),
+  );
   if (size === "large") {
     const missingDate = createFixedText(MISSING_VALUE_TEXT);
     const statistics = createStatistics(context, [
@@ -165,7 +175,7 @@ export function buildCountdownProgress(context: LayoutContext): LayoutNode {
       ["End", date ?? missingDate],
     ]);
     const progress =
-      totalDayCount > DOT_BLOCK_COUNT
+      totalDayCount >= MIN_SPAN_DOT_COUNT
         ? [summary, createDayGrid(context, elapsedDayCount, totalDayCount)]
         : [
             createColumn([createSummary(context, date, 104)], { flex: 1, distribution: "center" }),
@@ -185,5 +195,16 @@ export function buildCountdownProgress(context: LayoutContext): LayoutNode {
     ],
     { gap: 3 },
   );
-  return createColumn([summary, bar, footer], { gap: 6, distribution: "end" });
+  const header =
+    size === "medium"
+      ? createRow(summary.children, {
+          gap: COLUMN_GAP,
+          alignment: "baseline",
+          distribution: "space-between",
+        })
+      : summary;
+  return createColumn([header, bar, footer], {
+    gap: 6,
+    distribution: getAnchorDistribution(context),
+  });
 }

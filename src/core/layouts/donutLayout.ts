@@ -1,7 +1,7 @@
 /** The donut chart. Rows that do not fit are grouped, so every share is of the whole column. */
 import sumBy from "lodash/sumBy";
 
-import { getSeriesPaint } from "../appearance/theme";
+import { getSeriesPaint } from "../appearance/seriesColors";
 import type { Paint } from "../render/displayList";
 import type { LayoutNode } from "../render/nodes";
 import { formatPercent } from "../slots/formatNumber";

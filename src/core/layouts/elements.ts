@@ -1,4 +1,6 @@
 /** The stacks, text and separators that every layout is composed of, in the design's style. */
+import clamp from "lodash/clamp";
+
 import type { Paint } from "../render/displayList";
 import { measureText } from "../render/measureText";
 import type { BarNode, LayoutNode, StackNode, TextNode } from "../render/nodes";
@@ -10,9 +12,6 @@ type ThemeContext = Pick<LayoutContext, "theme">;
 
 export const SPACER: LayoutNode = { type: "spacer" };
 export const COLUMN_GAP = 16;
-
-/** Below this scale, a long number shrinks alone instead of shrinking its siblings. */
-const MIN_SHARED_SCALE = 0.7;
 
 function isVisible(node: OptionalNode): node is LayoutNode {
   return Boolean(node && (node.type !== "text" || node.text));
@@ -94,14 +93,15 @@ export function getNaturalWidth(nodes: TextNode[]): number {
   return Math.max(0, ...nodes.map((node) => measureText(node, unbounded).width));
 }
 
-/** Shrinks sibling numbers together, so that each fits `width` at one size. */
+/** Shrinks sibling numbers together to fit `width`; one that still does not fit turns compact. */
 export function equalizeFontSizes(nodes: TextNode[], width: number): TextNode[] {
-  const scale = Math.max(MIN_SHARED_SCALE, Math.min(1, width / getNaturalWidth(nodes)));
-  return nodes.map((node) => ({
-    ...node,
-    fontSize: node.fontSize * scale,
-    minScale: Math.min(0.9, (node.minScale ?? 1) / scale),
-  }));
+  const fittedNodes = nodes.map((node) =>
+    getNaturalWidth([node]) * (node.minScale ?? 1) <= width
+      ? node
+      : { ...node, text: node.compactText ?? node.text, accessibilityLabel: node.text },
+  );
+  const scale = clamp(width / getNaturalWidth(fittedNodes), (nodes[0].minScale ?? 1) * 0.9, 1);
+  return fittedNodes.map((node) => ({ ...node, fontSize: node.fontSize * scale }));
 }
 
 /** A hairline that stretches across its stack; `axis` is the direction of its thickness. */

@@ -45,7 +45,9 @@ function getChange(current: NumberValue, previous: NumberValue): Change | null {
       : createNumberText(magnitude, current.numberFormat),
   );
   const ratio = magnitude / Math.abs(previous.value);
-  const percent = addSign(createFixedText(formatPercent(ratio, ratio < 0.01 ? 2 : 1)));
+  const percent = addSign(
+    createFixedText(formatPercent(ratio, ratio < 0.01 ? 2 : ratio < 1 ? 1 : 0)),
+  );
   const hasUsefulPercent = !isPercent && ratio < 100 && (ratio >= 0.0001 || sign === 0);
   return { sign, difference, percent, summary: hasUsefulPercent ? percent : difference };
 }
@@ -61,7 +63,7 @@ function createArrow(sign: number, width: number, paint: Paint): LayoutNode {
 
 function createChangeRow(context: LayoutContext, { sign, summary }: Change): LayoutNode {
   const { accent, accentText } = context.theme;
-  const fontSize = selectBySize(context, 14, 15, 19);
+  const fontSize = selectBySize(context, 14, 15, 16);
   return createRow(
     [
       sign !== 0 && createArrow(sign, fontSize * 0.64, accent),
@@ -77,16 +79,19 @@ function createComparison(context: LayoutContext, numbers: NumberValue[]): Layou
   const fontSize = context.size === "large" ? 13 : 11;
   return createColumn(
     [
-      createRow(
-        numbers.map((number) => createFigure(context, number, fontSize, cellFields)),
-        { gap: 4 },
-      ),
+      context.size === "medium" &&
+        createRow(
+          numbers.map((number) => createFigure(context, number, fontSize, cellFields)),
+          { gap: 4 },
+        ),
       {
         type: "chart",
         flex: 1,
         draw: (frame) => drawColumns(context.theme, frame, values, getZeroBasedDomain(values)),
       },
-      createRow(["Before", "Now"].map((text) => createLabel(context, text, fontSize, cellFields))),
+      createRow(
+        ["Previous", "Now"].map((text) => createLabel(context, text, fontSize, cellFields)),
+      ),
     ],
     { flex: 2, gap: 3, accessibilityLabel: `previously ${numbers[0].text}` },
   );
@@ -97,11 +102,16 @@ export function buildNumberChange(context: LayoutContext): LayoutNode {
   const previous = readNumber(context, "previousValue");
   const change = getChange(current, previous);
   const { alignment } = context.theme.style;
+  const details = [
+    change && createChangeRow(context, change),
+    createCaption(context, { alignment }),
+  ];
   const summary = createColumn(
     [
-      createValue(context, current, selectBySize(context, 44, 48, 60), { alignment }),
-      change && createChangeRow(context, change),
-      createCaption(context, { alignment }),
+      createValue(context, current, context.height * selectBySize(context, 0.46, 0.5, 0.19), {
+        alignment,
+      }),
+      ...(context.size === "large" ? [createRow(details, { gap: 8 })] : details),
     ],
     { alignment, gap: 1 },
   );
@@ -117,5 +127,5 @@ export function buildNumberChange(context: LayoutContext): LayoutNode {
     ["Difference", change.difference],
     ["Change", change.percent],
   ]);
-  return createColumn([summary, comparison, statistics], { gap: 10 });
+  return createColumn([summary, comparison, statistics], { gap: 12 });
 }

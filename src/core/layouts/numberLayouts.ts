@@ -1,8 +1,9 @@
 /** Layouts of plain numbers with captions, and the message layout. */
 import chunk from "lodash/chunk";
+import clamp from "lodash/clamp";
 import range from "lodash/range";
 
-import type { LayoutNode, StackNode } from "../render/nodes";
+import type { Alignment, LayoutNode } from "../render/nodes";
 import { formatDate } from "../slots/dates";
 import {
   createCaption,
@@ -19,14 +20,15 @@ import {
 import { type LayoutContext, readNumber, readText, selectBySize } from "./layoutContext";
 import { getIndexedKey } from "./layouts";
 
-/** Content sits at the bottom, opposite the title, except in a centered style or a large widget. */
-export function getAnchorDistribution({ theme, size }: LayoutContext): StackNode["distribution"] {
-  return theme.style.alignment === "center" || size === "large" ? "center" : "end";
+/** Content sits at the bottom, opposite a title, except in a centered style or a large widget. */
+export function getAnchorDistribution({ design, theme, size }: LayoutContext): Alignment {
+  const hasHeader = !design.hideTitle && design.title !== "";
+  return hasHeader && theme.style.alignment === "start" && size !== "large" ? "end" : "center";
 }
 
 export function buildKeyNumber(context: LayoutContext): LayoutNode {
   const { size, updatedAt } = context;
-  const { alignment } = context.theme.style;
+  const alignment = size === "large" ? "center" : context.theme.style.alignment;
   const fontSize = context.height * selectBySize(context, 0.54, 0.64, 0.48);
   const figure = createColumn(
     [
@@ -64,10 +66,11 @@ function buildNumberCells(context: LayoutContext, maxCount: number): LayoutNode 
   const rowCount = metrics.length / columnCount;
   const isSpacious = context.height / rowCount > 80;
   const hasPanels = separator === "panel" && isSpacious;
-  const hasRules = !hasPanels && (isSpacious || (separator === "rule" && metrics.length === 2));
+  const hasRowRules = !hasPanels && (isSpacious || (separator === "rule" && metrics.length === 2));
   const padding = hasPanels ? 12 : 0;
-  const columnGap = hasRules ? 14 : 8;
-  const gutter = hasRules ? 2 * columnGap + 1 : columnGap;
+  const hasColumnRules = !hasPanels && context.size !== "small";
+  const columnGap = hasColumnRules ? 14 : 8;
+  const gutter = hasColumnRules ? 2 * columnGap + 1 : columnGap;
   const cellHeight = context.height / rowCount;
   const values = equalizeFontSizes(
     metrics.map(({ number }) => createValue(context, number, cellHeight * 0.47, { alignment })),
@@ -76,7 +79,10 @@ function buildNumberCells(context: LayoutContext, maxCount: number): LayoutNode 
   const captionFields = { alignment, minScale: 0.9, maxLineCount: isSpacious ? 2 : 1 };
   const cells = metrics.map(({ caption }, index) =>
     createColumn(
-      [values[index], createLabel(context, caption, isSpacious ? 14 : 11, captionFields)],
+      [
+        values[index],
+        createLabel(context, caption, clamp(cellHeight * 0.13, 11, 16), captionFields),
+      ],
       {
         flex: 1,
         padding,
@@ -86,14 +92,14 @@ function buildNumberCells(context: LayoutContext, maxCount: number): LayoutNode 
     ),
   );
   const rows = chunk(cells, columnCount).map((rowCells) =>
-    createRow(joinNodes(rowCells, hasRules && createRule(context, "width")), {
+    createRow(joinNodes(rowCells, hasColumnRules && createRule(context, "width")), {
       flex: 1,
       gap: columnGap,
       alignment: "stretch",
     }),
   );
-  return createColumn(joinNodes(rows, hasRules && createRule(context)), {
-    gap: isSpacious ? 8 : 2,
+  return createColumn(joinNodes(rows, hasRowRules && createRule(context)), {
+    gap: isSpacious ? 8 : 4,
   });
 }
 
@@ -109,7 +115,7 @@ export function buildMessage(context: LayoutContext): LayoutNode {
   const { style, primary } = context.theme;
   const text = readText(context, "text");
   if (!text && !readText(context, "caption")) return createEmptyState(context, "No message yet");
-  const fontSize = selectBySize(context, 26, 32, 46) * style.valueScale;
+  const fontSize = context.height * selectBySize(context, 0.3, 0.36, 0.2) * style.valueScale;
   const message = createLabel(context, text, fontSize, {
     fontWeight: style.valueWeight,
     paint: primary,

@@ -19,6 +19,7 @@ import {
   readNumber,
   selectBySize,
 } from "./layoutContext";
+import { getAnchorDistribution } from "./numberLayouts";
 import { createStatistics } from "./statistics";
 
 const GAUGE_SWEEP_ANGLE = FULL_TURN * 0.68;
@@ -101,6 +102,7 @@ function buildDial(context: LayoutContext, sweepAngle: number): LayoutNode {
       isTrimmed: size !== "medium",
     }),
     size !== "medium" &&
+      progress.value !== null &&
       createFigure(context, detailText, size === "large" ? 16 : 10, {
         ...centered,
         paint: theme.secondary,
@@ -111,7 +113,7 @@ function buildDial(context: LayoutContext, sweepAngle: number): LayoutNode {
   if (size === "medium") {
     const details = createColumn(
       [
-        createValue(context, progress, 38),
+        createValue(context, progress, height * 0.42),
         createTargetLabel(context, progress, { paint: theme.primary }),
         createCaption(context),
       ],
@@ -156,24 +158,30 @@ export function buildProgressBar(context: LayoutContext): LayoutNode {
   const percent = createFigure(context, progress.percent, size === "small" ? 12 : 15, {
     paint: theme.accentText,
   });
-  const [summary, detail] =
+  const [summary, footerItems] =
     size === "small"
       ? [
           createColumn([
             createValue(context, progress, 34, { alignment }),
             createCaption(context, { alignment }),
           ]),
-          createTargetLabel(context, progress, { fontSize: 12 }),
+          [percent, SPACER, createTargetLabel(context, progress, { fontSize: 12 })],
         ]
       : [
-          createRow([createValue(context, progress, 44), createTargetLabel(context, progress)], {
-            gap: 8,
-            alignment: "baseline",
-          }),
-          createCaption(context),
+          createRow(
+            [
+              createValue(context, progress, context.height * 0.44),
+              createTargetLabel(context, progress),
+            ],
+            {
+              gap: 8,
+              alignment: "baseline",
+            },
+          ),
+          [createCaption(context), SPACER, percent],
         ];
-  return createColumn([summary, bar, createRow([percent, SPACER, detail], { gap: 3 })], {
+  return createColumn([summary, bar, createRow(footerItems, { gap: 3 })], {
     gap: 6,
-    distribution: "end",
+    distribution: getAnchorDistribution(context),
   });
 }

@@ -1,7 +1,7 @@
 /** Three concentric progress rings with a legend. */
 import range from "lodash/range";
 
-import { getSeriesPaint } from "../appearance/theme";
+import { getSeriesPaint } from "../appearance/seriesColors";
 import type { LayoutNode } from "../render/nodes";
 import { centerFrame } from "../render/paths";
 import { drawRing } from "../render/progressMarks";
@@ -57,7 +57,7 @@ function createLegendEntry(context: LayoutContext, index: number): LayoutNode {
   const amounts = createRow(
     [
       createFigure(context, progress, fontSize, { ...detailFields, paint: theme.secondary }),
-      createTargetLabel(context, progress, detailFields),
+      progress.target !== null && createTargetLabel(context, progress, detailFields),
     ],
     { gap: 4, alignment: "baseline" },
   );

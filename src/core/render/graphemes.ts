@@ -25,9 +25,11 @@ const FALLBACK_WIDTHS: [lastCodePoint: number, widthEm: number][] = [
   [0x2ff, 0.9], // Latin
   [0x36f, 0], // Combining marks
   [0x58f, 0.9], // Greek, Cyrillic, Armenian
-  [0x632, 0.72], // Hebrew, Arabic
+  [0x626, 0.68], // Hebrew, Arabic
+  [0x627, 0.35], // Alef
+  [0x632, 0.68], // Arabic
   [0x638, 1.1], // Wide Arabic letters
-  [0x8ff, 0.72], // Arabic
+  [0x8ff, 0.68], // Arabic
   [0xb7f, 0.8], // Northern Indic scripts
   [0xdff, 1.2], // Southern Indic scripts
   [0x1fff, 0.85], // Southeast Asian scripts, Vietnamese

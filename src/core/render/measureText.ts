@@ -8,10 +8,13 @@ import { FIT_TOLERANCE, getLineText, getLineWidth, truncateLine, wrapLines } fro
 
 /** Vertical metrics, as fractions of the normalized font size. */
 const LINE_PITCH = 1.26;
+/** For large ASCII text, which has no accents above its capitals. */
+const DISPLAY_LINE_PITCH = 1.15;
 const DESCENT = 0.24;
 const TRIMMED_LEADING = 0.09;
 
 const MIN_FONT_SIZE = 4;
+const MIN_DISPLAY_FONT_SIZE = 20;
 const SHRINK_STEP = 0.93;
 const ANCHORS = { start: "start", center: "middle", end: "end" } as const;
 /** Letter spacing would break the joins of Arabic and Indic scripts. */
@@ -24,6 +27,7 @@ type TextContext = {
   letterSpacing: number;
   /** Height of a one-line box, as a fraction of the normalized font size. */
   firstLineHeight: number;
+  linePitch: number;
 };
 
 /** `maxWidth` is in ems at `fontSize`. */
@@ -31,7 +35,7 @@ type WrappedText = { lines: Grapheme[][]; fontSize: number; maxWidth: number; is
 
 /** Wraps `text` at the largest font size, down to `minFontSize`, at which all of it fits. */
 function shrinkToFit(text: string, minFontSize: number, context: TextContext): WrappedText {
-  const { node, face, available, letterSpacing, firstLineHeight } = context;
+  const { node, face, available, letterSpacing, firstLineHeight, linePitch } = context;
   const { maxLineCount = 1 } = node;
   const graphemes = measureGraphemes(text, face, letterSpacing);
   const normalizedWidth = available.width / face.sizeScale;
@@ -41,7 +45,7 @@ function shrinkToFit(text: string, minFontSize: number, context: TextContext): W
   }
   for (;;) {
     const maxWidth = normalizedWidth / fontSize + FIT_TOLERANCE;
-    const extraLineCount = (available.height / fontSize - firstLineHeight) / LINE_PITCH;
+    const extraLineCount = (available.height / fontSize - firstLineHeight) / linePitch;
     const lineLimit = Math.min(maxLineCount, 1 + Math.floor(extraLineCount + FIT_TOLERANCE));
     const { lines, hasSplitWord } = wrapLines(graphemes, maxWidth, lineLimit);
     const isFitting = !hasSplitWord && lines.every((line) => getLineWidth(line) <= maxWidth);
@@ -73,12 +77,16 @@ export function measureText(node: TextNode, available: Dimensions): LayoutBox {
   const face = getFontFace(node.fontId, node.fontWeight);
   const letterSpacing =
     node.letterSpacing && !JOINING_SCRIPT_PATTERN.test(node.text) ? node.letterSpacing : 0;
-  const { lines, fontSize } = fitText({ node, face, available, letterSpacing, firstLineHeight });
+  const isDisplayText =
+    node.fontSize >= MIN_DISPLAY_FONT_SIZE && !/[^\s!-~\u2010-\u2026]/.test(node.text);
+  const linePitch = isDisplayText ? DISPLAY_LINE_PITCH : LINE_PITCH;
+  const context = { node, face, available, letterSpacing, firstLineHeight, linePitch };
+  const { lines, fontSize } = fitText(context);
   if (lines.length === 0) return EMPTY_BOX;
 
   const drawnFontSize = fontSize * face.sizeScale;
   const lineWidths = lines.map((line) => getLineWidth(line) * drawnFontSize);
-  const height = fontSize * (firstLineHeight + (lines.length - 1) * LINE_PITCH);
+  const height = fontSize * (firstLineHeight + (lines.length - 1) * linePitch);
   return {
     width: Math.min(available.width, Math.max(...lineWidths)),
     height,
@@ -91,7 +99,7 @@ export function measureText(node: TextNode, available: Dimensions): LayoutBox {
           type: "text",
           text: getLineText(line),
           x: frame.x + frame.width * ALIGNMENT_FRACTIONS[alignment],
-          y: top + fontSize * (ascent + index * LINE_PITCH),
+          y: top + fontSize * (ascent + index * linePitch),
           width: lineWidths[index],
           anchor: ANCHORS[alignment],
           font: face.name,
