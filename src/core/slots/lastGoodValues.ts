@@ -53,17 +53,3 @@ export const lastGoodValuesSchema = z.record(
 );
 
 export type LastGoodValues = z.infer<typeof lastGoodValuesSchema>;
-
-/** `values` has the current bindings; an entry of `otherValues` wins when it is a later reading of one. */
-export function mergeLastGoodValues(
-  values: LastGoodValues,
-  otherValues: LastGoodValues,
-): LastGoodValues {
-  const laterEntries = Object.entries(otherValues).filter(([key, other]) => {
-    if (!Object.hasOwn(values, key)) return true;
-    const { bindingHash, fetchedAt } = values[key];
-    const isLater = other.fetchedAt === fetchedAt ? other.isStale : other.fetchedAt > fetchedAt;
-    return isLater && other.bindingHash === bindingHash;
-  });
-  return Object.fromEntries([...Object.entries(values), ...laterEntries]);
-}

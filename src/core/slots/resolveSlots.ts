@@ -83,17 +83,16 @@ function resolveTogether(
   const bindingHash = hashBindings(slots, data.connection, sharedRows);
   const hasFailed = data.connection.lastStatus === "error";
   const hasBadResponse = outcomes.some(({ issue }) => isBadResponse(issue));
-  if (data.snapshot && !hasBadResponse) {
-    const fields = { bindingHash, fetchedAt: data.snapshot.fetchedAt, isStale: false };
+  const canFallBack = slots.every(({ key }) => lastGoodValues[key]?.bindingHash === bindingHash);
+  if (data.snapshot && !(hasBadResponse && canFallBack)) {
+    const fields = { bindingHash, fetchedAt: data.snapshot.fetchedAt, isStale: hasBadResponse };
     return outcomes.map((outcome) => ({
       ...outcome,
-      isStale: hasFailed,
+      isStale: hasFailed || hasBadResponse,
       entry: { ...fields, resolvedSlot: outcome.resolvedSlot },
     }));
   }
-  if (slots.some(({ key }) => lastGoodValues[key]?.bindingHash !== bindingHash)) {
-    return outcomes.map((outcome) => ({ ...outcome, isStale: hasFailed || hasBadResponse }));
-  }
+  if (!canFallBack) return outcomes.map((outcome) => ({ ...outcome, isStale: hasFailed }));
   return outcomes.map(({ key, issue }) => {
     const entry = {
       ...lastGoodValues[key],

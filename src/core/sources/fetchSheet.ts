@@ -5,6 +5,7 @@ import { createFetchFailure, findStatusFailure } from "./fetchErrors";
 import type { TextResult } from "./fetchText";
 import { followRedirects, REDIRECT_STATUSES } from "./followRedirects";
 import type { HttpUrl } from "./httpUrl";
+import { isHtmlDocument } from "./parseSnapshot";
 import { buildExportUrl, parseSheetLink, type SheetLink } from "./sheetLink";
 
 /** The sign-in page is never requested: it can exceed the size limit, which would hide the cause. */
@@ -12,21 +13,15 @@ export function isSheetContentUrl({ host, path }: HttpUrl): boolean {
   return host !== "accounts.google.com" && !path.endsWith("/ServiceLogin");
 }
 
-function isHtml({ headers, body }: HttpResponse): boolean {
-  return (
-    /^text\/html/i.test(headers["content-type"] ?? "") ||
-    /^\s*<(?:!doctype html|html)[\s>]/i.test(body)
-  );
-}
-
 function findSheetErrorCode(response: HttpResponse, link: SheetLink): FetchErrorCode | null {
-  const { status } = response;
+  const { status, headers, body } = response;
   if ([401, 403, ...REDIRECT_STATUSES].includes(status)) return "sheet-not-shared";
   if (status === 404 || status === 410) return "sheet-deleted";
   if (status === 400) {
     return link.isExcelUpload || link.gid === null ? "sheet-excel-upload" : "sheet-tab-missing";
   }
-  return status === 200 && isHtml(response) ? "sheet-not-shared" : null;
+  const isHtml = /^text\/html/i.test(headers["content-type"] ?? "") || isHtmlDocument(body);
+  return status === 200 && isHtml ? "sheet-not-shared" : null;
 }
 
 export async function fetchSheet(

@@ -17,8 +17,12 @@ export type ParsedTable = { type: "table"; rows: string[][]; columnCount: number
 
 export type ParsedSnapshot = ParsedTable | { type: "json"; root: JsonValue };
 
+export function isHtmlDocument(text: string): boolean {
+  return /^\s*<(?:!doctype html|html)[\s>]/i.test(text);
+}
+
 function parseTable(payload: string): ParsedTable | null {
-  if (payload.includes("\0")) return null;
+  if (payload.includes("\0") || isHtmlDocument(payload)) return null;
   // Splitting at LF and then removing CR also reads a file that mixes both line endings.
   const newline = payload.includes("\n") ? "\n" : "\r";
   const { data: rows, errors } = Papa.parse<string[]>(payload, { delimiter: ",", newline });

@@ -1,0 +1,62 @@
+/** Reads a Design whose omitted fields take their defaults, a canvas document or a template. */
+import * as z from "zod/mini";
+
+import { adoptDocument } from "../../src/core/canvas/applyCanvas";
+import { getCanvasDocument } from "../../src/core/canvas/canvasDocument";
+import {
+  createCanvasErrors,
+  locateIssues,
+  type PathIssue,
+} from "../../src/core/canvas/canvasErrors";
+import { createDeclaredSlots } from "../../src/core/canvas/canvasSlots";
+import { findCanvasIssues } from "../../src/core/canvas/documentIssues";
+import { parseCanvas, parseTemplate } from "../../src/core/canvas/parseCanvas";
+import { readJson } from "../../src/core/canvas/readJson";
+import { findSchemaIssues } from "../../src/core/canvas/schemaIssues";
+import { createDesign } from "../../src/core/design/createDesign";
+import { type Design, designSchema } from "../../src/core/schema/design";
+import { createSlot, slotSchema } from "../../src/core/schema/slot";
+import { InputError } from "./inputError";
+
+const partialSlotSchema = z.strictObject({
+  ...z.partial(slotSchema).shape,
+  key: slotSchema.shape.key,
+  kind: slotSchema.shape.kind,
+});
+const partialDesignSchema = z.strictObject({
+  ...z.partial(designSchema).shape,
+  colors: z.optional(z.partial(designSchema.shape.colors)),
+  slots: z.optional(z.array(partialSlotSchema)),
+});
+
+type PartialDesign = z.infer<typeof partialDesignSchema>;
+
+function readDocument(text: string, isTemplate: boolean): Design {
+  const { document, errors } = isTemplate ? parseTemplate(text) : parseCanvas(text);
+  if (!document) throw new InputError(errors);
+  return adoptDocument(createDesign(), document, text, createDeclaredSlots(document));
+}
+
+function findDesignIssues(value: object): PathIssue[] {
+  const issues = findSchemaIssues(partialDesignSchema, value);
+  const { canvas } = value as PartialDesign;
+  if (issues.length > 0 || !canvas) return issues;
+  return findCanvasIssues(canvas).map((issue) => ({ ...issue, path: ["canvas", ...issue.path] }));
+}
+
+function completeDesign({ slots = [], colors, ...fields }: PartialDesign): Design {
+  const design = createDesign({ ...fields, slots: slots.map(createSlot) });
+  design.colors = { ...design.colors, ...colors };
+  const canvas = (fields.layoutId ?? "custom") === "custom" ? getCanvasDocument(design) : null;
+  if (!canvas) return design;
+  return adoptDocument(design, canvas, JSON.stringify(canvas), createDeclaredSlots(canvas));
+}
+
+export function readDesign(text: string): Design {
+  const { value, issues: syntaxIssues } = readJson(text);
+  if (typeof value !== "object" || value === null) return readDocument(text, false);
+  if ("root" in value || "version" in value) return readDocument(text, "layoutId" in value);
+  const issues = [...syntaxIssues, ...locateIssues(text, findDesignIssues(value))];
+  if (issues.length > 0) throw new InputError(createCanvasErrors(text, issues));
+  return completeDesign(value);
+}
