@@ -1,5 +1,6 @@
 /** The bundled typefaces and their decoded metrics. */
 import memoize from "lodash/memoize";
+import range from "lodash/range";
 
 import type { FontWeight } from "../render/nodes";
 import {
@@ -27,21 +28,20 @@ export type FontFace = {
   name: string;
   /** Converts a normalized font size to the size at which this face is drawn. */
   sizeScale: number;
-  /** Advance widths in ems, by code point; zero or absent when the face lacks the glyph. */
-  advances: Map<number, number>;
+  /** Advance widths in ems, by code point; zero or out of range when the face lacks the glyph. */
+  advances: Float32Array;
 };
 
 export const FONT_FAMILIES: FontFamily[] = FAMILY_METRICS;
 export const FONT_IDS = FONT_FAMILIES.map(({ id }) => id);
 
-const decodeAdvances = memoize((faceName: string): Map<number, number> => {
-  const advances = new Map<number, number>();
-  for (const [first, last] of CODE_POINT_RANGES) {
-    for (let codePoint = first; codePoint <= last; codePoint += 1) {
-      const units = ENCODED_ADVANCES[faceName].charCodeAt(advances.size) - ADVANCE_ZERO_CODE;
-      advances.set(codePoint, units / ADVANCE_UNITS_PER_EM);
-    }
-  }
+const decodeAdvances = memoize((faceName: string): Float32Array => {
+  const codePoints = CODE_POINT_RANGES.flatMap(([first, last]) => range(first, last + 1));
+  const advances = new Float32Array(Math.max(...codePoints) + 1);
+  codePoints.forEach((codePoint, index) => {
+    const units = ENCODED_ADVANCES[faceName].charCodeAt(index) - ADVANCE_ZERO_CODE;
+    advances[codePoint] = units / ADVANCE_UNITS_PER_EM;
+  });
   return advances;
 });
 

@@ -1,6 +1,5 @@
 /** Draws the lines, columns and cell grids of charts in the design's style. */
-import { curveLinear, curveMonotoneX, curveStep, line } from "d3-shape";
-import maxBy from "lodash/maxBy";
+import { curveLinear, curveMonotoneX, curveStep } from "d3-shape";
 import range from "lodash/range";
 
 import type { Theme } from "../appearance/theme";
@@ -61,9 +60,10 @@ function traceCurve({ style }: Theme, points: Point[]): number[] {
     lineTo: record(PATH_OPCODE.line),
     bezierCurveTo: record(PATH_OPCODE.cubic),
   };
-  line()
-    .curve(CURVES[style.markShape])
-    .context(recorder as unknown as CanvasRenderingContext2D)(points);
+  const curve = CURVES[style.markShape](recorder as unknown as CanvasRenderingContext2D);
+  curve.lineStart();
+  for (const [x, y] of points) curve.point(x, y);
+  curve.lineEnd();
   return commands;
 }
 
@@ -152,11 +152,11 @@ export function drawCellGrid(
 ): Primitive[] {
   const cellCount = Math.max(MIN_GRID_CELL_COUNT, paints.length);
   const getRowCount = (count: number): number => Math.ceil(cellCount / count);
-  const columnCount =
-    maxBy(range(1, cellCount + 1), (count) => {
-      const occupancy = cellCount / (count * getRowCount(count));
-      return Math.min(frame.width / count, frame.height / getRowCount(count)) * occupancy ** 2;
-    }) ?? 1;
+  const scores = range(1, cellCount + 1).map((count) => {
+    const occupancy = cellCount / (count * getRowCount(count));
+    return Math.min(frame.width / count, frame.height / getRowCount(count)) * occupancy ** 2;
+  });
+  const columnCount = 1 + scores.indexOf(Math.max(...scores));
   const rowCount = getRowCount(columnCount);
   const shortPitch = Math.min(frame.width / columnCount, frame.height / rowCount);
   const gap = Math.min(cellType === "dot" ? 10 : 5, shortPitch * (cellType === "dot" ? 0.3 : 0.16));

@@ -1,6 +1,4 @@
 /** The donut chart. Rows that do not fit are grouped, so every share is of the whole column. */
-import sumBy from "lodash/sumBy";
-
 import { getSeriesPaint } from "../appearance/seriesColors";
 import type { Paint } from "../render/displayList";
 import type { LayoutNode } from "../render/nodes";
@@ -30,6 +28,10 @@ import { createRing } from "./progressLayouts";
 
 type Slice = { label: string; value: number; ratio: number; paint: Paint };
 
+function sumValues(rows: { value: number }[]): number {
+  return rows.reduce((sum, { value }) => sum + value, 0);
+}
+
 /** Returns the largest positive rows, then one slice for all other positive rows. */
 function getSlices(context: LayoutContext, maxCount: number): Slice[] {
   const { values, omittedPositiveSum } = readSeries(context);
@@ -43,10 +45,10 @@ function getSlices(context: LayoutContext, maxCount: number): Slice[] {
     .slice(0, hasGroup ? maxCount - 1 : maxCount)
     .map((row, index) => ({ ...row, paint: getSeriesPaint(context.theme, index) }));
   if (hasGroup) {
-    const value = sumBy(rows.slice(slices.length), "value") + omittedPositiveSum;
+    const value = sumValues(rows.slice(slices.length)) + omittedPositiveSum;
     slices.push({ label: "Other", value, paint: { ...context.theme.primary, opacity: 0.3 } });
   }
-  const total = sumBy(slices, "value");
+  const total = sumValues(slices);
   return Number.isFinite(total)
     ? slices.map((slice) => ({ ...slice, ratio: slice.value / total }))
     : [];
@@ -62,7 +64,7 @@ function createCenter(context: LayoutContext, slices: Slice[]): LayoutNode {
   const { values, totalRowCount, numberFormat } = readSeries(context);
   const hasTotal = size !== "small" && totalRowCount <= values.length && Math.min(...values) >= 0;
   const [figure, label] = hasTotal
-    ? [createNumberText(sumBy(slices, "value"), numberFormat), "Total"]
+    ? [createNumberText(sumValues(slices), numberFormat), "Total"]
     : [formatShare(slices[0]), slices[0].label];
   return createColumn([
     createValue(context, figure, height * selectBySize(context, 0.19, 0.18, 0.1), {

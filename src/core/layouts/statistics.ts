@@ -1,5 +1,5 @@
 /** The row of labeled figures at the bottom of large widgets. */
-import sumBy from "lodash/sumBy";
+import sum from "lodash/sum";
 
 import type { LayoutNode } from "../render/nodes";
 import {
@@ -53,7 +53,7 @@ export function createSeriesStatistics(
 ): LayoutNode | null {
   if (values.length < 2) return null;
   const suffix = totalRowCount > values.length ? ` of ${values.length}` : "";
-  const average = sumBy(values, (value) => value / values.length);
+  const average = sum(values.map((value) => value / values.length));
   return createStatistics(context, [
     [`Lowest${suffix}`, createNumberText(Math.min(...values), numberFormat)],
     [`Average${suffix}`, createNumberText(average, numberFormat)],

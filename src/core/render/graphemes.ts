@@ -45,9 +45,22 @@ const FALLBACK_WIDTHS: [lastCodePoint: number, widthEm: number][] = [
 /** `width` is in ems. */
 export type Grapheme = { text: string; width: number };
 
+/** Plain text needs neither sanitizing nor segmentation, and every face has its glyphs. */
+export function isPlainText(text: string): boolean {
+  return text.length <= MAX_TEXT_LENGTH && PRINTABLE_ASCII_PATTERN.test(text);
+}
+
+/** Returns the width of plain `text` in ems. */
+export function measurePlainText(text: string, face: FontFace, letterSpacing: number): number {
+  let width = letterSpacing * text.length;
+  for (let index = 0; index < text.length; index += 1)
+    width += face.advances[text.charCodeAt(index)];
+  return width;
+}
+
 /** Bounds the length, removes invisible characters and collapses whitespace except line breaks. */
 export function sanitizeText(text: string): string {
-  if (text.length <= MAX_TEXT_LENGTH && PRINTABLE_ASCII_PATTERN.test(text)) return text;
+  if (isPlainText(text)) return text;
   const boundedText =
     text.length > MAX_TEXT_LENGTH
       ? collectGraphemes(text.slice(0, MAX_TEXT_LENGTH)).slice(0, -1).join("") + ELLIPSIS
@@ -63,7 +76,7 @@ export function sanitizeText(text: string): string {
 
 function measureCodePoint(codePoint: number, face: FontFace): number {
   return (
-    face.advances.get(Math.max(codePoint, 0x20)) ||
+    face.advances[Math.max(codePoint, 0x20)] ||
     (FALLBACK_WIDTHS.find(([lastCodePoint]) => codePoint <= lastCodePoint)?.[1] ?? EMOJI_WIDTH_EM)
   );
 }

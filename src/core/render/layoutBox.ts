@@ -18,4 +18,4 @@ export type MeasureNode = (node: LayoutNode, available: Dimensions) => LayoutBox
 /** The fraction of the free space that precedes aligned content. */
 export const ALIGNMENT_FRACTIONS = { start: 0, center: 0.5, end: 1 };
 
-export const EMPTY_BOX: LayoutBox = { width: 0, height: 0, draw: () => {} };
+export const EMPTY_BOX: LayoutBox = { width: 0, height: 0, baseline: undefined, draw: () => {} };

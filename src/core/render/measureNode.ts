@@ -1,6 +1,6 @@
 /** Measures any node and applies the properties that all nodes share. */
 import type { Dimensions, Frame, Paint, Primitive } from "./displayList";
-import { EMPTY_BOX, type LayoutBox } from "./layoutBox";
+import { type DrawOutput, EMPTY_BOX, type LayoutBox } from "./layoutBox";
 import { measureStack } from "./measureStack";
 import { measureText } from "./measureText";
 import type { BarNode, IconNode, ImageNode, LayoutNode, RingNode } from "./nodes";
@@ -141,23 +141,27 @@ function fadePrimitive(primitive: Primitive, opacity: number): void {
   primitive.tintedOpacity &&= primitive.tintedOpacity * opacity;
 }
 
+/** Draws `box` with the opacity and the accessibility label of `node`. */
+function drawWithEffects(node: LayoutNode, box: LayoutBox, frame: Frame, output: DrawOutput): void {
+  const { opacity = 1, accessibilityLabel } = node;
+  const { primitives, phrases } = output;
+  const startIndex = primitives.length;
+  if (accessibilityLabel) phrases.push(accessibilityLabel);
+  box.draw(frame, accessibilityLabel === undefined ? output : { primitives, phrases: [] });
+  if (opacity === 1) return;
+  for (const primitive of primitives.slice(startIndex)) fadePrimitive(primitive, opacity);
+}
+
 /** Returns a box that does not exceed `available`. */
 export function measureNode(node: LayoutNode, available: Dimensions): LayoutBox {
-  const { opacity = 1, accessibilityLabel } = node;
   const width = Math.min(node.width ?? Infinity, available.width);
   const height = Math.min(node.height ?? Infinity, available.height);
   const box = measureContent(node, { width, height });
+  const isPlain = node.opacity === undefined && node.accessibilityLabel === undefined;
   return {
     width: node.width === undefined ? box.width : width,
     height: node.height === undefined ? box.height : height,
     baseline: box.baseline,
-    draw(frame, output) {
-      const { primitives, phrases } = output;
-      const startIndex = primitives.length;
-      if (accessibilityLabel) phrases.push(accessibilityLabel);
-      box.draw(frame, accessibilityLabel === undefined ? output : { primitives, phrases: [] });
-      if (opacity === 1) return;
-      for (const primitive of primitives.slice(startIndex)) fadePrimitive(primitive, opacity);
-    },
+    draw: isPlain ? box.draw : (frame, output) => drawWithEffects(node, box, frame, output),
   };
 }

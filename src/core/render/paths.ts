@@ -5,6 +5,10 @@ const { move, line, cubic, close } = PATH_OPCODE;
 
 export const FULL_TURN = 2 * Math.PI;
 const QUARTER_TURN = FULL_TURN / 4;
+/** Distance from a corner to the control points of its quarter circle, as a fraction of the radius. */
+const CORNER_HANDLE_INSET = 0.4477;
+/** The number of coordinates that follow each opcode. */
+export const COORDINATE_COUNTS = [2, 2, 6, 0];
 /** A panel above this opacity would hide its text on a tinted Home Screen. */
 const MAX_TINTED_PANEL_OPACITY = 0.22;
 
@@ -64,14 +68,20 @@ export function traceCircle(center: Point, radius: number): number[] {
 /** `cornerRadius` is limited to half of the shorter side. */
 export function traceRectangle({ x, y, width, height }: Frame, cornerRadius = 0): number[] {
   const radius = Math.min(cornerRadius, width / 2, height / 2);
-  const [left, top] = [x + radius, y + radius];
-  const [right, bottom] = [x + width - radius, y + height - radius];
+  const right = x + width;
+  const bottom = y + height;
   if (radius <= 0) return [move, x, y, line, right, y, line, right, bottom, line, x, bottom, close];
+  const inset = radius * CORNER_HANDLE_INSET;
+  // prettier-ignore
   return [
-    ...traceArc([right, top], radius, 0, QUARTER_TURN),
-    ...traceArc([right, bottom], radius, QUARTER_TURN, QUARTER_TURN, line),
-    ...traceArc([left, bottom], radius, 2 * QUARTER_TURN, QUARTER_TURN, line),
-    ...traceArc([left, top], radius, 3 * QUARTER_TURN, QUARTER_TURN, line),
+    move, right - radius, y,
+    cubic, right - inset, y, right, y + inset, right, y + radius,
+    line, right, bottom - radius,
+    cubic, right, bottom - inset, right - inset, bottom, right - radius, bottom,
+    line, x + radius, bottom,
+    cubic, x + inset, bottom, x, bottom - inset, x, bottom - radius,
+    line, x, y + radius,
+    cubic, x, y + inset, x + inset, y, x + radius, y,
     close,
   ];
 }
@@ -82,28 +92,26 @@ export function mapCoordinates(
   mapX: (x: number) => number,
   mapY: (y: number) => number,
 ): number[] {
-  const mapped: number[] = [];
-  forEachSegment(commands, (opcode, coordinates) => {
-    mapped.push(opcode, ...coordinates.map((value, index) => (index % 2 ? mapY : mapX)(value)));
-  });
+  const mapped = [...commands];
+  for (let index = 0; index < mapped.length; index += 1 + COORDINATE_COUNTS[mapped[index]]) {
+    for (let offset = 1; offset < COORDINATE_COUNTS[mapped[index]]; offset += 2) {
+      mapped[index + offset] = mapX(mapped[index + offset]);
+      mapped[index + offset + 1] = mapY(mapped[index + offset + 1]);
+    }
+  }
   return mapped;
 }
 
-const COORDINATE_COUNTS = [2, 2, 6, 0];
-
-export function forEachSegment(
-  commands: readonly number[],
-  visitSegment: (opcode: number, coordinates: number[]) => void,
-): void {
-  for (let index = 0; index < commands.length; ) {
-    const endIndex = index + 1 + COORDINATE_COUNTS[commands[index]];
-    visitSegment(commands[index], commands.slice(index + 1, endIndex));
-    index = endIndex;
+/** Rounds `commands` in place. */
+function roundCommands(commands: number[]): number[] {
+  for (let index = 0; index < commands.length; index += 1) {
+    commands[index] = roundLength(commands[index]);
   }
+  return commands;
 }
 
 export function fillPath(commands: number[], fill: Paint): PathPrimitive {
-  return { type: "path", commands: commands.map(roundLength), fill };
+  return { type: "path", commands: roundCommands(commands), fill };
 }
 
 export function strokePath(
@@ -112,7 +120,7 @@ export function strokePath(
   width: number,
   cap: "butt" | "round" = "butt",
 ): PathPrimitive {
-  return { type: "path", commands: commands.map(roundLength), stroke: { ...paint, width, cap } };
+  return { type: "path", commands: roundCommands(commands), stroke: { ...paint, width, cap } };
 }
 
 /** Fills a rectangle that lies behind text. */
@@ -133,5 +141,5 @@ export function fillFade(
     { ...paint, offset: 0 },
     { color: paint.color, opacity: 0, offset: 1 },
   ];
-  return { type: "path", commands: commands.map(roundLength), gradient: { x1, y1, x2, y2, stops } };
+  return { type: "path", commands: roundCommands(commands), gradient: { x1, y1, x2, y2, stops } };
 }

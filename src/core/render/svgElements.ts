@@ -6,9 +6,11 @@ import type {
   PathPrimitive,
   TextPrimitive,
 } from "./displayList";
-import { forEachSegment, roundLength, traceRectangle } from "./paths";
+import { COORDINATE_COUNTS, roundLength, traceRectangle } from "./paths";
 
 const PATH_LETTERS = "MLCZ";
+
+const DECIMALS = Array.from({ length: 100 }, (_, index) => String(index / 100).slice(1));
 
 export type SvgElement = {
   tag: "svg" | "g" | "defs" | "clipPath" | "linearGradient" | "stop" | "path" | "text" | "image";
@@ -20,11 +22,20 @@ export type SvgElement = {
 /** Returns the value of an image's `href`, or `null` to omit the image. */
 export type GetImageHref = (file: ImageReference) => string | number | null | undefined;
 
+/** Writes two decimals from integers, which is several times faster than converting a float. */
+function formatLength(length: number): string {
+  const hundredths = Math.round(Math.abs(length) * 100);
+  return (length < 0 ? "-" : "") + Math.floor(hundredths / 100) + DECIMALS[hundredths % 100];
+}
+
 function formatPathData(commands: number[]): string {
   let data = "";
-  forEachSegment(commands, (opcode, coordinates) => {
-    data += PATH_LETTERS[opcode] + coordinates.map(roundLength).join(" ");
-  });
+  for (let index = 0; index < commands.length; index += 1 + COORDINATE_COUNTS[commands[index]]) {
+    data += PATH_LETTERS[commands[index]];
+    for (let offset = 1; offset <= COORDINATE_COUNTS[commands[index]]; offset += 1) {
+      data += ` ${formatLength(commands[index + offset])}`;
+    }
+  }
   return data;
 }
 
@@ -75,12 +86,12 @@ function convertPath(
 
 function convertText(text: TextPrimitive): SvgElement {
   const attributes = {
-    x: roundLength(text.x),
-    y: roundLength(text.y),
+    x: text.x,
+    y: text.y,
     textAnchor: text.anchor,
     fontFamily: text.font,
-    fontSize: roundLength(text.fontSize),
-    letterSpacing: roundLength(text.letterSpacing),
+    fontSize: text.fontSize,
+    letterSpacing: text.letterSpacing,
     fill: text.color,
     fillOpacity: text.opacity,
   };

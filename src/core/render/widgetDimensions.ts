@@ -1,6 +1,4 @@
 /** Widget dimensions for previews; the extension passes the size that WidgetKit reports. */
-import minBy from "lodash/minBy";
-
 import type { WidgetSize } from "../schema/design";
 import type { Dimensions } from "./displayList";
 
@@ -23,11 +21,12 @@ export function getWidgetDimensions(
   size: WidgetSize,
   screenDimensions: Dimensions = { width: 393, height: 852 },
 ): Dimensions {
-  const [, , smallSide, mediumWidth, largeHeight] =
-    minBy(DEVICE_METRICS, ([width, height]) =>
-      // The width has more weight because a browser's bars reduce the height.
-      Math.hypot(20 * (width - screenDimensions.width), height - screenDimensions.height),
-    ) ?? DEVICE_METRICS[0];
+  // The width has more weight because a browser's bars reduce the height.
+  const distances = DEVICE_METRICS.map(([width, height]) =>
+    Math.hypot(20 * (width - screenDimensions.width), height - screenDimensions.height),
+  );
+  const nearestIndex = distances.indexOf(Math.min(...distances));
+  const [, , smallSide, mediumWidth, largeHeight] = DEVICE_METRICS[nearestIndex];
   return {
     width: size === "small" ? smallSide : mediumWidth,
     height: size === "large" ? largeHeight : smallSide,

@@ -1,0 +1,103 @@
+/** Fits text into the available space: it wraps, shrinks, turns compact, then is truncated. */
+import { type FontFace, NORMALIZED_CAP_HEIGHT } from "../appearance/fonts";
+import type { Dimensions } from "./displayList";
+import { ELLIPSIS, isPlainText, measureGraphemes, measurePlainText } from "./graphemes";
+import type { TextNode } from "./nodes";
+import { FIT_TOLERANCE, getLineText, getLineWidth, truncateLine, wrapLines } from "./textLines";
+
+/** Vertical metrics, as fractions of the normalized font size. */
+export const DESCENT_EM = 0.24;
+const TRIMMED_LEADING_EM = 0.09;
+const LINE_PITCH_EM = 1.26;
+/** For large text that has no accents above its capitals. */
+const DISPLAY_LINE_PITCH_EM = 1.15;
+
+export const MIN_FONT_SIZE_PT = 4;
+const MIN_DISPLAY_FONT_SIZE_PT = 18;
+const SHRINK_FACTOR = 0.93;
+const TALL_GLYPH_PATTERN = /[^ -~\u2010-\u2026]/;
+/** Letter spacing would break the joins of Arabic and Indic scripts. */
+const JOINING_SCRIPT_PATTERN = /[\u0600-\u0dff]/;
+
+/** `fontSize` is normalized; the widths and `letterSpacing` are in ems of `fontSize * sizeScale`. */
+type FittedText = {
+  lines: { text: string; width: number }[];
+  fontSize: number;
+  sizeScale: number;
+  linePitch: number;
+  letterSpacing: number;
+  isComplete: boolean;
+};
+
+/** Returns the distance from the top of the box to the first baseline, in normalized ems. */
+export function getAscent({ isTrimmed }: TextNode): number {
+  return NORMALIZED_CAP_HEIGHT + (isTrimmed ? TRIMMED_LEADING_EM : DESCENT_EM);
+}
+
+/** Lays out `text` at the largest font size, down to `minFontSize`, at which all of it fits. */
+function shrinkToFit(
+  node: TextNode,
+  text: string,
+  minFontSize: number,
+  face: FontFace,
+  available: Dimensions,
+): FittedText {
+  const { maxLineCount = 1 } = node;
+  const lineHeight = getAscent(node) + DESCENT_EM;
+  const letterSpacing =
+    node.letterSpacing && !JOINING_SCRIPT_PATTERN.test(text) ? node.letterSpacing : 0;
+  let fontSize = Math.min(node.fontSize, available.height / lineHeight);
+  let { sizeScale } = face;
+
+  const plainWidth = isPlainText(text) ? measurePlainText(text, face, letterSpacing) : null;
+  if (plainWidth !== null && plainWidth * sizeScale * fontSize <= available.width + FIT_TOLERANCE) {
+    const lines = [{ text, width: plainWidth }];
+    return {
+      lines,
+      fontSize,
+      sizeScale,
+      linePitch: LINE_PITCH_EM,
+      letterSpacing,
+      isComplete: true,
+    };
+  }
+
+  const graphemes = measureGraphemes(text, face, letterSpacing);
+  // Glyphs of a fallback font have a normal cap height already.
+  const hasFallback = graphemes.some(
+    (grapheme) => grapheme.text > "~" && !face.advances[grapheme.text.charCodeAt(0)],
+  );
+  if (hasFallback) sizeScale = Math.min(1, sizeScale);
+  const hasTallGlyphs = TALL_GLYPH_PATTERN.test(getLineText(graphemes));
+  if (maxLineCount === 1) {
+    const fittingSize = available.width / sizeScale / getLineWidth(graphemes);
+    fontSize = Math.min(fontSize, Math.max(minFontSize, fittingSize));
+  }
+  for (; ; fontSize = Math.max(minFontSize, fontSize * SHRINK_FACTOR)) {
+    const isDisplayText = fontSize >= MIN_DISPLAY_FONT_SIZE_PT && !hasTallGlyphs;
+    const linePitch = isDisplayText ? DISPLAY_LINE_PITCH_EM : LINE_PITCH_EM;
+    const maxWidth = available.width / sizeScale / fontSize + FIT_TOLERANCE;
+    const extraLineCount = (available.height / fontSize - lineHeight) / linePitch;
+    const lineLimit = Math.min(maxLineCount, 1 + Math.floor(extraLineCount + FIT_TOLERANCE));
+    const wrapped = wrapLines(graphemes, maxWidth, lineLimit);
+    const isComplete =
+      !wrapped.hasSplitWord && wrapped.lines.every((line) => getLineWidth(line) <= maxWidth);
+    if (!isComplete && fontSize > minFontSize) continue;
+
+    const [ellipsis] = measureGraphemes(ELLIPSIS, face, letterSpacing);
+    const lines = wrapped.lines
+      .map((line) => truncateLine(line, maxWidth, ellipsis))
+      .filter((line) => line.length > 0)
+      .map((line) => ({ text: getLineText(line), width: getLineWidth(line) }));
+    return { lines, fontSize, sizeScale, linePitch, letterSpacing, isComplete };
+  }
+}
+
+export function fitText(node: TextNode, face: FontFace, available: Dimensions): FittedText {
+  const { text, compactText, fontSize, minScale = compactText === undefined ? 0.8 : 0.6 } = node;
+  const minFontSize = Math.max(MIN_FONT_SIZE_PT, fontSize * minScale);
+  const fitted = shrinkToFit(node, text, minFontSize, face, available);
+  if (fitted.isComplete || compactText === undefined) return fitted;
+  const shortestText = compactText.length < text.length ? compactText : text;
+  return shrinkToFit(node, shortestText, MIN_FONT_SIZE_PT, face, available);
+}
