@@ -1,5 +1,4 @@
 /** Draws the lines, columns and cell grids of charts in the design's style. */
-import { curveLinear, curveMonotoneX, curveStep } from "d3-shape";
 import range from "lodash/range";
 
 import type { Theme } from "../appearance/theme";
@@ -20,7 +19,8 @@ import {
   traceRectangle,
 } from "../render/paths";
 
-const CURVES = { round: curveMonotoneX, square: curveLinear, segmented: curveStep };
+const { move, line, cubic, close } = PATH_OPCODE;
+
 const COLUMN_SEGMENT_PITCH = 6;
 const MAX_SEGMENTED_COLUMN_COUNT = 16;
 const MIN_COLUMN_HEIGHT = 1.5;
@@ -48,23 +48,26 @@ function getY(frame: Frame, value: number, domain: Domain): number {
   return frame.y + frame.height * (1 - normalizeValue(value, domain));
 }
 
-function traceCurve({ style }: Theme, points: Point[]): number[] {
-  const commands: number[] = [];
-  const record =
-    (opcode: number) =>
-    (...coordinates: number[]): void => {
-      commands.push(opcode, ...coordinates);
-    };
-  const recorder = {
-    moveTo: record(PATH_OPCODE.move),
-    lineTo: record(PATH_OPCODE.line),
-    bezierCurveTo: record(PATH_OPCODE.cubic),
-  };
-  const curve = CURVES[style.markShape](recorder as unknown as CanvasRenderingContext2D);
-  curve.lineStart();
-  for (const [x, y] of points) curve.point(x, y);
-  curve.lineEnd();
-  return commands;
+/** Returns the rise per point at `index`, limited so that a curve never overshoots a value. */
+function getTangent(points: Point[], index: number): number {
+  const y = points[index][1];
+  const before = index > 0 ? y - points[index - 1][1] : points[1][1] - y;
+  const after = index < points.length - 1 ? points[index + 1][1] - y : before;
+  return before * after > 0 ? (2 * before * after) / (before + after) : 0;
+}
+
+/** Joins equally spaced `points` with a curve, straight lines or steps. */
+function traceCurve({ style: { markShape } }: Theme, points: Point[]): number[] {
+  return points.flatMap(([x, y], index) => {
+    if (index === 0) return [move, x, y];
+    if (markShape === "square") return [line, x, y];
+    const [previousX, previousY] = points[index - 1];
+    const middleX = (previousX + x) / 2;
+    if (markShape === "segmented") return [line, middleX, previousY, line, middleX, y, line, x, y];
+    const handleWidth = (x - previousX) / 3;
+    const firstHandle = [previousX + handleWidth, previousY + getTangent(points, index - 1) / 3];
+    return [cubic, ...firstHandle, x - handleWidth, y - getTangent(points, index) / 3, x, y];
+  });
 }
 
 export function drawGridLine({ rule }: Theme, frame: Frame, y: number): PathPrimitive {
@@ -93,8 +96,7 @@ export function drawLine(
   const dot = fillPath(traceCircle(points[points.length - 1], dotRadius), theme.accent);
   if (points.length === 1) return [drawGridLine(theme, frame, points[0][1]), dot];
   const curve = traceCurve(theme, points);
-  const { line: lineTo, close } = PATH_OPCODE;
-  const area = [...curve, lineTo, right, bottom, lineTo, left, bottom, close];
+  const area = [...curve, line, right, bottom, line, left, bottom, close];
   return [
     fillFade(area, { color: theme.tintColor, opacity: 0.28 }, [left, frame.y], [left, bottom]),
     strokePath(curve, theme.accent, strokeWidth, "round"),

@@ -12,6 +12,7 @@ type ThemeContext = Pick<LayoutContext, "theme">;
 
 export const SPACER: LayoutNode = { type: "spacer" };
 export const COLUMN_GAP = 16;
+export const MIN_FIGURE_SCALE = 0.85;
 
 function isVisible(node: OptionalNode): node is LayoutNode {
   return Boolean(node && (node.type !== "text" || node.text));
@@ -56,7 +57,7 @@ export function createFigure(
     compactText,
     fontWeight: style.valueWeight === "bold" ? "bold" : "medium",
     paint: primary,
-    minScale: 0.85,
+    minScale: MIN_FIGURE_SCALE,
     ...fields,
   });
 }

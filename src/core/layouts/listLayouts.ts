@@ -3,8 +3,8 @@ import chunk from "lodash/chunk";
 import clamp from "lodash/clamp";
 import range from "lodash/range";
 
-import type { LayoutNode, TextNode } from "../render/nodes";
-import { DEFAULT_NUMBER_FORMAT } from "../slots/formatNumber";
+import type { LayoutNode, StackNode, TextNode } from "../render/nodes";
+import { DEFAULT_NUMBER_FORMAT, formatCompactNumber, formatNumber } from "../slots/formatNumber";
 import { NO_VALUES_MESSAGE } from "./chartLayouts";
 import {
   createBar,
@@ -15,9 +15,10 @@ import {
   createRow,
   createSwatch,
   getNaturalWidth,
+  MIN_FIGURE_SCALE,
 } from "./elements";
 import {
-  createNumberText,
+  createFixedText,
   type LayoutContext,
   readLabels,
   readSeries,
@@ -65,12 +66,12 @@ function planRows(context: LayoutContext, key: string, rowCount: number, columnC
   };
 }
 
-function arrangeRows(context: LayoutContext, plan: RowPlan, rows: LayoutNode[]): LayoutNode {
+function arrangeRows(context: LayoutContext, plan: RowPlan, rows: StackNode[]): LayoutNode {
   const columns = chunk(rows, Math.ceil(rows.length / plan.columnCount)).map((columnRows) => ({
     ...createRowList(context, columnRows, plan.pitch),
     flex: 1,
   }));
-  const footerText = `+${createNumberText(plan.hiddenRowCount, DEFAULT_NUMBER_FORMAT).text} more`;
+  const footerText = `+${formatNumber(plan.hiddenRowCount, DEFAULT_NUMBER_FORMAT)} more`;
   return createColumn(
     [
       createRow(columns, { gap: 10, alignment: "start" }),
@@ -127,20 +128,24 @@ export function buildValueList(context: LayoutContext): LayoutNode {
 
   const plan = planRows(context, "values", rowCount);
   const { indexes, fontSize } = plan;
+  const namePaint = size === "small" ? theme.secondary : theme.primary;
   const names = indexes.map((index) =>
-    createLabel(
-      context,
-      labels[index] ?? "",
-      fontSize,
-      size === "small" ? {} : { paint: theme.primary },
-    ),
+    createLabel(context, labels[index] || " ", fontSize, { paint: namePaint }),
   );
   const figures = indexes.map((index) =>
-    createFigure(context, createNumberText(values[index] ?? null, numberFormat), fontSize, {
+    createFigure(context, createFixedText(formatNumber(values[index], numberFormat)), fontSize, {
       alignment: "end",
     }),
   );
-  const figureWidth = Math.min(getNaturalWidth(figures), width * 0.55);
+  const maxFigureWidth = width * 0.55;
+  if (getNaturalWidth(figures) * MIN_FIGURE_SCALE > maxFigureWidth) {
+    // The whole column turns compact, so that its rows stay comparable.
+    figures.forEach((figure, position) => {
+      figure.accessibilityLabel = figure.text;
+      figure.text = formatCompactNumber(values[indexes[position]], numberFormat);
+    });
+  }
+  const figureWidth = Math.min(getNaturalWidth(figures), maxFigureWidth);
   const nameWidth = getNaturalWidth(names);
   const maxValue = Math.max(...values);
   // A bar from zero cannot show a negative value, and it must not cost a label its letters.
@@ -149,15 +154,13 @@ export function buildValueList(context: LayoutContext): LayoutNode {
     maxValue > 0 &&
     Math.min(...values) >= 0 &&
     nameWidth + figureWidth < width * 0.72;
-  const rows = indexes.map((index, position) =>
-    createRow(
-      [
-        createColumn([names[position]], hasBars ? { width: nameWidth } : { flex: 1 }),
-        hasBars && createBar(context, values[index] / maxValue, fontSize * 0.42, { flex: 1 }),
-        { ...figures[position], width: figureWidth },
-      ],
-      { gap: hasBars ? 12 : 6 },
-    ),
-  );
+  const rows = indexes.map((index, position) => {
+    const [name, figure] = [names[position], figures[position]];
+    figure.width = figureWidth;
+    if (!hasBars) return createRow([{ ...name, flex: 1 }, figure], { gap: 6 });
+    name.width = nameWidth;
+    const bar = createBar(context, values[index] / maxValue, fontSize * 0.42, { flex: 1 });
+    return createRow([name, bar, figure], { gap: 12 });
+  });
   return arrangeRows(context, plan, rows);
 }

@@ -1,6 +1,6 @@
 /** Stacks rows at a constant pitch, set apart in the design's style. */
-import type { LayoutNode } from "../render/nodes";
-import { createColumn, createRule, getPanelFields, joinNodes } from "./elements";
+import type { LayoutNode, StackNode } from "../render/nodes";
+import { createColumn, createRow, createRule, getPanelFields, joinNodes } from "./elements";
 import type { LayoutContext } from "./layoutContext";
 
 /** Denser rows read better without separators. */
@@ -9,17 +9,16 @@ const PANEL_PADDING = { left: 9, right: 9 };
 
 export function createRowList(
   context: LayoutContext,
-  rows: LayoutNode[],
+  rows: StackNode[],
   pitch: number,
 ): LayoutNode {
   const separator = pitch < MIN_SEPARATED_PITCH ? "none" : context.theme.style.separator;
   const hasPanels = separator === "panel" && context.size !== "small";
   const cellFields = {
     flex: 1,
-    distribution: "center",
     ...(hasPanels && { ...getPanelFields(context, pitch * 0.3), padding: PANEL_PADDING }),
-  } as const;
-  const cells = rows.map((row) => createColumn([row], cellFields));
+  };
+  const cells = rows.map((row) => createRow(row.children, { gap: row.gap, ...cellFields }));
   return createColumn(joinNodes(cells, separator === "rule" && createRule(context)), {
     height: pitch * rows.length,
     gap: hasPanels ? pitch * 0.11 : 0,

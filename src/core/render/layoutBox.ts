@@ -12,7 +12,7 @@ export type LayoutBox = Dimensions & {
   draw: (frame: Frame, output: DrawOutput) => void;
 };
 
-/** Returns a box that does not exceed `available`. */
+/** Returns a new box that does not exceed `available`. */
 export type MeasureNode = (node: LayoutNode, available: Dimensions) => LayoutBox;
 
 /** The fraction of the free space that precedes aligned content. */

@@ -152,7 +152,7 @@ function drawWithEffects(node: LayoutNode, box: LayoutBox, frame: Frame, output:
   for (const primitive of primitives.slice(startIndex)) fadePrimitive(primitive, opacity);
 }
 
-/** Returns a box that does not exceed `available`. */
+/** Returns a new box that does not exceed `available`. */
 export function measureNode(node: LayoutNode, available: Dimensions): LayoutBox {
   const width = Math.min(node.width ?? Infinity, available.width);
   const height = Math.min(node.height ?? Infinity, available.height);

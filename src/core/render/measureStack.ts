@@ -31,6 +31,7 @@ function omitOverflowingItems(stack: StackNode, items: Item[], axis: Axis, lengt
   const getRequiredLength = ({ node, box }: Item): number =>
     gap + (box[axis] < length || node.isOptional ? box[axis] : 0);
   let overflow = items.reduce((sum, item) => sum + getRequiredLength(item), -gap - length);
+  if (overflow <= FIT_TOLERANCE) return items;
   const keepItem = (item: Item): boolean => {
     if (!item.node.isOptional || overflow <= FIT_TOLERANCE) return true;
     overflow -= getRequiredLength(item);
@@ -80,7 +81,6 @@ function measureItems(
     if (item.flex === 0) continue;
     const length = Math.max(0, (freeLength * item.flex) / totalFlex);
     measureItem(item, length);
-    item.box = { ...item.box };
     item.box[axis] = length;
   }
   return { items, gap };

@@ -1,25 +1,28 @@
-/** Draws progress bars and rings in each mark shape. */
+/** Draws progress bars and rings as strokes, in each mark shape. */
 import clamp from "lodash/clamp";
 
-import type { Frame, Paint, Primitive } from "./displayList";
+import { type Frame, PATH_OPCODE, type Primitive } from "./displayList";
 import type { BarNode, RingNode } from "./nodes";
-import { fillPath, FULL_TURN, getCenter, strokePath, traceArc, traceRectangle } from "./paths";
+import { FULL_TURN, getCenter, strokePath, traceArc } from "./paths";
 
 const SEGMENT_PITCH = 7;
 const SEGMENT_GAP = 2;
+/** Renderers disagree on whether a stroke of zero length has caps. */
+const MIN_STROKE_LENGTH = 0.3;
 
-/** Returns the path of the part of a mark between two fractions of its length. */
+/** Returns the center line of the part of a mark between two fractions of its length. */
 type TraceRange = (start: number, end: number) => number[];
 
-/** Returns the track and then the progress, each with its paint; empty paths are omitted. */
-function traceProgress(
-  { ratio: optionalRatio, shape, paint, trackPaint }: BarNode | RingNode,
-  length: number,
-  isClosed: boolean,
+/** Draws the track and then the progress. */
+function strokeProgress(
+  node: BarNode | RingNode,
+  { length, thickness, isClosed }: { length: number; thickness: number; isClosed: boolean },
   traceRange: TraceRange,
-): [commands: number[], paint: Paint][] {
-  const ratio = optionalRatio ?? 0;
-  let [track, progress] = [traceRange(0, 1), ratio > 0 ? traceRange(0, ratio) : []];
+): Primitive[] {
+  const { shape = "round" } = node;
+  const ratio = node.ratio ?? 0;
+  let track = traceRange(0, 1);
+  let progress = ratio > 0 ? traceRange(0, ratio) : [];
   if (shape === "segmented" && length >= 2 * SEGMENT_PITCH) {
     const count = Math.round(length / SEGMENT_PITCH);
     const gap = SEGMENT_GAP / length;
@@ -33,50 +36,48 @@ function traceProgress(
       Math.ceil(ratio),
       count - 1 + Math.floor(ratio),
     );
-    [track, progress] = [segments.slice(filledCount).flat(), segments.slice(0, filledCount).flat()];
+    track = segments.slice(filledCount).flat();
+    progress = segments.slice(0, filledCount).flat();
   }
-  const layers: [number[], Paint][] = [
-    [track, trackPaint],
-    [progress, paint],
-  ];
-  return layers.filter(([commands]) => commands.length > 0);
+  const cap = shape === "round" ? "round" : "butt";
+  return [
+    strokePath(track, node.trackPaint, thickness, cap),
+    strokePath(progress, node.paint, thickness, cap),
+  ].filter(({ commands }) => commands.length > 0);
 }
 
 export function drawBar(node: BarNode, frame: Frame): Primitive[] {
   const { isVertical, shape = "round" } = node;
-  const [length, thickness] = isVertical
-    ? [frame.height, frame.width]
-    : [frame.width, frame.height];
-  const minLength = Math.min(length, shape === "round" ? thickness : 1);
-  const layers = traceProgress(node, length, false, (start, end) => {
-    const partLength = Math.max(minLength, (end - start) * length);
-    const part = isVertical
-      ? { y: frame.y + (1 - start) * length - partLength, height: partLength }
-      : { x: frame.x + start * length, width: partLength };
-    return traceRectangle({ ...frame, ...part }, shape === "round" ? thickness : 0);
+  const { move, line } = PATH_OPCODE;
+  const outerLength = isVertical ? frame.height : frame.width;
+  const thickness = Math.min(frame.width, frame.height);
+  const capLength = shape === "round" ? thickness / 2 : 0;
+  const [centerX, centerY] = getCenter(frame);
+  const bottom = frame.y + frame.height;
+  return strokeProgress(node, { length: outerLength, thickness, isClosed: false }, (start, end) => {
+    const from = start * outerLength + capLength;
+    const to = Math.max(from + MIN_STROKE_LENGTH, end * outerLength - capLength);
+    return isVertical
+      ? [move, centerX, bottom - from, line, centerX, bottom - to]
+      : [move, frame.x + from, centerY, line, frame.x + to, centerY];
   });
-  return layers.map(([commands, paint]) => fillPath(commands, paint));
 }
 
 /** `frame` is square. */
 export function drawRing(node: RingNode, frame: Frame, thickness: number): Primitive[] {
-  const { sweepAngle = FULL_TURN, shape = "round" } = node;
+  const { sweepAngle = FULL_TURN } = node;
   const isClosed = sweepAngle === FULL_TURN;
   const startAngle = isClosed ? 0 : -sweepAngle / 2;
   const radius = (frame.width - thickness) / 2;
   const length = radius * sweepAngle;
   const traceRange: TraceRange = (start, end) =>
     traceArc(getCenter(frame), radius, startAngle + start * sweepAngle, (end - start) * sweepAngle);
-  if (node.slices) {
-    let end = 0;
-    return node.slices.map(({ ratio, paint }) => {
-      const inset = ratio === 1 ? 0 : Math.min(SEGMENT_GAP / length, ratio / 2) / 2;
-      end += ratio;
-      return strokePath(traceRange(end - ratio + inset, end - inset), paint, thickness);
-    });
-  }
-  const cap = shape === "round" ? "round" : "butt";
-  return traceProgress(node, length, isClosed, traceRange).map(([commands, paint]) =>
-    strokePath(commands, paint, thickness, cap),
-  );
+  if (!node.slices) return strokeProgress(node, { length, thickness, isClosed }, traceRange);
+
+  let end = 0;
+  return node.slices.map(({ ratio, paint }) => {
+    const inset = ratio === 1 ? 0 : Math.min(SEGMENT_GAP / length, ratio / 2) / 2;
+    end += ratio;
+    return strokePath(traceRange(end - ratio + inset, end - inset), paint, thickness);
+  });
 }

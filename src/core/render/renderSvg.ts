@@ -1,27 +1,40 @@
 /** Serializes a Display List as an SVG document. */
 import escape from "lodash/escape";
 import kebabCase from "lodash/kebabCase";
-import memoize from "lodash/memoize";
 
 import type { DisplayList } from "./displayList";
 import { traceRectangle } from "./paths";
-import { clipElements, createSvgElements, type GetImageHref, type SvgElement } from "./svgElements";
+import {
+  clipElements,
+  createSvgElements,
+  formatLength,
+  type GetImageHref,
+  type SvgElement,
+} from "./svgElements";
 import { WIDGET_CORNER_RADIUS } from "./widgetDimensions";
 
+const attributePrefixes = new Map<string, string>();
+
 /** SVG hyphenates presentation attributes and keeps camel case in the others. */
-const getAttributeName = memoize((name: string): string =>
-  /^(clip|fill|font|letter|stop|stroke|text)/.test(name) ? kebabCase(name) : name,
-);
+function createAttributePrefix(name: string): string {
+  const isPresentation = /^(clip|fill|font|letter|stop|stroke|text)/.test(name);
+  const prefix = ` ${isPresentation ? kebabCase(name) : name}="`;
+  attributePrefixes.set(name, prefix);
+  return prefix;
+}
 
 function serializeElement({ tag, attributes, children = [] }: SvgElement): string {
   let markup = `<${tag}`;
   for (const name in attributes) {
-    const value = attributes[name];
-    markup += ` ${getAttributeName(name)}="${typeof value === "string" ? escape(value) : value}"`;
+    // All other values are numbers, keywords, path data or validated colors.
+    const isUserText = name === "aria-label" || name === "href";
+    const value = isUserText ? escape(String(attributes[name])) : attributes[name];
+    markup += `${attributePrefixes.get(name) ?? createAttributePrefix(name)}${typeof value === "number" ? formatLength(value) : value}"`;
   }
-  const content =
-    typeof children === "string" ? escape(children) : children.map(serializeElement).join("");
-  return `${markup}>${content}</${tag}>`;
+  markup += ">";
+  if (typeof children === "string") markup += escape(children);
+  else for (const child of children) markup += serializeElement(child);
+  return `${markup}</${tag}>`;
 }
 
 /** Font families are PostScript names. `idPrefix` must be unique among inline SVGs of one page. */

@@ -23,7 +23,7 @@ export type SvgElement = {
 export type GetImageHref = (file: ImageReference) => string | number | null | undefined;
 
 /** Writes two decimals from integers, which is several times faster than converting a float. */
-function formatLength(length: number): string {
+export function formatLength(length: number): string {
   const hundredths = Math.round(Math.abs(length) * 100);
   return (length < 0 ? "-" : "") + Math.floor(hundredths / 100) + DECIMALS[hundredths % 100];
 }
