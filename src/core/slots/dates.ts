@@ -10,9 +10,15 @@ export function getDaysUntil(date: string, now: number): number {
 
 /** Writes `time` (epoch milliseconds) with a spreadsheet date `pattern`. */
 export function formatDate(time: number, pattern = "mmm d, yyyy"): string {
-  return applyPattern(pattern, new Date(time), { throws: false, leap1900: false });
+  // numfmt rounds to the nearest second, which would move 23:59:59.999 to the next day.
+  return applyPattern(pattern, new Date(Math.floor(time / 1000) * 1000), {
+    throws: false,
+    leap1900: false,
+  });
 }
 
 export function formatIsoDate(time: number): string {
-  return formatDate(time, "yyyy-mm-dd");
+  const date = new Date(time);
+  const fields = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return fields.map((field) => String(field).padStart(2, "0")).join("-");
 }

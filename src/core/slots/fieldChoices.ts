@@ -2,7 +2,6 @@
 import type { JsonValue, ParsedTable } from "../sources/parseSnapshot";
 import type { CellAddress } from "./a1Notation";
 import { type Cell, getCellText, isFilled } from "./cellText";
-import { classifyCell } from "./headerRow";
 import {
   ALL_ELEMENTS,
   findChildKey,
@@ -13,6 +12,7 @@ import {
   type PathSegment,
   selectNodes,
 } from "./jsonPath";
+import { classifyCell } from "./rowSample";
 import { findFixedCell } from "./table";
 
 type NodePath = (string | number)[];
@@ -60,11 +60,9 @@ export function getPathChoices(root: JsonValue, nodePath: NodePath): PathChoice[
 
   const getElements = (depth: number): JsonValue[] =>
     selectNodes(root, nodePath.slice(0, depth))[0] as JsonValue[];
-  const listDepths = nodePath.flatMap((key, depth) =>
-    typeof key === "number" &&
-    (typeof nodePath[depth - 1] !== "number" || getElements(depth - 1).length === 1)
-      ? depth
-      : [],
+  const endsInPair = nodePath.length > 1 && nodePath.slice(-2).every(Number.isInteger);
+  const listDepths = (endsInPair ? nodePath.slice(0, -1) : nodePath).flatMap((key, depth) =>
+    typeof key === "number" ? depth : [],
   );
   // A list of one, such as the `weather[0]` of each forecast, is only a wrapper.
   const depth =
@@ -100,14 +98,14 @@ export function findFixedName(
   table: ParsedTable,
   { rowIndex, columnIndex }: CellAddress,
 ): string | null {
-  const candidates = [columnIndex - 1, columnIndex].flatMap((nameIndex) => {
-    const name = getCellText(table.rows[rowIndex]?.[nameIndex]);
-    const address = findFixedCell(table, name);
-    return address?.rowIndex === rowIndex && address.columnIndex === nameIndex + 1 ? name : [];
-  });
+  const [leftText, tappedText] = [columnIndex - 1, columnIndex].map((index) =>
+    getCellText(table.rows[rowIndex]?.[index]),
+  );
   // In `Revenue,900,Users,42`, the cell to the left of `Users` is a value, not its name.
-  const isValueTapped = classifyCell(getCellText(table.rows[rowIndex]?.[columnIndex])) !== "text";
-  const leftText = getCellText(table.rows[rowIndex]?.[columnIndex - 1]);
-  if (isValueTapped && leftText !== "") return candidates.includes(leftText) ? leftText : null;
-  return candidates.find((name) => classifyCell(name) === "text") ?? candidates[0] ?? null;
+  const isNameTapped =
+    leftText === "" || (classifyCell(tappedText) === "text" && classifyCell(leftText) !== "text");
+  const name = isNameTapped ? tappedText : leftText;
+  const address = findFixedCell(table, name);
+  const valueColumnIndex = isNameTapped ? columnIndex + 1 : columnIndex;
+  return address?.rowIndex === rowIndex && address.columnIndex === valueColumnIndex ? name : null;
 }

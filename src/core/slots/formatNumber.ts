@@ -78,20 +78,25 @@ function formatWithPattern(value: number, { pattern, hasIndianGrouping }: Number
   return pattern.includes(".#") ? text.replace(/(\d)\.(?!\d)/, "$1") : text;
 }
 
+/** A pattern's literal text can have digits of its own, as in `0" m2"`. */
+function isZeroText(text: string, numberFormat: NumberFormat): boolean {
+  const zeroText = formatWithPattern(0, numberFormat);
+  return text.includes("0") && text.replace(/[^1-9]/g, "") === zeroText.replace(/[^1-9]/g, "");
+}
+
 function composeText(value: number, numberFormat: NumberFormat, isCompact: boolean): string {
   if (!Number.isFinite(value)) return MISSING_VALUE_TEXT;
   const { prefix = "", suffix = "", decimalSeparator = ".", groupSeparator = "," } = numberFormat;
   // numfmt miscalculates negative durations, so it gets the sign only to select a section.
   const hasSignSection = value < 0 && getPatternSymbols(numberFormat).includes(";");
   let digits = formatWithPattern(hasSignSection ? value : Math.abs(value), numberFormat);
-  if (value < 0 && !/[1-9]/.test(digits) && digits.includes("0")) {
-    return composeText(0, numberFormat, isCompact);
-  }
+  if (value < 0 && isZeroText(digits, numberFormat)) return composeText(0, numberFormat, isCompact);
   if (isCompact) digits = replaceDigits(digits, formatCompact);
   if (decimalSeparator !== "." || groupSeparator !== ",") {
     digits = digits.replace(/[.,]/g, (mark) => (mark === "." ? decimalSeparator : groupSeparator));
   }
-  const text = prefix + digits + suffix;
+  const needsSpace = /^[a-z]/i.test(suffix) && /\D$/.test(digits);
+  const text = prefix + digits + (needsSpace ? " " : "") + suffix;
   if (value >= 0 || hasSignSection) return text;
   return numberFormat.hasParentheses ? `(${text})` : `-${text}`;
 }

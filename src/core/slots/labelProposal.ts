@@ -3,7 +3,6 @@ import type { ReadOptions } from "../schema/connection";
 import type { JsonValue, ParsedSnapshot, ParsedTable } from "../sources/parseSnapshot";
 import { formatColumnName, parseColumnName } from "./a1Notation";
 import { type Cell, getCellText, isFilled } from "./cellText";
-import { classifyCell } from "./headerRow";
 import {
   ALL_ELEMENTS,
   formatJsonPath,
@@ -13,6 +12,7 @@ import {
   selectNodes,
 } from "./jsonPath";
 import { parseDate, parseEpochTime } from "./parseDate";
+import { classifyCell } from "./rowSample";
 import { getHeaderRowIndex } from "./table";
 
 type LabelProposal = { selector: string; format: string | null };

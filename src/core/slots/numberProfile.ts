@@ -6,7 +6,7 @@ import type { NumberFormat } from "./resolvedSlot";
 export type NumberProfile = {
   /** Only a sheet's digits are display text; those of JSON and typed values are raw. */
   isDisplayText: boolean;
-  /** The first nonzero number that has a unit, or else the first nonzero number. */
+  /** The number whose unit is used: preferably one that has a unit, in the plural. */
   example: ParsedNumber | null;
   notations: Set<ParsedNumber["notation"]>;
   minDecimalCount: number;
@@ -47,7 +47,7 @@ export function createProfile(isDisplayText: boolean): NumberProfile {
 }
 
 function rankExample({ value, affixes }: ParsedNumber): number {
-  return (affixes.unit === "" ? 0 : 2) + (value === 0 ? 0 : 1);
+  return (affixes.unit === "" ? 0 : 2) + (value === 0 || value === 1 ? 0 : 1);
 }
 
 export function addToProfile(profile: NumberProfile, number: ParsedNumber): void {

@@ -33,7 +33,7 @@ const MONTHS_BY_NAME = new Map(
 
 const TIME_PATTERN =
   /(?:t|,? (?:at |um )?)(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?(?: ?([ap])\.?m\.?| uhr)? ?(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?(?: ?[([][^()[\]]+[)\]])?$/;
-const WEEKDAY_PATTERN = /^([\p{L}-]+)\.?,? /u;
+const WEEKDAY_PATTERN = /^((?:d[io]|fr|j[eu]|lu|m[aeio]|s[aáou]|t[hu]|v[ei]|we)\p{L}*)\.?,? /u;
 const YEAR_FIRST_PATTERN = /^(\d{4})(?:[/-]|\. ?)(\d\d?|\p{L}+)(?:[/-]|\. ?)(\d\d?)\.?$/u;
 const BASIC_ISO_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const NUMERIC_PATTERN = /^(\d\d?)([/-]|\. ?)(\d\d?)\2(\d{4}|\d\d)$/;

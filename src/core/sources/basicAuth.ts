@@ -5,7 +5,8 @@ import { decodeUrlComponent } from "./httpUrl";
 
 /** `userInfo` is the percent-encoded `user:password` of a URL, so each escape is one byte. */
 export function encodeBasicToken(userInfo: string): string {
-  const units = (userInfo.includes(":") ? userInfo : `${userInfo}:`).match(/%..|./g) ?? [];
+  const asciiText = userInfo.replace(/[^ -~\p{Cs}]/gu, encodeURIComponent);
+  const units = (asciiText.includes(":") ? asciiText : `${asciiText}:`).match(/%..|./g) ?? [];
   return fromByteArray(
     Uint8Array.from(units, (unit) =>
       unit.length > 1 ? parseInt(unit.slice(1), 16) : unit.charCodeAt(0),

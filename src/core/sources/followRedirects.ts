@@ -34,16 +34,17 @@ function addQueryKey(url: HttpUrl, credential: Credential): string {
   return formatHttpUrl({ ...url, queryPairs });
 }
 
-/** Drops the query parameters that echo a secret; returns `null` when the host or path has one. */
+/** Drops the query parameters that echo a secret; returns `null` when one remains elsewhere. */
 function removeSecrets(url: HttpUrl, credential: Credential): string | null {
   const secretPattern = createSecretPattern(credential);
   const hasSecret = (text: string): boolean => !!secretPattern && text.search(secretPattern) >= 0;
-  if (hasSecret(url.origin + url.path)) return null;
+
   const queryKey = credential.authMode === "query" ? credential.value : null;
   const queryPairs = url.queryPairs.filter(
     (pair) => !hasSecret(pair) && decodeQueryPair(pair).value !== queryKey,
   );
-  return formatHttpUrl({ ...url, queryPairs });
+  const requestUrl = formatHttpUrl({ ...url, queryPairs });
+  return hasSecret(requestUrl) ? null : requestUrl;
 }
 
 /** Resolves to the final response, whatever its status. */

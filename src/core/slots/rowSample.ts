@@ -1,0 +1,56 @@
+/** Describes the first non-empty rows of a sheet by the type of each cell. */
+import type { ParsedTable } from "../sources/parseSnapshot";
+import { isFilled, isFormulaError } from "./cellText";
+import { parseDate } from "./parseDate";
+import { parseNumberWith } from "./parseNumber";
+
+export type CellType = "empty" | "text" | "number" | "date" | "checkbox";
+
+/** One non-empty row near the top of the sheet. */
+export type SampleRow = {
+  rowIndex: number;
+  texts: string[];
+  types: CellType[];
+  /** Number of filled cells; a note such as `Updated:,Monday` counts as one. */
+  width: number;
+  headerWordCount: number;
+};
+
+const MAX_SAMPLE_ROW_COUNT = 24;
+const MAX_SAMPLE_COLUMN_COUNT = 128;
+/** Only breaks ties that the shape of the rows leaves open. */
+const HEADER_WORD_PATTERN =
+  /^(?:(?:item|name|task|title|date|day|month|value|amount|cost|price|score|count|metric|step|note|weight|distance|label|state|quote|to-?do|description)s?|status|category|qty|quantity|km|timestamp|datum|betrag|posten)(?: \(.{1,8}\))?$/i;
+
+export function classifyCell(text: string): CellType {
+  if (text === "") return "empty";
+  if (/^(?:true|false)$/i.test(text)) return "checkbox";
+  if (isFormulaError(text) || parseNumberWith(text, ".")) return "number";
+  return /\d/.test(text) && parseDate(text, () => "day-first") !== null ? "date" : "text";
+}
+
+export function isValueType(type: CellType | undefined): boolean {
+  return type === "number" || type === "date" || type === "checkbox";
+}
+
+export function sampleRows({ rows }: ParsedTable): SampleRow[] {
+  const sample: SampleRow[] = [];
+  for (let index = 0; index < rows.length && sample.length < MAX_SAMPLE_ROW_COUNT; index++) {
+    if (!rows[index].some(isFilled)) continue;
+    const texts = rows[index].slice(0, MAX_SAMPLE_COLUMN_COUNT).map((text) => text.trim());
+    const filledTexts = texts.filter(isFilled);
+    const isNote = filledTexts.length === 2 && filledTexts.findLastIndex(endsWithColon) === 0;
+    sample.push({
+      rowIndex: index,
+      texts,
+      types: texts.map(classifyCell),
+      width: isNote ? 1 : filledTexts.length,
+      headerWordCount: filledTexts.filter((text) => HEADER_WORD_PATTERN.test(text)).length,
+    });
+  }
+  return sample;
+}
+
+function endsWithColon(text: string): boolean {
+  return text.endsWith(":");
+}

@@ -1,0 +1,362 @@
+import fc from "fast-check";
+
+import {
+  formatCompactNumber,
+  formatNumber,
+  formatPercent,
+} from "../../src/core/slots/formatNumber";
+import { DATE_FORMAT_PRESETS, NUMBER_FORMAT_PRESETS } from "../../src/core/slots/formatPresets";
+import { parseNumberWith } from "../../src/core/slots/parseNumber";
+import { formatTypedNumber, parseTypedNumber } from "../../src/core/slots/typedInput";
+import {
+  createColumn,
+  createJson,
+  createSheet,
+  PROPERTY_OPTIONS,
+  readSlot,
+  readTyped,
+} from "./readSlots";
+
+const readCell = (text: string, fields = {}) => readSlot(createColumn([text]), "A2", fields);
+
+describe("a sheet cell", () => {
+  test.each([
+    ["0", 0],
+    ["$1,234.50", 1234.5],
+    ["1.234,56 €", 1234.56],
+    ["R$ 1.234,56", 1234.56],
+    ["141 818", 141818],
+    ["141\u202f818,5", 141818.5],
+    ["1'234.50", 1234.5],
+    ["CHF 1’234.50", 1234.5],
+    ["12,34,567", 1234567],
+    ["₹1,23,456.78", 123456.78],
+    ["Rs.500", 500],
+    ["(1,200)", -1200],
+    ["($1,200.00)", -1200],
+    ["$ (45.10)", -45.1],
+    ["−5", -5],
+    ["-$5", -5],
+    ["$-5", -5],
+    ["€ -5,20", -5.2],
+    ["1200-", -1200],
+    ["+7", 7],
+    ["1.2E+3", 1200],
+    ["1,234E-03", 0.001234],
+    ["45%", 0.45],
+    ["7%", 0.07],
+    ["12,5 %", 0.125],
+    ["▼ 3.5%", -0.035],
+    [".5", 0.5],
+    ["-$.50", -0.5],
+    ["5.2 km", 5.2],
+    ["-3.5°C", -3.5],
+    ["85 m²", 85],
+    ["6,5 l/100 km", 6.5],
+    ["$9.99/mo", 9.99],
+    ["12,- €", 12],
+    ["1 200 zł", 1200],
+    ["12.3K", 12300],
+    ["$1.2M", 1200000],
+    ["1,2 Mio. €", 1200000],
+    ["400m", 400],
+    ["300 K", 300],
+    ["5 kWh", 5],
+    ["2,450", 2450],
+    ["0,450", 0.45],
+    ["1.234.567", 1234567],
+    ["2027", 2027],
+    ["007", 7],
+    ["26:10:00", 1570 / 1440],
+    ["-1:30:00", -1 / 16],
+    ["5:30 /km", 330 / 86400],
+    ["1h 30m", 1 / 16],
+    ["\u200e-12", -12],
+  ])("%s is %d and keeps its text", (text, value) => {
+    expect(readCell(text)).toMatchObject({ value, text, code: undefined });
+  });
+
+  test.each([
+    "3 of 5",
+    "Room 12",
+    "4/25/2027",
+    "2027-04-25",
+    "25.04.2027",
+    "25.04.27",
+    "25 April",
+    "Apr 25",
+    "25-Apr",
+    "Q1",
+    "3rd",
+    "10:30 AM",
+    "5 pm",
+    "1/2",
+    "5-10",
+    "<5",
+    "#3",
+    "1.2.3",
+    "1,23,4",
+    "12 34",
+    "10.0.0.1",
+    "555-0199",
+    "INV 1001",
+    "12 Main Street",
+    "--5",
+    "(5",
+    "-",
+    "TRUE",
+    "NaN",
+    "Infinity",
+    "0x1F",
+    "1e999",
+    "1:75",
+    "5 km 200 m",
+    "5'10\"",
+  ])("%s is not a number", (text) => {
+    expect(readCell(text)).toMatchObject({ value: null, text: "—", code: "not-a-number" });
+  });
+
+  test.each([
+    ["-0", "0"],
+    ["-0.00", "0.00"],
+    ["(0)", "0"],
+    [" $ -   ", "$ 0"],
+  ])("%s is zero", (text, expectedText) => {
+    expect(readCell(text)).toMatchObject({ value: 0, text: expectedText });
+  });
+
+  test("an empty cell is not zero", () => {
+    expect(readSlot(createSheet("a,b|1, "), "B2")).toMatchObject({
+      value: null,
+      text: "—",
+      code: "empty",
+      isStale: false,
+    });
+  });
+});
+
+describe("the decimal separator", () => {
+  test.each([
+    ["the column", 'Betrag|1.250|"12,5"', 1250],
+    ["the column before the sheet", 'A,B|1.250,"1,5"|3.5,"2,5"', 1.25],
+    ["the sheet", 'A,B|1.250,"1,5"', 1250],
+    ["a repeated group separator", "A|1.250|1.000.000", 1250],
+    ["a trailing euro sign", "Miete|1.250 €|900 €", 1250],
+    ["no evidence, ignoring dates", 'A,B|"2,450",25.04.2027', 2450],
+  ])("is inferred from %s", (_, csv, value) => {
+    expect(readSlot(createSheet(csv), "A2").value).toBe(value);
+  });
+
+  test("conflicting evidence asks for the choice, which settles it", () => {
+    const cells = ["1,250", "3.5", "2,5"];
+    expect(readSlot(createColumn(cells), "A", { aggregate: "sum" })).toMatchObject({
+      text: "—",
+      issue: {
+        code: "ambiguous-number",
+        remedy: "decimalSeparator",
+        message: expect.stringContaining("A2"),
+      },
+    });
+    expect(
+      readSlot(createColumn(cells, { decimalSeparator: "," }), "A", { aggregate: "sum" }).value,
+    ).toBe(7.25);
+  });
+
+  test("JSON strings use a point unless the connection says otherwise", () => {
+    const values = ["1.250", "12,5"];
+    expect(readSlot(createJson(values), "[0]").value).toBe(1.25);
+    expect(readSlot(createJson(values), "[1]").code).toBe("ambiguous-number");
+    expect(
+      readSlot(createJson(values, { decimalSeparator: "," }), "$", { aggregate: "sum" }).value,
+    ).toBe(1262.5);
+  });
+});
+
+describe("formats", () => {
+  test.each([
+    ["1234567.891", "1,234,567.89"],
+    ["1.005", "1.01"],
+    ["0.000012345", "0.0000123"],
+    ["0.99999", "1"],
+    ["-0.5", "-0.5"],
+    ["-0", "0"],
+    ["999.999", "1,000"],
+    ["9007199254740991", "9,007,199,254,740,991"],
+    ["12345678901234567891", "12,345,678,901,234,567,891"],
+    ["1e21", "1E+21"],
+    ["1.5e-20", "1.5E-20"],
+    ['"23.39999999 °C"', "23.4 °C"],
+    ['"$4.50"', "$4.50"],
+    ["1e999", "—"],
+    ["true", "—"],
+    ["{}", "—"],
+  ])("the JSON value %s is written as %s", (literal, text) => {
+    expect(readSlot(createJson(`{"a":${literal}}`), "a").text).toBe(text);
+  });
+
+  test.each([
+    ["12345", "compact", "12.3K"],
+    ["999950", "compact", "1M"],
+    ["-$1,234,567", "compact", "-$1.2M"],
+    ["45%", "compact", "45%"],
+    ["1234.5", "$#,##0.00", "$1,234.50"],
+    ["-1234.5", "$#,##0.00", "-$1,234.50"],
+    ["0.456", "0.0%", "45.6%"],
+    ["5.25", '0.0" km"', "5.3 km"],
+    ["5", "0.##", "5"],
+    ["-0.001", "0.0", "0.0"],
+    ["-0.001", '0" m2"', "0 m2"],
+    ["-1200", "#,##0;(#,##0)", "(1,200)"],
+    ["-0.2", "#,##0;(#,##0)", "0"],
+    ["-1:30:00", "[h]:mm", "-1:30"],
+  ])("%s with format %s is %s", (text, format, expectedText) => {
+    expect(readCell(text, { format }).text).toBe(expectedText);
+  });
+
+  test("an invalid format is flagged and the value keeps its own", () => {
+    expect(readCell("$5", { format: "0 km" })).toMatchObject({
+      text: "$5",
+      code: "invalid-format",
+    });
+  });
+
+  test("a scale drops the unit that it invalidates", () => {
+    expect(readCell("5250 m", { scaleFactor: 0.001 })).toMatchObject({ value: 5.25, text: "5.25" });
+    expect(readCell("1999", { scaleFactor: 0.01 }).value).toBe(19.99);
+  });
+
+  test.each([
+    ["$1,234,567.00", "$1.2M"],
+    ["1.234.567,89 €", "1,2M €"],
+    ["(45,300)", "(45.3K)"],
+    ["$4.50", "$4.50"],
+    ["26:10:00", "26:10:00"],
+    ["123456km", "123K km"],
+    ["0.000123456", "0.000123"],
+  ])("%s is abbreviated as %s", (text, expectedText) => {
+    const { value, numberFormat } = readCell(text);
+    expect(formatCompactNumber(value, numberFormat)).toBe(expectedText);
+  });
+
+  test("percentages have no trailing zeros and no negative zero", () => {
+    expect([
+      formatPercent(1.3),
+      formatPercent(0.1, 1),
+      formatPercent(0.1234, 1),
+      formatPercent(-0.001),
+    ]).toEqual(["130%", "10%", "12.3%", "0%"]);
+  });
+
+  test.each([...NUMBER_FORMAT_PRESETS, ...DATE_FORMAT_PRESETS])(
+    "the preset $label is valid",
+    ({ format }) => {
+      expect(readCell("1234.5", { format }).code).toBeUndefined();
+    },
+  );
+});
+
+describe("typed numbers", () => {
+  test.each([
+    ["1.234,5", ",", "1234.5"],
+    ["1,250", ",", "1.250"],
+    ["1,250", ".", "1250"],
+    ["12,5 km", ",", "12.5 km"],
+    ["R$ 1 200", ",", "R$ 1200"],
+    [",5", ",", ".5"],
+    ["45%", ".", "45%"],
+  ] as const)("%s with separator %s is stored as %s", (text, separator, typedValue) => {
+    const result = parseTypedNumber(text, separator);
+    expect(result).toEqual({ typedValue, value: readTyped(typedValue).value });
+  });
+
+  test("a typed value has the default format unless it has a unit", () => {
+    expect(["8200", "$8200.50", "45%"].map((text) => readTyped(text).text)).toEqual([
+      "8,200",
+      "$8,200.50",
+      "45%",
+    ]);
+  });
+
+  test("typed text is flagged, and an empty value is not", () => {
+    expect(readTyped("many").issue).toMatchObject({ code: "not-a-number", remedy: "typedValue" });
+    expect(readTyped(" ")).toMatchObject({ text: "—", code: undefined });
+  });
+});
+
+describe("properties", () => {
+  const amounts = fc.integer({ min: -2e9, max: 2e9 }).map((cents) => cents / 100);
+  const currencyLocales = fc.constantFrom(
+    ["en-US", "USD", "."],
+    ["de-DE", "EUR", ","],
+    ["fr-FR", "EUR", ","],
+    ["de-CH", "CHF", "."],
+    ["en-IN", "INR", "."],
+    ["pt-BR", "BRL", ","],
+    ["sv-SE", "SEK", ","],
+    ["nl-NL", "EUR", ","],
+    ["pl-PL", "PLN", ","],
+    ["he-IL", "ILS", "."],
+    ["da-DK", "DKK", ","],
+  );
+
+  test("an amount in any locale parses to its value, and its format writes text that parses back", () => {
+    fc.assert(
+      fc.property(
+        amounts,
+        currencyLocales,
+        fc.constantFrom("standard", "accounting"),
+        (amount, [locale, currency, separator], currencySign) => {
+          const text = new Intl.NumberFormat(locale, {
+            style: "currency",
+            currency,
+            currencySign,
+          }).format(amount);
+          const { value, numberFormat } = readCell(text);
+          expect(value).toBe(amount);
+          expect(parseNumberWith(formatNumber(value, numberFormat), separator)?.value).toBe(amount);
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test("a stored number survives display and re-entry in either region", () => {
+    fc.assert(
+      fc.property(fc.integer(), fc.constantFrom(".", ","), (thousandths, separator) => {
+        const typedValue = String(thousandths / 1000);
+        expect(
+          parseTypedNumber(formatTypedNumber(typedValue, separator), separator)?.typedValue,
+        ).toBe(typedValue);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test("no text parses to a non-finite number or to negative zero", () => {
+    const unit = fc.constantFrom(..."0019,.:-+()%$eEK '");
+    fc.assert(
+      fc.property(fc.string({ unit }), (text) => {
+        const value = parseNumberWith(text, ".")?.value ?? 0;
+        expect(Number.isFinite(value) && !Object.is(value, -0)).toBe(true);
+      }),
+      { ...PROPERTY_OPTIONS, numRuns: 3000 },
+    );
+  });
+
+  test("every double is written within the precision of its format", () => {
+    fc.assert(
+      fc.property(
+        fc.oneof(amounts, fc.double({ min: -1e300, max: 1e300, noNaN: true })),
+        fc.constantFrom(null, "compact"),
+        (value, pattern) => {
+          const text = formatNumber(value, { pattern, prefix: "$" });
+          expect(text).not.toMatch(/^-\$0$/);
+          expect(Math.abs(parseNumberWith(text, ".")!.value - value)).toBeLessThanOrEqual(
+            Math.abs(value) * (pattern ? 0.05 : 0.005),
+          );
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+});

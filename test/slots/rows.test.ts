@@ -1,0 +1,272 @@
+import range from "lodash/range";
+
+import { lastGoodValuesSchema } from "../../src/core/slots/lastGoodValues";
+import { resolveSlots } from "../../src/core/slots/resolveSlots";
+import { bindSlot, createColumn, createJson, createSheet, FETCHED_AT, readSlot } from "./readSlots";
+
+const LATER_FETCH = { snapshotFetchedAt: "2027-06-01T09:00:00.000Z" };
+const LOG_CSV = ["Day,Km", ...range(1, 121).map((day) => `day ${day},${day}`)].join("|");
+
+const bindChart = (labels = "A", values = "B") => [
+  bindSlot(labels, { key: "labels", kind: "list" }),
+  bindSlot(values, { key: "values", kind: "series" }),
+];
+
+function readChart(data, slots = bindChart()) {
+  const { labels, values } = resolveSlots(slots, () => data, {}).resolvedSlots;
+  return [labels.value, values.value];
+}
+
+describe("row windows", () => {
+  const log = createSheet(LOG_CSV);
+
+  test("a series keeps its last 50 rows and accounts for the rest", () => {
+    expect(readSlot(log, "B", { kind: "series" })).toMatchObject({
+      value: range(71, 121),
+      totalRowCount: 120,
+      omittedPositiveSum: 2485,
+    });
+    expect(readSlot(log, "B", { kind: "series", rowWindow: "first" }).value).toEqual(range(1, 51));
+  });
+
+  test("a list keeps its first 50 rows", () => {
+    expect(readSlot(log, "B", { kind: "list" })).toMatchObject({
+      value: range(1, 51).map(String),
+      totalRowCount: 120,
+    });
+    expect(readSlot(log, "B", { kind: "list", rowWindow: "last" }).value).toEqual(
+      range(71, 121).map(String),
+    );
+  });
+
+  test("only a formula error inside the window affects a series", () => {
+    const cells = range(60).map(String);
+    expect(readSlot(createColumn(["#DIV/0!", ...cells]), "A", { kind: "series" })).toMatchObject({
+      value: range(10, 60),
+      isStale: false,
+    });
+    expect(readSlot(createColumn([...cells, "#DIV/0!"]), "A", { kind: "series" })).toMatchObject({
+      value: null,
+      isStale: true,
+    });
+  });
+
+  test("one cell gives one item per line", () => {
+    expect(
+      readSlot(createColumn(["Milk\n\nEggs"]), "A2", { kind: "list", source: "cell" }).value,
+    ).toEqual(["Milk", "Eggs"]);
+  });
+});
+
+describe("pairing", () => {
+  test("a row without a number is dropped from both, and a missing label is empty", () => {
+    expect(readChart(createSheet("Day,Km|Mon,5|Tue,|Wed,rest|,0|Fri,8"))).toEqual([
+      ["Mon", "", "Fri"],
+      [5, 0, 8],
+    ]);
+  });
+
+  test("labels follow the window of the series", () => {
+    expect(readChart(createSheet(LOG_CSV))[0]).toEqual(range(71, 121).map((day) => `day ${day}`));
+  });
+
+  test("JSON elements that lack a key stay aligned", () => {
+    const data = createJson([{ n: "a", v: 1 }, { n: "b" }, { v: 3 }, null, { n: "e", v: "5" }]);
+    expect(readChart(data, bindChart("[*].n", "[*].v"))).toEqual([
+      ["a", "", "e"],
+      [1, 3, 5],
+    ]);
+  });
+
+  test("typed lines pair by line", () => {
+    const [labels, values] = bindChart();
+    const slots = [
+      { ...labels, source: "typed", typedValue: "Mon\nTue\nWed" },
+      { ...values, source: "typed", typedValue: "\n5\n8" },
+    ];
+    expect(readChart(undefined, slots)).toEqual([
+      ["Tue", "Wed"],
+      [5, 8],
+    ]);
+  });
+
+  test("only the slots of a row group pair", () => {
+    const sheet = createSheet("Name,Sales,Cost|a,1,|b,,5|c,3,6");
+    const slots = [
+      ...bindChart(),
+      bindSlot("C", { key: "cost", kind: "series" }),
+      bindSlot("A", { key: "names", kind: "list" }),
+    ];
+    expect(
+      resolveSlots(slots, () => sheet, {}, [
+        ["labels", "values"],
+        ["values", "cost"],
+      ]).resolvedSlots,
+    ).toMatchObject({
+      labels: { value: ["a", "c"], rowIndexes: [0, 2] },
+      cost: { value: [6], rowIndexes: [2] },
+      names: { value: ["a", "b", "c"] },
+    });
+  });
+
+  test("slots on two connections pair while only one is loaded at a time", () => {
+    const [labels, values] = bindChart();
+    const slots = [{ ...labels, connectionId: "names" }, values];
+    const sheets = {
+      data: createSheet("Day,Km|1,5|2,|3,8"),
+      names: createSheet("Day|Mon|Tue|Wed", { id: "names" }),
+    };
+    const loadOnly = (loadedId: string) => (id: string) =>
+      id === loadedId ? sheets[id] : { ...sheets[id], snapshot: null };
+    const { lastGoodValues } = resolveSlots(slots, loadOnly("data"), {});
+    expect(resolveSlots(slots, loadOnly("names"), lastGoodValues).resolvedSlots).toMatchObject({
+      labels: { value: ["Mon", "Wed"] },
+      values: { value: [5, 8] },
+    });
+  });
+});
+
+describe("last good values", () => {
+  /** Resolves against each of `responses` in turn, storing the values between them. */
+  function resolveInSequence(slots, ...responses) {
+    let result = resolveSlots([], () => undefined, {});
+    for (const data of responses) {
+      const stored = lastGoodValuesSchema.parse(JSON.parse(JSON.stringify(result.lastGoodValues)));
+      result = resolveSlots(slots, () => data, stored);
+    }
+    return result;
+  }
+  const cellSlots = [bindSlot("A2")];
+  const good = createColumn(["$42"]);
+  const unloaded = { ...good, snapshot: null };
+
+  test.each(["#N/A", "#REF!", "#DIV/0!", "#NAME?", "#ERROR!", "#WERT!", "Loading...", "Loading…"])(
+    "%s keeps the value and its time",
+    (text) => {
+      const bad = createColumn([text], LATER_FETCH);
+      expect(resolveInSequence(cellSlots, good, bad, bad)).toMatchObject({
+        resolvedSlots: { value: { text: "$42" } },
+        slotIssues: { value: { code: "formula-error" } },
+        isStale: true,
+        updatedAt: FETCHED_AT,
+      });
+    },
+  );
+
+  test.each([
+    ["data.total", null],
+    ["data.items", "count"],
+    ["data.items[*].v", "sum"],
+  ] as const)("a rate-limit message keeps %s", (selector, aggregate) => {
+    const responses = [
+      createJson({ data: { total: 1, items: [{ v: 1 }] } }),
+      createJson({ message: "Slow down" }),
+    ];
+    expect(resolveInSequence([bindSlot(selector, { aggregate })], ...responses)).toMatchObject({
+      resolvedSlots: { value: { value: 1 } },
+      isStale: true,
+    });
+  });
+
+  test("an error object in place of a root array is not counted", () => {
+    const result = resolveInSequence(
+      [bindSlot("$", { aggregate: "count" })],
+      createJson([1, 2]),
+      createJson({ error: 1 }),
+    );
+    expect(result).toMatchObject({ resolvedSlots: { value: { value: 2 } }, isStale: true });
+  });
+
+  test("a good response ends the staleness", () => {
+    expect(
+      resolveInSequence(cellSlots, good, createColumn(["#N/A"]), createColumn(["7"])),
+    ).toMatchObject({ resolvedSlots: { value: { value: 7 } }, isStale: false });
+  });
+
+  test.each(["$42", "closed", "", "#N/A"])("unloaded data reproduces the result for %j", (text) => {
+    const responses = [good, createColumn([text], LATER_FETCH)];
+    expect(resolveInSequence(cellSlots, ...responses, unloaded)).toEqual({
+      ...resolveInSequence(cellSlots, ...responses),
+      slotIssues: {},
+    });
+  });
+
+  test("a bad first response stays stale while unloaded, and so does a failed fetch", () => {
+    expect(resolveInSequence(cellSlots, createColumn(["#N/A"]), unloaded).isStale).toBe(true);
+    expect(resolveInSequence(cellSlots, createColumn(["1"], { lastStatus: "error" })).isStale).toBe(
+      true,
+    );
+  });
+
+  test("another selector, revision or read option never gets the value", () => {
+    const { lastGoodValues } = resolveInSequence(cellSlots, good);
+    const readValue = (slots, fields) =>
+      resolveSlots(slots, () => createColumn(["#N/A", "#N/A"], fields), lastGoodValues)
+        .resolvedSlots.value.value;
+    expect(readValue(cellSlots, {})).toBe(42);
+    expect(readValue([bindSlot("A3")], {})).toBeNull();
+    expect(readValue(cellSlots, { revision: 2 })).toBeNull();
+    expect(readValue(cellSlots, { decimalSeparator: "," })).toBeNull();
+  });
+
+  test("paired slots fall back together, and others stay current", () => {
+    const slots = [...bindChart(), bindSlot("B2")];
+    const result = resolveInSequence(
+      slots,
+      createSheet("Name,Score|Ana,1|Ben,2"),
+      createSheet("Name,Score|Ben,9|Ana,#N/A"),
+    );
+    expect(result.resolvedSlots).toMatchObject({
+      labels: { value: ["Ana", "Ben"] },
+      values: { value: [1, 2] },
+      value: { value: 9 },
+    });
+  });
+
+  test("a value falls back with its target", () => {
+    const slots = [bindSlot("A2", { kind: "progress", targetSelector: "A3" })];
+    const result = resolveInSequence(
+      slots,
+      createColumn(["5", "10"]),
+      createColumn(["80", "#REF!"]),
+    );
+    expect(result).toMatchObject({
+      resolvedSlots: { value: { value: 5, target: 10 } },
+      isStale: true,
+    });
+  });
+
+  test("slot keys that name inherited properties are ordinary keys", () => {
+    const slots = ["__proto__", "constructor"].map((key) => bindSlot("A2", { key }));
+    expect(Object.keys(resolveSlots(slots, () => unloaded, {}).resolvedSlots)).toEqual([
+      "__proto__",
+      "constructor",
+    ]);
+  });
+
+  test("a deleted connection is flagged and shows no old value", () => {
+    expect(resolveInSequence(cellSlots, good, undefined)).toMatchObject({
+      resolvedSlots: { value: { value: null } },
+      slotIssues: { value: { code: "missing-connection" } },
+    });
+  });
+});
+
+test("resolving again with another format reads no row", () => {
+  const sheet = createSheet(LOG_CSV);
+  const slots = [
+    ...bindChart(),
+    bindSlot("B", { aggregate: "sum" }),
+    bindSlot("absent", { key: "name", source: "fixed" }),
+  ];
+  resolveSlots(slots, () => sheet, {});
+  const readRows = jest.fn();
+  Object.defineProperty(sheet.snapshot!.parsedSnapshot, "rows", { get: readRows });
+  const { resolvedSlots } = resolveSlots(
+    slots.map((slot) => ({ ...slot, format: "compact" })),
+    () => sheet,
+    {},
+  );
+  expect(resolvedSlots.value).toMatchObject({ text: "7.3K" });
+  expect(readRows).not.toHaveBeenCalled();
+});
