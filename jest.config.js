@@ -4,5 +4,5 @@ module.exports = {
   roots: ["<rootDir>/test"],
   testMatch: ["**/*.test.ts"],
   transform: { "\\.(m?js|tsx?)$": "@swc/jest" },
-  transformIgnorePatterns: ["/node_modules/(?!(d3-[a-z]+|numfmt)/)"],
+  transformIgnorePatterns: ["/node_modules/(?!(d3-[a-z]+|numfmt|jsonc-parser)/)"],
 };

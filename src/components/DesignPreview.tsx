@@ -1,0 +1,90 @@
+/** Live widget previews: laid out at the real widget size, then scaled down to fit. */
+import type { ReactNode } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { renderDesign } from "../core/design/renderDesign";
+import type { WidgetContent } from "../core/design/widgetContent";
+import type { Dimensions } from "../core/render/displayList";
+import { WIDGET_CORNER_RADIUS } from "../core/render/widgetDimensions";
+import type { Design, WidgetSize } from "../core/schema/design";
+import { useThumbnailContent } from "../store/contentHooks";
+import { AppText } from "./AppText";
+import { useStartOfToday } from "./useStartOfToday";
+import { useWidgetDimensions } from "./useWidgetDimensions";
+import { WidgetView } from "./WidgetView";
+
+type PreviewOptions = {
+  /** Defaults to the design's own size. */
+  size?: WidgetSize;
+  maxWidth?: number;
+  maxHeight?: number;
+  imageQuality?: "full" | "tile";
+};
+
+type RenderedContentProps = Pick<PreviewOptions, "imageQuality"> & {
+  content: WidgetContent;
+  size: WidgetSize;
+  dimensions: Dimensions;
+  scale: number;
+};
+
+function RenderedContent({ content, size, dimensions, ...props }: RenderedContentProps): ReactNode {
+  const now = useStartOfToday();
+  return <WidgetView displayList={renderDesign(content, { size, dimensions, now })} {...props} />;
+}
+
+export function WidgetPreview({
+  content,
+  size,
+  maxWidth,
+  maxHeight,
+  imageQuality,
+}: PreviewOptions & { content: WidgetContent }): ReactNode {
+  const widgetSize = size ?? content.design.size;
+  const dimensions = useWidgetDimensions(widgetSize);
+  const { width, height } = dimensions;
+  const scale = Math.min(1, (maxWidth ?? width) / width, (maxHeight ?? height) / height);
+  return (
+    <View style={styles.frame(width * scale, height * scale, WIDGET_CORNER_RADIUS * scale)}>
+      <ErrorBoundary
+        resetKeys={[content]}
+        fallback={
+          <AppText variant="detail" tone="secondary">
+            No preview
+          </AppText>
+        }
+      >
+        <RenderedContent
+          content={content}
+          size={widgetSize}
+          dimensions={dimensions}
+          scale={scale}
+          imageQuality={imageQuality}
+        />
+      </ErrorBoundary>
+    </View>
+  );
+}
+
+/** Draws `design` from its last good values, so it never loads a Snapshot. */
+export function DesignPreview({
+  design,
+  ...options
+}: PreviewOptions & { design: Design }): ReactNode {
+  return <WidgetPreview content={useThumbnailContent(design)} {...options} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  frame: (width: number, height: number, borderRadius: number) => ({
+    alignItems: "center",
+    backgroundColor: theme.surface.sunken,
+    borderRadius,
+    boxShadow: theme.shadow.widget,
+    height,
+    justifyContent: "center",
+    pointerEvents: "none",
+    width,
+  }),
+}));

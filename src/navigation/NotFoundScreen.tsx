@@ -1,0 +1,7 @@
+/** Sends a link that matches no route to the Library. */
+import { Redirect } from "expo-router";
+import type { ReactNode } from "react";
+
+export function NotFoundScreen(): ReactNode {
+  return <Redirect href="/" />;
+}
