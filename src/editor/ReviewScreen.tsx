@@ -1,0 +1,75 @@
+/** Review: the draft at its real size on a wallpaper, what is still wrong with it, and Save. */
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { AppText } from "../components/AppText";
+import { Banner } from "../components/Banner";
+import { Button } from "../components/Button";
+import { DraftRoute } from "../components/DraftRoute";
+import { goBack } from "../components/goBack";
+import { Screen } from "../components/Screen";
+import { useSubscriptionGate } from "../components/useSubscriptionGate";
+import type { Design } from "../core/schema/design";
+import { useWidgetContent } from "../store/contentHooks";
+import { saveDraft } from "../store/designThunks";
+import { useAppDispatch } from "../store/hooks";
+import { ContrastBanner } from "./look/ContrastBanner";
+import { WallpaperStage } from "./WallpaperStage";
+
+function Review({ draft }: { draft: Design }): ReactNode {
+  const dispatch = useAppDispatch();
+  const runWhenAllowed = useSubscriptionGate();
+  const content = useWidgetContent(draft);
+  const [isSaving, setIsSaving] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const slotIssue = Object.values(content.slotIssues).at(0);
+
+  /** Resolves to false when saving needs a subscription. */
+  async function submitDraft(): Promise<boolean> {
+    setIsSaving(true);
+    const result = await dispatch(saveDraft(draft.id));
+    setIsSaving(false);
+    setErrorMessage(result.status === "error" ? result.message : null);
+    if (result.status === "ok") {
+      void notificationAsync(NotificationFeedbackType.Success);
+      router.dismissTo({ pathname: "/", params: { savedDesignId: draft.id } });
+    }
+    return result.status !== "paywall";
+  }
+
+  async function saveDesign(): Promise<void> {
+    if (!(await submitDraft())) runWhenAllowed(() => void submitDraft());
+  }
+
+  return (
+    <Screen
+      title="Review"
+      actions={
+        <AppText variant="metadata" tone="secondary">
+          {draft.size} · Actual size
+        </AppText>
+      }
+      footer={
+        <>
+          {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+          {slotIssue && (
+            <Banner
+              tone="warning"
+              message={slotIssue.message}
+              action={{ label: "Edit", onPress: goBack }}
+            />
+          )}
+          <ContrastBanner design={content.design} />
+          <Button label="Save" isBusy={isSaving} onPress={() => void saveDesign()} />
+        </>
+      }
+    >
+      <WallpaperStage content={content} />
+    </Screen>
+  );
+}
+
+export function ReviewScreen(): ReactNode {
+  return <DraftRoute>{(draft) => <Review draft={draft} />}</DraftRoute>;
+}
