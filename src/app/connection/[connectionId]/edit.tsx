@@ -1,0 +1,1 @@
+export { EditConnectionScreen as default } from "../../../connections/ConnectionEditorScreens";

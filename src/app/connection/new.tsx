@@ -1,0 +1,1 @@
+export { NewConnectionScreen as default } from "../../connections/ConnectionEditorScreens";

@@ -1,0 +1,1 @@
+export { FieldPickerScreen as default } from "../../../connections/FieldPickerScreen";

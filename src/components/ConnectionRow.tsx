@@ -1,0 +1,82 @@
+/** A connection in a list: its name, type, status and last fetch time. */
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { useSyncExternalStore, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import type { Connection } from "../core/schema/connection";
+import { useServices } from "../services/ServicesContext";
+import { RADIUS_PT } from "../styles/tokens";
+import { Icon } from "./Icon";
+import { ListRow } from "./ListRow";
+import { StatusDot } from "./StatusDot";
+
+const MINUTE_MS = 60_000;
+
+export const CONNECTION_TYPES = {
+  sheet: { label: "Sheet", icon: "grid" },
+  json: { label: "JSON", icon: "code" },
+} as const;
+
+const STATUSES = {
+  ok: { tone: "success", label: "Updated" },
+  error: { tone: "danger", label: "Failed" },
+  never: { tone: "secondary", label: "Not fetched yet" },
+} as const;
+
+function subscribeToMinutes(listener: () => void): () => void {
+  const intervalId = setInterval(listener, MINUTE_MS);
+  return () => clearInterval(intervalId);
+}
+
+/** Returns text such as `5 min ago`, and keeps it current. */
+export function useElapsedTimeText(timestamp: string | null): string {
+  const { device } = useServices();
+  const minuteCount = useSyncExternalStore(subscribeToMinutes, () =>
+    timestamp ? Math.floor((device.getCurrentTime() - Date.parse(timestamp)) / MINUTE_MS) : null,
+  );
+  if (minuteCount === null) return "";
+  if (minuteCount < 1) return "just now";
+  return `${formatDistanceStrict(0, minuteCount * MINUTE_MS).replace(/minutes?/, "min")} ago`;
+}
+
+type ConnectionRowProps = {
+  connection: Connection;
+  /** Defaults to the connection's name. */
+  title?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+};
+
+export function ConnectionRow({ connection, title, ...props }: ConnectionRowProps): ReactNode {
+  const type = CONNECTION_TYPES[connection.type];
+  const status = STATUSES[connection.lastStatus];
+  const elapsedTimeText = useElapsedTimeText(connection.lastFetchAt);
+  return (
+    <ListRow
+      {...props}
+      title={title ?? connection.name}
+      leading={
+        <View style={styles.badge}>
+          <Icon name={type.icon} />
+        </View>
+      }
+      detail={
+        <StatusDot
+          tone={status.tone}
+          label={`${type.label} · ${status.label} ${elapsedTimeText}`.trim()}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  badge: {
+    backgroundColor: theme.surface.sunken,
+    borderCurve: "continuous",
+    borderRadius: RADIUS_PT.field,
+    marginVertical: 3,
+    padding: 11,
+  },
+}));

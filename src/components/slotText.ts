@@ -1,0 +1,39 @@
+/** Describes a slot's binding and its current value in the user's words. */
+import type { Connection } from "../core/schema/connection";
+import type { Slot } from "../core/schema/slot";
+import { parseCellName } from "../core/slots/a1Notation";
+import { formatNumber, MISSING_VALUE_TEXT } from "../core/slots/formatNumber";
+import type { ResolvedSlot } from "../core/slots/resolvedSlot";
+
+const MAX_LISTED_ITEM_COUNT = 4;
+
+/** A target has no source type: in a sheet it is a name unless it is a cell address. */
+export function getTargetField(
+  selector: string,
+  connectionType: Connection["type"],
+): { source: "cell" | "fixed"; selector: string } {
+  return {
+    source: connectionType === "sheet" && !parseCellName(selector) ? "fixed" : "cell",
+    selector,
+  };
+}
+
+export function describeSelector(
+  { source, selector }: Pick<Slot, "source" | "selector">,
+  connectionType: Connection["type"],
+): string {
+  if (source === "fixed") return `“${selector}”`;
+  if (connectionType === "json") return selector ?? "";
+  return `${source === "column" ? "Column" : "Cell"} ${selector}`;
+}
+
+export function describeResolvedSlot(slot: ResolvedSlot): string {
+  if (slot.kind !== "list" && slot.kind !== "series") return slot.text || MISSING_VALUE_TEXT;
+  const items =
+    slot.kind === "list"
+      ? slot.value
+      : slot.value?.map((value) => formatNumber(value, slot.numberFormat));
+  if (!items?.length) return MISSING_VALUE_TEXT;
+  if (items.length <= MAX_LISTED_ITEM_COUNT) return items.join(" · ");
+  return `${items[0]} · ${items[1]} … ${items.at(-1)}`;
+}

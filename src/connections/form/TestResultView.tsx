@@ -1,0 +1,57 @@
+/** The outcome of Test: a preview of the data, or the error and its remedy. */
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Banner } from "../../components/Banner";
+import type { Connection, ReadOptions } from "../../core/schema/connection";
+import { getFetchRemedy } from "../../core/sources/fetchRemedies";
+import { describeSnapshot, SnapshotPreview } from "../snapshot/SnapshotPreview";
+import type { TestState } from "./useConnectionTest";
+
+const INFERRED_READ_OPTIONS: ReadOptions = {
+  headerRowIndex: null,
+  hasTotalsRow: null,
+  decimalSeparator: null,
+  dateOrder: null,
+};
+
+type TestResultViewProps = {
+  testState: TestState;
+  type: Connection["type"];
+  onResultLayout: () => void;
+};
+
+export function TestResultView({
+  testState,
+  type,
+  onResultLayout,
+}: TestResultViewProps): ReactNode {
+  if (testState.status === "idle" || testState.status === "running") return null;
+  return (
+    <View onLayout={onResultLayout} style={styles.result}>
+      {testState.status === "error" ? (
+        <Banner
+          tone="danger"
+          message={testState.message}
+          detail={getFetchRemedy(testState.code, type)}
+        />
+      ) : (
+        <>
+          <Banner
+            tone="success"
+            message={`Connected: ${describeSnapshot(testState.parsedSnapshot)}`}
+          />
+          <SnapshotPreview
+            parsedSnapshot={testState.parsedSnapshot}
+            readOptions={INFERRED_READ_OPTIONS}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { gap: 8 },
+});

@@ -1,0 +1,97 @@
+/** Reads a field's surroundings for what the data calls it, and for its target. */
+import lowerCase from "lodash/lowerCase";
+import upperFirst from "lodash/upperFirst";
+
+import type { Connection } from "../../core/schema/connection";
+import { formatCellName } from "../../core/slots/a1Notation";
+import { getCellText } from "../../core/slots/cellText";
+import {
+  formatJsonPath,
+  parseJsonPath,
+  selectNodes,
+  isAllSegment,
+} from "../../core/slots/jsonPath";
+import { classifyCell } from "../../core/slots/rowSample";
+import { getHeaderRowIndex } from "../../core/slots/table";
+import type { JsonValue, ParsedSnapshot } from "../../core/sources/parseSnapshot";
+import { findItemName } from "../snapshot/itemName";
+import { findFieldLocation, type Field } from "./fieldSelection";
+
+export type LoadedConnection = { connection: Connection; parsedSnapshot: ParsedSnapshot };
+
+const MAX_NAME_LENGTH = 40;
+const GENERIC_NAME_PATTERN =
+  /^(?:values?|amount|data|items?|results?|state|attributes|wert|betrag)$/i;
+const TARGET_NAMES = ["target", "goal", "budget", "limit", "quota", "ziel", "soll"];
+
+function listJsonNames(root: JsonValue, { source, selector }: Field): string[] {
+  const segments = source === "fixed" ? [selector] : (parseJsonPath(selector) ?? []);
+  const itemDepth = segments.findLastIndex((segment) => typeof segment !== "string");
+  // The last item changes as a list grows, so its name would soon be wrong.
+  const isOneItem = !segments.some(
+    (segment) => isAllSegment(segment) || (typeof segment === "number" && segment < 0),
+  );
+  const [item] =
+    itemDepth >= 0 && isOneItem ? selectNodes(root, segments.slice(0, itemDepth + 1)) : [];
+  const key = segments.findLast(
+    (segment) => typeof segment === "string" && !GENERIC_NAME_PATTERN.test(segment),
+  );
+  return [
+    findItemName(item ?? null) ?? "",
+    typeof key === "string" ? upperFirst(lowerCase(key)) : "",
+  ];
+}
+
+function listNames({ connection, parsedSnapshot }: LoadedConnection, field: Field): string[] {
+  if (parsedSnapshot.type === "json") return listJsonNames(parsedSnapshot.root, field);
+  const location = findFieldLocation(parsedSnapshot, field);
+  if (location?.type !== "table") return [];
+  const { rowIndex, columnIndex } = location;
+  const { rows } = parsedSnapshot;
+  const headerRowIndex = getHeaderRowIndex(parsedSnapshot, connection);
+  const header = getCellText(rows[headerRowIndex]?.[columnIndex]);
+  if (rowIndex === null) return [header];
+  const rowName = rows[rowIndex]
+    ?.slice(0, columnIndex)
+    .map(getCellText)
+    .findLast((text) => classifyCell(text) === "text");
+  return [rowName ?? "", rowIndex > headerRowIndex ? header : ""];
+}
+
+/** Returns at least one name, the most specific first: the row's or item's, then the column's or key's. */
+export function proposeNames(data: LoadedConnection, field: Field): string[] {
+  const names = listNames(data, field)
+    .map((name) => name.replace(/:$/, "").trim())
+    .filter(
+      (name) => name !== "" && name.length <= MAX_NAME_LENGTH && !GENERIC_NAME_PATTERN.test(name),
+    );
+  return names.length > 0 ? names : [data.connection.name];
+}
+
+/** Finds a number in the same row or object whose column or key is called Target, Goal or the like. */
+export function proposeTarget(
+  { connection, parsedSnapshot }: LoadedConnection,
+  field: Field,
+): string | null {
+  if (field.source !== "cell") return null;
+  if (parsedSnapshot.type === "json") {
+    const parentPath = parseJsonPath(field.selector)?.slice(0, -1) ?? [];
+    const targetPath = TARGET_NAMES.map((name) => [...parentPath, name]).find(
+      (path) =>
+        typeof selectNodes(parsedSnapshot.root, path)[0] === "number" &&
+        formatJsonPath(path) !== field.selector,
+    );
+    return targetPath ? formatJsonPath(targetPath) : null;
+  }
+  const location = findFieldLocation(parsedSnapshot, field);
+  if (location?.type !== "table" || location.rowIndex === null) return null;
+  const { rowIndex } = location;
+  const header = parsedSnapshot.rows[getHeaderRowIndex(parsedSnapshot, connection)] ?? [];
+  const columnIndex = header.findIndex(
+    (name, index) =>
+      Math.abs(index - location.columnIndex) === 1 &&
+      TARGET_NAMES.includes(name.trim().toLowerCase()) &&
+      classifyCell(getCellText(parsedSnapshot.rows[rowIndex]?.[index])) === "number",
+  );
+  return columnIndex >= 0 ? formatCellName({ rowIndex, columnIndex }) : null;
+}
