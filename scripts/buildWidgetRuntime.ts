@@ -2,21 +2,25 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
+import { minifySync } from "@swc/core";
 import { buildSync } from "esbuild";
 
 const MAX_RUNTIME_BYTES = 350_000;
 const PROJECT_DIRECTORY = path.join(__dirname, "..");
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "targets/widget/assets/runtime.js");
 
-const { contents } = buildSync({
+const { text: bundle } = buildSync({
   entryPoints: [path.join(PROJECT_DIRECTORY, "src/core/timeline/runtime.ts")],
   bundle: true,
   minify: true,
+  charset: "utf8",
   format: "iife",
   globalName: "InlayRuntime",
   target: "safari17",
   write: false,
 }).outputFiles[0];
+// esbuild keeps unused prototype-based classes, such as most d3-shape curves; SWC removes them.
+const contents = Buffer.from(minifySync(bundle, { module: false }).code);
 
 if (contents.length > MAX_RUNTIME_BYTES) {
   console.error(`runtime.js is ${contents.length} bytes; the limit is ${MAX_RUNTIME_BYTES}.`);

@@ -1,6 +1,7 @@
 /** Links a draft to a template URL, and unlinks it. */
 import { applyTemplate, linkDesignToTemplate } from "../core/design/applyTemplate";
 import { fetchTemplateLink } from "../core/refresh/templateRefresh";
+import { validateUrl } from "../core/sources/validation";
 import { editDraft } from "./draftThunks";
 import { commitChange } from "./publicationThunks";
 import { storeTemplateResult } from "./resultThunks";
@@ -11,6 +12,8 @@ import type { AppThunk, AsyncThunk, ThunkResult } from "./thunkTypes";
 /** Changes the draft only after `url` has returned a valid template. */
 export function linkTemplate(designId: string, url: string): AsyncThunk<ThunkResult> {
   return async (dispatch, getState, { refreshHost }) => {
+    const urlError = validateUrl(url, "json");
+    if (urlError) return { status: "error", message: urlError };
     const templateUrl = url.trim();
     const previous = selectTemplate(getState(), templateUrl);
     const result = await fetchTemplateLink(templateUrl, previous, refreshHost);

@@ -21,6 +21,7 @@ import {
 } from "./memoryServices";
 
 export const ENDPOINT_URL = "https://api.example.com/stats";
+export const SHEET_URL = `https://docs.google.com/spreadsheets/d/${"a".repeat(44)}/`;
 export const MINUTE_MS = 60_000;
 
 export function createConnectionInput(fields: Partial<ConnectionInput> = {}): ConnectionInput {
@@ -51,10 +52,12 @@ export function waitUntilIdle() {
 /** Creates a process on `device` without starting the app. */
 export function createApp(device = createMemoryDevice()) {
   const services = createMemoryServices(device);
-  const { dispatch, getState } = createStore(services);
+  const store = createStore(services);
+  const { dispatch, getState } = store;
   return {
     device,
     services,
+    store,
     dispatch,
     getState,
     getContent: (designId: string) => selectContent(getState(), selectDesign(getState(), designId)),
