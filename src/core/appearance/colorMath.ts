@@ -8,9 +8,12 @@ export const BLACK = "#000000";
 export const WHITE = "#ffffff";
 export const MIN_TEXT_CONTRAST = 4.5;
 export const MIN_GRAPHIC_CONTRAST = 3;
+/** A color with this ratio to white has the same ratio to black. */
+const MIDPOINT_CONTRAST = Math.sqrt(21);
 
 /** Returns the color of `overlay` drawn at `opacity` over `base`. */
 export function blendColors(base: string, overlay: string, opacity: number): string {
+  if (opacity === 1) return overlay;
   const [from, to] = [colord(base).rgba, colord(overlay).rgba];
   return colord({
     r: from.r + (to.r - from.r) * opacity,
@@ -34,9 +37,7 @@ export function isReadable(color: string, backdrops: string[], opacity = 1): boo
 
 /** Returns black and white, ordered by their contrast with `color`, lowest first. */
 export function getExtremes(color: string): [nearest: string, farthest: string] {
-  return colord(color).contrast(BLACK) < colord(color).contrast(WHITE)
-    ? [BLACK, WHITE]
-    : [WHITE, BLACK];
+  return colord(color).contrast(WHITE) > MIDPOINT_CONTRAST ? [BLACK, WHITE] : [WHITE, BLACK];
 }
 
 /** Returns the least multiple of 0.01 that satisfies the monotonic `predicate`, or 1 if none does. */

@@ -43,7 +43,7 @@ export function renderDesign(
     : {
         type: "responsive",
         build({ width, height }) {
-          const context = { ...content, theme, size, now, width, height };
+          const context = { theme, size, now, width, height, ...content };
           return layoutId === "custom"
             ? createEmptyState(context, "No canvas yet")
             : LAYOUT_BUILDERS[layoutId](context);

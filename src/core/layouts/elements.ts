@@ -91,7 +91,7 @@ export function createCaption(context: LayoutContext, fields?: Partial<TextNode>
 
 export function getNaturalWidth(nodes: TextNode[]): number {
   const unbounded = { width: Infinity, height: Infinity };
-  return Math.max(0, ...nodes.map((node) => measureText(node, unbounded).width));
+  return nodes.reduce((max, node) => Math.max(max, measureText(node, unbounded).width), 0);
 }
 
 /** Shrinks sibling numbers together to fit `width`; one that still does not fit turns compact. */
@@ -114,7 +114,9 @@ export function createRule(
 }
 
 export function joinNodes(nodes: LayoutNode[], separator: OptionalNode): OptionalNode[] {
-  return nodes.flatMap((node, index) => (index === 0 ? [node] : [separator, node]));
+  const joinedNodes: OptionalNode[] = [];
+  for (const node of nodes) joinedNodes.push(separator, node);
+  return joinedNodes.slice(1);
 }
 
 export function getPanelFields({ theme }: ThemeContext, cornerRadius: number): Partial<StackNode> {

@@ -58,7 +58,7 @@ export function readText({ resolvedSlots }: LayoutContext, key: string): string 
 }
 
 export function readSeries({ resolvedSlots: { values: slot } }: LayoutContext): Series {
-  if (slot?.kind === "series") return { ...slot, values: slot.value ?? [] };
+  if (slot?.kind === "series") return { values: slot.value ?? [], ...slot };
   return {
     values: [],
     totalRowCount: 0,

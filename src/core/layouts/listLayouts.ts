@@ -68,8 +68,8 @@ function planRows(context: LayoutContext, key: string, rowCount: number, columnC
 
 function arrangeRows(context: LayoutContext, plan: RowPlan, rows: StackNode[]): LayoutNode {
   const columns = chunk(rows, Math.ceil(rows.length / plan.columnCount)).map((columnRows) => ({
-    ...createRowList(context, columnRows, plan.pitch),
     flex: 1,
+    ...createRowList(context, columnRows, plan.pitch),
   }));
   const footerText = `+${formatNumber(plan.hiddenRowCount, DEFAULT_NUMBER_FORMAT)} more`;
   return createColumn(
@@ -138,14 +138,16 @@ export function buildValueList(context: LayoutContext): LayoutNode {
     }),
   );
   const maxFigureWidth = width * 0.55;
-  if (getNaturalWidth(figures) * MIN_FIGURE_SCALE > maxFigureWidth) {
+  let figureWidth = getNaturalWidth(figures);
+  if (figureWidth * MIN_FIGURE_SCALE > maxFigureWidth) {
     // The whole column turns compact, so that its rows stay comparable.
     figures.forEach((figure, position) => {
       figure.accessibilityLabel = figure.text;
       figure.text = formatCompactNumber(values[indexes[position]], numberFormat);
     });
+    figureWidth = getNaturalWidth(figures);
   }
-  const figureWidth = Math.min(getNaturalWidth(figures), maxFigureWidth);
+  figureWidth = Math.min(figureWidth, maxFigureWidth);
   const nameWidth = getNaturalWidth(names);
   const maxValue = Math.max(...values);
   // A bar from zero cannot show a negative value, and it must not cost a label its letters.
@@ -155,12 +157,10 @@ export function buildValueList(context: LayoutContext): LayoutNode {
     Math.min(...values) >= 0 &&
     nameWidth + figureWidth < width * 0.72;
   const rows = indexes.map((index, position) => {
-    const [name, figure] = [names[position], figures[position]];
-    figure.width = figureWidth;
-    if (!hasBars) return createRow([{ ...name, flex: 1 }, figure], { gap: 6 });
-    name.width = nameWidth;
+    const figure = { width: figureWidth, ...figures[position] };
+    if (!hasBars) return createRow([{ flex: 1, ...names[position] }, figure], { gap: 6 });
     const bar = createBar(context, values[index] / maxValue, fontSize * 0.42, { flex: 1 });
-    return createRow([name, bar, figure], { gap: 12 });
+    return createRow([{ width: nameWidth, ...names[position] }, bar, figure], { gap: 12 });
   });
   return arrangeRows(context, plan, rows);
 }

@@ -27,9 +27,9 @@ function sumLengths(items: Item[], axis: Axis): number {
 
 /** Omits optional items until the rest fit. Any other item that fills the axis can shrink. */
 function omitOverflowingItems(stack: StackNode, items: Item[], axis: Axis, length: number): Item[] {
-  const { gap = 0, omitsFromStart } = stack;
+  const { gap = 0, omitsFromStart, minOptionalScale = 1 } = stack;
   const getRequiredLength = ({ node, box }: Item): number =>
-    gap + (box[axis] < length || node.isOptional ? box[axis] : 0);
+    gap + box[axis] * (node.isOptional ? minOptionalScale : Number(box[axis] < length));
   let overflow = items.reduce((sum, item) => sum + getRequiredLength(item), -gap - length);
   if (overflow <= FIT_TOLERANCE) return items;
   const keepItem = (item: Item): boolean => {

@@ -38,6 +38,8 @@ export type StackNode = BaseNode & {
   distribution?: Alignment | "space-between" | "space-evenly";
   /** Omits optional children first to last, so that a list of the latest rows loses its oldest. */
   omitsFromStart?: boolean;
+  /** Optional children shrink to this fraction of their length before one is omitted. */
+  minOptionalScale?: number;
   background?: Paint;
   border?: Paint;
   cornerRadius?: number;

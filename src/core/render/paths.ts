@@ -32,13 +32,12 @@ export function tracePolyline(points: Point[]): number[] {
   return points.flatMap((point, index) => [index === 0 ? move : line, ...point]);
 }
 
-/** Angles are in radians, clockwise from 12 o'clock. `startOpcode` reaches the first point. */
+/** Angles are in radians, clockwise from 12 o'clock. */
 export function traceArc(
   [centerX, centerY]: Point,
   radius: number,
   startAngle: number,
   sweepAngle: number,
-  startOpcode: number = move,
 ): number[] {
   const segmentCount = Math.max(1, Math.ceil(sweepAngle / QUARTER_TURN));
   const segmentAngle = sweepAngle / segmentCount;
@@ -47,7 +46,7 @@ export function traceArc(
     centerX + radius * (Math.sin(angle) + tangentOffset * Math.cos(angle)),
     centerY - radius * (Math.cos(angle) - tangentOffset * Math.sin(angle)),
   ];
-  const commands = [startOpcode, ...getPoint(startAngle, 0)];
+  const commands = [move, ...getPoint(startAngle, 0)];
   for (let index = 0; index < segmentCount; index += 1) {
     const from = startAngle + index * segmentAngle;
     const to = from + segmentAngle;
@@ -116,11 +115,15 @@ export function fillPath(commands: number[], fill: Paint): PathPrimitive {
 
 export function strokePath(
   commands: number[],
-  paint: Paint,
+  { color, opacity }: Paint,
   width: number,
   cap: "butt" | "round" = "butt",
 ): PathPrimitive {
-  return { type: "path", commands: roundCommands(commands), stroke: { ...paint, width, cap } };
+  return {
+    type: "path",
+    commands: roundCommands(commands),
+    stroke: { color, opacity, width, cap },
+  };
 }
 
 /** Fills a rectangle that lies behind text. */
