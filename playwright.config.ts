@@ -21,6 +21,7 @@ process.env.E2E_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   testDir: "test/e2e",
+  tsconfig: "test/e2e/tsconfig.json",
   outputDir: `test-results/${E2E_BASE_URL ? process.env.E2E_RUN_ID : "export"}`,
   fullyParallel: true,
   forbidOnly: Boolean(CI),

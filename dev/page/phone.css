@@ -143,6 +143,7 @@
 .home-screen .dock button {
   display: grid;
   place-content: center;
+  justify-items: center;
   gap: 4px;
   width: 72px;
   height: 64px;

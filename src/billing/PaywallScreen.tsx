@@ -33,7 +33,7 @@ const BENEFITS = [
 ];
 
 const RENEWAL_TERMS =
-  "Payment is charged to your Apple Account when you confirm, or when a free trial ends. The subscription renews automatically unless you cancel it in your App Store settings at least 24 hours before the period ends.";
+  "Billed to your Apple Account after any free trial. Renews automatically unless you cancel in the App Store at least 24 hours before the period ends.";
 
 const PENDING_NOTICE: Notice = {
   icon: "clock",
@@ -110,7 +110,7 @@ export function PaywallScreen(): ReactNode {
         <View style={styles.introduction}>
           <SampleWidgets />
           <AppText role="heading" variant="display" style={styles.centered}>
-            Make every widget
+            Fill your Home Screen
           </AppText>
           <View style={styles.benefits}>
             {BENEFITS.map((benefit) => (

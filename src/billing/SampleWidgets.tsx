@@ -7,7 +7,7 @@ import { createSampleDesigns } from "../catalog/templates";
 import { DesignPreview } from "../components/DesignPreview";
 import { useStartOfToday } from "../components/useStartOfToday";
 
-const TEMPLATE_IDS = ["daily-steps", "monthly-revenue", "next-getaway"];
+const TEMPLATE_IDS = ["next-getaway", "monthly-revenue", "solar-power"];
 /** Keeps the plans visible without scrolling on a short screen. */
 const SCREEN_HEIGHT_FRACTION = 0.145;
 
@@ -28,7 +28,7 @@ export function SampleWidgets(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "center", paddingBottom: 4 },
   widget: (centerOffset: number) => ({
-    marginHorizontal: -9,
+    marginHorizontal: -6,
     transform: [
       { translateY: Math.abs(centerOffset) * 8 },
       { rotate: `${centerOffset * 8}deg` },

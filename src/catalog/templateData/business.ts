@@ -16,7 +16,7 @@ export const BUSINESS_TEMPLATES: TemplateDefinition[] = [
     size: "small",
     layoutId: "number-change",
     styleId: "bold",
-    palette: "Sunflower",
+    palette: "Cobalt",
     slots: { value: 1284, previousValue: 1092, caption: "vs. last week" },
   },
   {
@@ -25,13 +25,13 @@ export const BUSINESS_TEMPLATES: TemplateDefinition[] = [
     size: "medium",
     layoutId: "number-grid",
     styleId: "glass",
-    backgroundId: "fluted-glass",
+    backgroundId: "orbs",
     slots: {
       value: { value: 9420, format: DOLLAR_FORMAT },
       caption: "Revenue",
       value2: 186,
       caption2: "Orders",
-      value3: { value: 0.034, format: "0.0%" },
+      value3: "3.4%",
       caption3: "Conversion",
       value4: { value: 51, format: DOLLAR_FORMAT },
       caption4: "Per order",
@@ -42,7 +42,7 @@ export const BUSINESS_TEMPLATES: TemplateDefinition[] = [
     size: "large",
     layoutId: "line-chart",
     styleId: "minimal",
-    backgroundId: "ribbon",
+    palette: "Paper",
     slots: {
       values: {
         value: [9800, 11200, 10900, 13400, 14100, 16800, 16200, 18900, 20400, 21100, 23300, 24860],
@@ -56,7 +56,7 @@ export const BUSINESS_TEMPLATES: TemplateDefinition[] = [
     size: "large",
     layoutId: "value-list",
     styleId: "editorial",
-    backgroundId: "marble",
+    palette: "Newsprint",
     slots: {
       values: { value: [4820, 3610, 2940, 2180, 1760, 1240, 890], format: DOLLAR_FORMAT },
       labels: ["Espresso", "Filter", "Cold brew", "Pastries", "Beans", "Tea", "Gift cards"],

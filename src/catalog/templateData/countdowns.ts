@@ -42,7 +42,7 @@ export const COUNTDOWN_TEMPLATES: TemplateDefinition[] = [
     size: "medium",
     layoutId: "countdown-progress",
     styleId: "minimal",
-    backgroundId: "skyline",
+    backgroundId: "silk",
     slots: {
       date: (now) => addYears(startOfYear(now), 1),
       startDate: (now) => startOfYear(now),

@@ -19,7 +19,7 @@ export const FITNESS_TEMPLATES: TemplateDefinition[] = [
     size: "medium",
     layoutId: "triple-ring",
     styleId: "minimal",
-    backgroundId: "eclipse",
+    palette: "Plum",
     slots: {
       value: { value: 480, target: 600 },
       caption: "Calories",
@@ -35,7 +35,7 @@ export const FITNESS_TEMPLATES: TemplateDefinition[] = [
     size: "small",
     layoutId: "bar-chart",
     styleId: "bold",
-    backgroundId: "canyon",
+    backgroundId: "halftone",
     slots: {
       values: { value: [5.2, 8.1, 3.4, 6.5, 4, 12.3, 7.6], format: "0.0" },
       labels: WEEKDAY_LABELS,
@@ -49,7 +49,7 @@ export const FITNESS_TEMPLATES: TemplateDefinition[] = [
     styleId: "minimal",
     backgroundId: "ferns",
     slots: {
-      values: range(49).map((day) => [45, 20, 60, 0, 30, 75, 15, 40, 0, 55, 35][day % 11]),
+      values: { value: range(50).map((day) => (day * day * 7 + day * 31) % 73), format: "0" },
       caption: "minutes a day",
     },
   },
@@ -57,8 +57,8 @@ export const FITNESS_TEMPLATES: TemplateDefinition[] = [
     name: "Sleep",
     size: "small",
     layoutId: "two-numbers",
-    styleId: "glass",
-    backgroundId: "moon-lake",
+    styleId: "minimal",
+    backgroundId: "dandelion",
     slots: {
       value: { value: 7.8, format: '0.0" h"' },
       caption: "Last night",

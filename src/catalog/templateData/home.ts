@@ -12,7 +12,7 @@ export const HOME_TEMPLATES: TemplateDefinition[] = [
     slots: {
       value: { value: 21.4, format: '0.0"°"' },
       caption: "Temperature",
-      value2: { value: 0.46, format: "0%" },
+      value2: "46%",
       caption2: "Humidity",
     },
   },
@@ -21,8 +21,8 @@ export const HOME_TEMPLATES: TemplateDefinition[] = [
     title: "Market",
     size: "large",
     layoutId: "list",
-    styleId: "glass",
-    backgroundId: "monstera",
+    styleId: "minimal",
+    backgroundId: "lemons",
     slots: {
       labels: [
         "Sourdough",
@@ -44,7 +44,7 @@ export const HOME_TEMPLATES: TemplateDefinition[] = [
     slots: { value: { value: 4.2, target: 6, format: '0.0" kW"' }, caption: "right now" },
   },
   {
-    name: "Week’s forecast",
+    name: "Weekly forecast",
     title: "Daily highs",
     size: "medium",
     layoutId: "line-chart",
@@ -54,6 +54,15 @@ export const HOME_TEMPLATES: TemplateDefinition[] = [
       values: { value: [17, 19, 22, 21, 24, 26, 23], format: '0"°"' },
       labels: WEEKDAY_LABELS,
     },
+  },
+  {
+    name: "Family note",
+    title: "Reminder",
+    size: "medium",
+    layoutId: "message",
+    styleId: "editorial",
+    backgroundId: "poppies",
+    slots: { text: "Picnic on Sunday", caption: "Bring the blanket" },
   },
   {
     name: "Home server",

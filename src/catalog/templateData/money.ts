@@ -32,7 +32,7 @@ export const MONEY_TEMPLATES: TemplateDefinition[] = [
     size: "large",
     layoutId: "donut-chart",
     styleId: "minimal",
-    backgroundId: "orbs",
+    palette: "Lilac",
     slots: {
       values: { value: [1450, 520, 310, 240, 180], format: DOLLAR_FORMAT },
       labels: ["Rent", "Food", "Travel", "Fun", "Bills"],
@@ -43,8 +43,8 @@ export const MONEY_TEMPLATES: TemplateDefinition[] = [
     title: "Groceries",
     size: "small",
     layoutId: "gauge",
-    styleId: "bold",
-    backgroundId: "lemons",
+    styleId: "glass",
+    backgroundId: "glazed-tile",
     slots: { value: { value: 385, target: 600, format: DOLLAR_FORMAT }, caption: "spent" },
   },
   {
@@ -52,8 +52,8 @@ export const MONEY_TEMPLATES: TemplateDefinition[] = [
     title: "Invoiced",
     size: "medium",
     layoutId: "bar-chart",
-    styleId: "editorial",
-    backgroundId: "linen",
+    styleId: "minimal",
+    palette: "Forest",
     slots: {
       values: { value: [4200, 5100, 3800, 6400, 5900, 7300], format: DOLLAR_FORMAT },
       labels: createMonthLabels(6),

@@ -28,7 +28,7 @@ export const PERSONAL_TEMPLATES: TemplateDefinition[] = [
     layoutId: "list",
     styleId: "editorial",
     backgroundId: "misty-ridges",
-    slots: { labels: ["Send proposal", "Book flights", "Call the bank", "Renew passport"] },
+    slots: { labels: ["Send proposal", "Book flights", "Call the bank", "Plan dinner"] },
   },
   {
     name: "Language streak",
@@ -40,14 +40,23 @@ export const PERSONAL_TEMPLATES: TemplateDefinition[] = [
     slots: { value: 212, caption: "days in a row" },
   },
   {
+    name: "Focus time",
+    title: "Deep work",
+    size: "medium",
+    layoutId: "key-number",
+    styleId: "minimal",
+    backgroundId: "eclipse",
+    slots: { value: { value: 3.5, format: '0.0" h"' }, caption: "today" },
+  },
+  {
     name: "Commit history",
     title: "Commits",
     size: "large",
     layoutId: "heatmap",
     styleId: "terminal",
     slots: {
-      values: range(49).map((day) => [4, 9, 2, 6, 12, 0, 1, 7, 3, 10, 5, 0, 8][day % 13]),
-      caption: "last 7 weeks",
+      values: range(50).map((day) => ((day * day * 11 + day * 5) % 67) % 13),
+      caption: "last 50 days",
     },
   },
 ];

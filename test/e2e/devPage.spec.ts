@@ -1,0 +1,46 @@
+import { bindSlot, getButton, getTextField } from "./support/bindingSteps";
+import { openTemplate, saveDesign } from "./support/designFlows";
+import { createHomeScreen } from "./support/homeScreen";
+import { expect, test } from "./support/test";
+
+test.use({ viewport: { width: 1440, height: 960 } });
+
+test("a cell edited on the dev page reaches the Home Screen", async ({ page }) => {
+  const app = page.frameLocator("iframe");
+  const homeScreen = createHomeScreen(page);
+  await page.goto("/");
+  await getButton(page, "Copy link").click();
+  const url = await page.evaluate(() => navigator.clipboard.readText());
+  await openTemplate(app);
+  await getTextField(app, "Name").fill("My customers");
+  await bindSlot(app, { connection: { url }, fields: ["B2"] });
+  await saveDesign(app);
+  const widget = await homeScreen.addWidget("My customers");
+  await expect(widget.getByText("42", { exact: true })).toBeVisible();
+
+  await getTextField(page, "B2").fill("157");
+  await homeScreen.refresh();
+  await expect(widget).toContainText("157");
+
+  await page.getByRole("checkbox", { name: "Offline" }).check();
+  await homeScreen.refresh();
+  await expect(widget.getByRole("img")).toHaveAccessibleName(/157.*out of date/);
+
+  await widget.click();
+  await expect(app.getByText("Offline, showing saved data")).toBeVisible();
+});
+
+test("placed widgets survive a reload and follow the simulated clock", async ({
+  homeScreen,
+  app,
+}) => {
+  await getButton(app, "New").waitFor();
+  const widget = await homeScreen.addWidget("Next getaway");
+  const dayCount = widget.getByText(/^\d+$/);
+  await homeScreen.page.reload();
+  await expect(dayCount).toHaveText("24");
+  await getButton(homeScreen.page, "+1 day").click();
+  await expect(dayCount).toHaveText("23");
+  await getButton(homeScreen.page, "Now").click();
+  await expect(dayCount).toHaveText("24");
+});
