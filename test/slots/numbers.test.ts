@@ -6,6 +6,7 @@ import {
   formatPercent,
 } from "../../src/core/slots/formatNumber";
 import { DATE_FORMAT_PRESETS, NUMBER_FORMAT_PRESETS } from "../../src/core/slots/formatPresets";
+import { applyNumberGrammar } from "../../src/core/slots/numberGrammar";
 import { parseNumberWith } from "../../src/core/slots/parseNumber";
 import { formatTypedNumber, parseTypedNumber } from "../../src/core/slots/typedInput";
 import {
@@ -329,6 +330,37 @@ describe("properties", () => {
         ).toBe(typedValue);
       }),
       PROPERTY_OPTIONS,
+    );
+  });
+
+  test("a remembered shape gives the same value as the grammar", () => {
+    const shapes = fc.constantFrom(
+      "#",
+      "##.###",
+      "#,###",
+      "-$#,###.##",
+      "#.###,## €",
+      "(###)",
+      ".##%",
+      "#.#M",
+      "# m#",
+      "#:##",
+      "#e#",
+      "################",
+    );
+    fc.assert(
+      fc.property(
+        shapes,
+        fc.infiniteStream(fc.nat(9)),
+        fc.constantFrom(".", ","),
+        (shape, digits, separator) => {
+          const text = shape.replace(/#/g, () => digits.next().value);
+          expect(parseNumberWith(text, separator)?.value).toBe(
+            applyNumberGrammar(text, separator)?.value,
+          );
+        },
+      ),
+      { ...PROPERTY_OPTIONS, numRuns: 3000 },
     );
   });
 

@@ -12,13 +12,17 @@ export type CellLocale = {
 };
 
 const MAX_EVIDENCE_COUNT = 100;
+const MAX_CURRENCY_ROW_COUNT = 2000;
 /** Other columns hold notes and codes, so the sheet decides by majority; a column must agree. */
 const MIN_SHEET_MAJORITY_RATIO = 0.8;
 
+/** Rejects prose, dates, whole numbers and the ambiguous `1,250` more cheaply than a parse. */
+const SEPARATED_DIGITS_PATTERN =
+  /^[^\d,]{0,8}?(?![1-9]\d{0,2}[.,]\d{3}(?![\d.,E]))(?:\d[\d\s'’]{0,30})?[.,](?!\d\d?\.\d)\d/;
+
 function findSeparatorEvidence(text: string): DecimalSeparator | null {
-  // The pattern rejects dates, prose and `1,250` more cheaply than a parse.
-  if (!/^\D{0,8}(?:\d[\d\s'’]{0,30})?[.,](?!\d\d?\.\d)\d/.test(text)) return null;
-  if (/^[^\d.,]*[1-9]\d{0,2}[.,]\d{3}(?:$|[^\d.,eE])/.test(text)) return null;
+  if (!(text.includes(".") || text.includes(",")) || !SEPARATED_DIGITS_PATTERN.test(text))
+    return null;
   const number = parseNumber(text.trim(), () => null);
   if (!number || number === "ambiguous") return null;
   // A duration has a decimal point in every locale.
@@ -36,7 +40,7 @@ function findCurrencyEvidence(text: string): DecimalSeparator | null {
 
 /** Returns `undefined` without evidence and `null` when the evidence conflicts. */
 function weighEvidence<Choice>(
-  { rows }: ParsedTable,
+  rows: string[][],
   columnIndex: number | null,
   findEvidence: (text: string) => Choice | null,
 ): Choice | null | undefined {
@@ -67,7 +71,7 @@ function inferChoice<Choice>(
   findEvidence: (text: string) => Choice | null,
 ): Choice | null | undefined {
   return memoizeResult(table, `${name} ${columnIndex}`, () => {
-    const choice = weighEvidence(table, columnIndex, findEvidence);
+    const choice = weighEvidence(table.rows, columnIndex, findEvidence);
     const needsSheet = choice === undefined && columnIndex !== null && table.columnCount > 1;
     return needsSheet ? inferChoice(table, null, name, findEvidence) : choice;
   });
@@ -82,7 +86,12 @@ function inferDecimalSeparator(
   return memoizeResult(
     table,
     `currency ${columnIndex}`,
-    () => weighEvidence(table, columnIndex, findCurrencyEvidence) ?? ".",
+    () =>
+      weighEvidence(
+        table.rows.slice(0, MAX_CURRENCY_ROW_COUNT),
+        columnIndex,
+        findCurrencyEvidence,
+      ) ?? ".",
   );
 }
 
@@ -106,7 +115,7 @@ export function getValueLocale(
 ): CellLocale {
   const inferDateOrder = (): DateOrder | null => {
     const rows = getTexts().flatMap((text) => (typeof text === "string" ? [[text]] : []));
-    return weighEvidence({ type: "table", rows, columnCount: 1 }, 0, findDateOrderEvidence) ?? null;
+    return weighEvidence(rows, 0, findDateOrderEvidence) ?? null;
   };
   return {
     getDecimalSeparator: () => decimalSeparator ?? ".",

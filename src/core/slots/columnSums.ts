@@ -3,7 +3,8 @@ import type { ReadOptions } from "../schema/connection";
 import type { ParsedTable } from "../sources/parseSnapshot";
 import { getTableLocale } from "./cellLocale";
 import { getCellText } from "./cellText";
-import { isDuration, type ParsedNumber, parseNumber } from "./parseNumber";
+import { isDuration, type ParsedNumber } from "./numberGrammar";
+import { parseNumber } from "./parseNumber";
 
 export type SummaryCandidate = {
   rowIndex: number;

@@ -2,6 +2,10 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format as applyPattern } from "numfmt";
 
+const DAY_MS = 86_400_000;
+/** The spreadsheet day number of 1970-01-01. */
+const UNIX_EPOCH_SERIAL = 25_569;
+
 /** Returns the calendar days from `now` to `date` (`YYYY-MM-DD`); a past date is negative. */
 export function getDaysUntil(date: string, now: number): number {
   const [year, month, day] = date.split("-").map(Number);
@@ -10,8 +14,17 @@ export function getDaysUntil(date: string, now: number): number {
 
 /** Writes `time` (epoch milliseconds) with a spreadsheet date `pattern`. */
 export function formatDate(time: number, pattern = "mmm d, yyyy"): string {
-  // numfmt rounds to the nearest second, which would move 23:59:59.999 to the next day.
-  return applyPattern(pattern, new Date(Math.floor(time / 1000) * 1000), {
+  // Milliseconds are omitted, because numfmt would round 23:59:59.999 to the next day.
+  const date = new Date(time);
+  const localTime = Date.UTC(
+    date.getFullYear(),
+    date.getMonth(),
+    date.getDate(),
+    date.getHours(),
+    date.getMinutes(),
+    date.getSeconds(),
+  );
+  return applyPattern(pattern, localTime / DAY_MS + UNIX_EPOCH_SERIAL, {
     throws: false,
     leap1900: false,
   });

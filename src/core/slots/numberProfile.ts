@@ -1,6 +1,6 @@
 /** Accumulates how a column writes its numbers, and derives the NumberFormat that writes alike. */
 import { COMPACT_PATTERN, DEFAULT_NUMBER_FORMAT } from "./formatNumber";
-import type { DurationNotation, ParsedNumber } from "./parseNumber";
+import type { DurationNotation, ParsedNumber } from "./numberGrammar";
 import type { NumberFormat } from "./resolvedSlot";
 
 export type NumberProfile = {

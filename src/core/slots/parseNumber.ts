@@ -1,120 +1,72 @@
-/** Parses a number from the display text of a sheet cell, and records how it was written. */
+/**
+ * Parses numbers at the speed that a column needs. Its cells share a few shapes, such as `$9,999.99`,
+ * so the grammar runs once per shape and every later cell only has its digits collected.
+ */
 import type { DecimalSeparator } from "../schema/connection";
-import { type Affixes, parseAffixes } from "./numberAffixes";
-
-export type ParsedNumber = {
-  /** A percentage is a ratio, and a duration is in days, as in a spreadsheet. */
-  value: number;
-  notation: "decimal" | "scientific" | DurationNotation;
-  affixes: Affixes;
-  /** The digits and separators as written. */
-  digits: string;
-  decimalCount: number;
-  /** Each is empty when the text has none. */
-  decimalSeparator: string;
-  groupSeparator: string;
-};
-
-/** `h:mm` is the reading of any two fields that nothing marks as minutes and seconds. */
-export type DurationNotation = "h:mm:ss" | "h:mm" | "m:ss" | "h m s" | "h m";
+import { applyNumberGrammar, type ParsedNumber } from "./numberGrammar";
 
 type GetDecimalSeparator = () => DecimalSeparator | null;
 
+/** A trie node for the characters read so far, in which all significant digits are one symbol. */
+type ShapeNode = {
+  afterDigit: ShapeNode | undefined;
+  afterCharacter: Record<number, ShapeNode | undefined>;
+  /** How a text that ends here reads with each separator; the same object when it is unambiguous. */
+  withPoint: ParsedNumber | undefined;
+  withComma: ParsedNumber | undefined;
+};
+
 const MAX_NUMBER_LENGTH = 80;
-const DAY_SECONDS = 86_400;
+const MAX_SHAPE_COUNT = 200;
+const ZERO_CODE = 48;
+/** Up to here an integer and a power of ten are exact, so their quotient is correctly rounded. */
+const MAX_EXACT_DIGIT_COUNT = 15;
+const POWERS_OF_TEN = Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));
 
-const NUMBER_PATTERN = /^(\D*)(\d(?:[\d.,:'’\s]*\d)?)([eE][+-]?\d{1,3})?(.*)$/;
-const UNGROUPED_PATTERN = /^(\d+)(?:([.,])(\d+))?$/;
-const GROUPED_PATTERN =
-  /^([1-9]\d{0,2}([.,'’ \u00a0\u2009\u202f])(?:(?:\d{3}\2)*|(?<=,)(?:\d\d,)+)\d{3})(?:(?!\2)([.,])(\d+))?$/;
-const CLOCK_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?(?:([.,])(\d+))?$/;
-const LETTERED_DURATION_PATTERN =
-  /^(?:(\d+) ?h(?:rs?|ours?)? ?)?(?:(\d+) ?m(?:in(?:ute)?s?)? ?)?(?:(\d+) ?s(?:ec(?:ond)?s?)?)?$/i;
-const ACCOUNTING_ZERO_PATTERN = /^([^-–]*)[-–]([^-–]*)$/;
-
-export function isDuration({ notation }: ParsedNumber): boolean {
-  return notation !== "decimal" && notation !== "scientific";
+function createNode(): ShapeNode {
+  return { afterDigit: undefined, afterCharacter: {}, withPoint: undefined, withComma: undefined };
 }
 
-function createParsedNumber(
-  magnitude: number,
-  notation: ParsedNumber["notation"],
-  affixes: Affixes,
-  digits: string,
-  decimalSeparator = "",
-  fraction = "",
-  groupSeparator = "",
-): ParsedNumber | null {
-  if (!Number.isFinite(magnitude)) return null;
-  const value = magnitude && magnitude * affixes.sign;
-  const decimalCount = fraction.length;
-  return { value, notation, affixes, digits, decimalCount, decimalSeparator, groupSeparator };
+let root = createNode();
+let shapeCount = 0;
+
+function rememberShape(text: string, withPoint: ParsedNumber, withComma: ParsedNumber): void {
+  const { notation, digits, affixes } = withPoint;
+  if (notation !== "decimal" || digits.length > MAX_EXACT_DIGIT_COUNT || /\d/.test(affixes.suffix))
+    return;
+  if (++shapeCount % MAX_SHAPE_COUNT === 0) root = createNode();
+  const firstDigitIndex = text.search(/[1-9]|$/);
+  let node = root;
+  for (let index = 0; index < text.length; index++) {
+    const isDigit = index >= firstDigitIndex && /\d/.test(text[index]);
+    if (isDigit) node = node.afterDigit ??= createNode();
+    else node = node.afterCharacter[text.charCodeAt(index)] ??= createNode();
+  }
+  node.withPoint = withPoint;
+  node.withComma = withComma;
 }
 
-function convertToDays(hours = "0", minutes = "0", seconds = "0"): number {
-  return (Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds)) / DAY_SECONDS;
-}
-
-function parseClockDuration(digits: string, affixes: Affixes): ParsedNumber | null {
-  const match = CLOCK_PATTERN.exec(digits);
-  if (!match || affixes.exponent !== 0 || !/^(?:h|min|std)?(?:$|\/)/.test(affixes.unit))
-    return null;
-  const [, first, second, third, separator, fraction = ""] = match;
-  const isMinutes = !third && (fraction !== "" || /^(?:min|\/(?:km|mi|100))/.test(affixes.unit));
-  const days = isMinutes
-    ? convertToDays("0", first, `${second}.${fraction}`)
-    : convertToDays(first, second, `${third ?? 0}.${fraction}`);
-  const notation = third ? "h:mm:ss" : isMinutes ? "m:ss" : "h:mm";
-  return createParsedNumber(days, notation, affixes, digits, separator, fraction);
-}
-
-/** Parses `1h 30m`. A single field, such as `45m`, is a number with a unit instead. */
-function parseLetteredDuration(text: string): ParsedNumber | null {
-  const match = LETTERED_DURATION_PATTERN.exec(text);
-  const affixes = parseAffixes("", "");
-  if (!match || !affixes) return null;
-  const days = convertToDays(match[1], match[2], match[3]);
-  return createParsedNumber(days, match[3] ? "h m s" : "h m", affixes, text);
-}
-
-/** The accounting format writes zero as `$ -`. */
-function parseAccountingZero(text: string): ParsedNumber | null {
-  const match = ACCOUNTING_ZERO_PATTERN.exec(text);
-  const affixes = match && parseAffixes(match[1], match[2]);
-  return affixes?.isCurrency ? createParsedNumber(0, "decimal", affixes, "") : null;
-}
-
-function parseDecimal(
-  digits: string,
-  exponentText: string | undefined,
-  affixes: Affixes,
+function parseNewShape(
+  text: string,
   getDecimalSeparator: GetDecimalSeparator,
 ): ParsedNumber | "ambiguous" | null {
-  const match = UNGROUPED_PATTERN.exec(digits);
-  let integer = match?.[1];
-  let separator = match?.[2];
-  let fraction = match?.[3];
-  let groupSeparator: string | undefined;
-  // `1,250` has two readings; `0,250`, `1250,500` and `1,25` have one.
-  if (fraction?.length === 3 && integer && integer.length <= 3 && integer[0] !== "0") {
-    const decimalSeparator = exponentText ? separator : getDecimalSeparator();
-    if (!decimalSeparator) return "ambiguous";
-    if (decimalSeparator !== separator) integer = undefined;
-  }
-  if (integer === undefined) {
-    const groupedMatch = GROUPED_PATTERN.exec(digits);
-    if (!groupedMatch) return null;
-    groupSeparator = groupedMatch[2];
-    integer = groupedMatch[1].replaceAll(groupSeparator, "");
-    separator = groupedMatch[3];
-    fraction = groupedMatch[4];
-  }
-  // Scaling the text instead of the double keeps `7%` at exactly 0.07.
-  const exponent = affixes.exponent + (exponentText ? Number(exponentText.slice(1)) : 0);
-  const mantissa = fraction ? `${integer}.${fraction}` : integer;
-  const value = Number(exponent === 0 ? mantissa : `${mantissa}e${exponent}`);
-  const notation = exponentText ? "scientific" : "decimal";
-  return createParsedNumber(value, notation, affixes, digits, separator, fraction, groupSeparator);
+  const withPoint = applyNumberGrammar(text, ".");
+  if (!withPoint) return null;
+  const otherReading = /[.,]\d{3}$/.test(withPoint.digits) ? applyNumberGrammar(text, ",") : null;
+  const withComma =
+    otherReading && otherReading.value !== withPoint.value ? otherReading : withPoint;
+  rememberShape(text, withPoint, withComma);
+  return chooseReading(withPoint, withComma, getDecimalSeparator);
+}
+
+function chooseReading(
+  withPoint: ParsedNumber,
+  withComma: ParsedNumber,
+  getDecimalSeparator: GetDecimalSeparator,
+): ParsedNumber | "ambiguous" {
+  const decimalSeparator = withPoint === withComma ? "." : getDecimalSeparator();
+  if (!decimalSeparator) return "ambiguous";
+  return decimalSeparator === "." ? withPoint : withComma;
 }
 
 /**
@@ -125,20 +77,25 @@ export function parseNumber(
   text: string,
   getDecimalSeparator: GetDecimalSeparator,
 ): ParsedNumber | "ambiguous" | null {
-  if (text.length > MAX_NUMBER_LENGTH) return null;
-  const match = NUMBER_PATTERN.exec(text);
-  if (!match) return parseAccountingZero(text);
-  let leadingText = match[1];
-  let digits = match[2];
-  // The point of `$.50` belongs to the digits, unlike that of `Rs.50`.
-  if (leadingText !== "" && /(?:^|[^a-z])[.,]$/i.test(leadingText)) {
-    digits = `0${leadingText.slice(-1)}${digits}`;
-    leadingText = leadingText.slice(0, -1);
+  const { length } = text;
+  if (length > MAX_NUMBER_LENGTH) return null;
+  let node: ShapeNode | undefined = root;
+  let mantissa = 0;
+  for (let index = 0; node && index < length; index++) {
+    const digit = text.charCodeAt(index) - ZERO_CODE;
+    if (digit >= 0 && digit <= 9 && (mantissa = mantissa * 10 + digit) > 0) node = node.afterDigit;
+    else node = node.afterCharacter[digit + ZERO_CODE];
   }
-  const affixes = parseAffixes(leadingText, match[4]);
-  if (!affixes) return parseLetteredDuration(text);
-  if (digits.includes(":")) return match[3] ? null : parseClockDuration(digits, affixes);
-  return parseDecimal(digits, match[3], affixes, getDecimalSeparator);
+  if (!node?.withPoint || !node.withComma) return parseNewShape(text, getDecimalSeparator);
+
+  const shape = chooseReading(node.withPoint, node.withComma, getDecimalSeparator);
+  if (shape === "ambiguous") return shape;
+  const { notation, affixes, digits, decimalCount, decimalSeparator, groupSeparator } = shape;
+  const exponent = affixes.exponent - decimalCount;
+  const magnitude =
+    exponent < 0 ? mantissa / POWERS_OF_TEN[-exponent] : mantissa * POWERS_OF_TEN[exponent];
+  const value = magnitude && magnitude * affixes.sign;
+  return { value, notation, affixes, digits, decimalCount, decimalSeparator, groupSeparator };
 }
 
 /** Parses `text` with a known `decimalSeparator`, so that the result is never ambiguous. */

@@ -1,7 +1,9 @@
 /** Reads the numbers of a selection in one pass, checks that they share a unit and finds their format. */
 import { getCellText } from "./cellText";
+import type { Affixes } from "./numberAffixes";
+import { isDuration, type ParsedNumber } from "./numberGrammar";
 import { addToProfile, createProfile, type NumberProfile } from "./numberProfile";
-import { isDuration, type ParsedNumber, parseNumber } from "./parseNumber";
+import { parseNumber } from "./parseNumber";
 import { describeCell, readCellText, type Selection } from "./selection";
 import { SlotError } from "./slotIssues";
 
@@ -106,6 +108,7 @@ export function readNumbers(selection: Selection, startIndex: number, endIndex: 
   const numbers: Numbers = { values, numberCount: 0, textCount: 0, firstTextIndex: -1, profile };
   const shortDurationOffsets: number[] = [];
   const examples: UnitExample[] = [];
+  const affixesByShape = new Map<string, Affixes>();
 
   for (let index = startIndex; index < endIndex; index++) {
     const cell = selection.cells[index];
@@ -124,9 +127,14 @@ export function readNumbers(selection: Selection, startIndex: number, endIndex: 
     }
     values[index - startIndex] = number.value;
     numbers.numberCount++;
-    addToProfile(profile, number);
     if (number.notation === "h:mm") shortDurationOffsets.push(index - startIndex);
+    if (affixesByShape.get(number.digits) === number.affixes) continue;
+    addToProfile(profile, number);
     if (number.value !== 0) checkUnit(selection, examples, number, index);
+    // Up to 1, whether a number fits the column's unit also depends on its value.
+    if (number.notation === "decimal" && Math.abs(number.value) > 1) {
+      affixesByShape.set(number.digits, number.affixes);
+    }
   }
   if (shortDurationOffsets.length > 0 && shortDurationOffsets.length < numbers.numberCount) {
     alignDurations(numbers, shortDurationOffsets);
