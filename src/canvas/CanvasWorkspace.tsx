@@ -43,13 +43,13 @@ export function CanvasWorkspace({ design, state, dispatch }: CanvasWorkspaceProp
   const [areExamplesOpen, setAreExamplesOpen] = useState(false);
   const inputRef = useRef<TextInput>(null);
 
-  function editAtCursor(edit: TextEdit): void {
-    inputRef.current?.focus();
+  function applyEdit(edit: TextEdit): void {
     dispatch({ type: "edited", edit });
   }
 
-  function replaceText(nextText: string): void {
-    dispatch({ type: "edited", edit: () => createTextState(nextText) });
+  function editAtCursor(edit: TextEdit): void {
+    inputRef.current?.focus();
+    applyEdit(edit);
   }
 
   const previewHeight = Math.max(
@@ -103,11 +103,7 @@ export function CanvasWorkspace({ design, state, dispatch }: CanvasWorkspaceProp
           </View>
           <View style={styles.codeHeader}>
             {counter}
-            <TextActions
-              text={text}
-              canFormat={result.value !== undefined}
-              onReplace={replaceText}
-            />
+            <TextActions text={text} canFormat={result.value !== undefined} onEdit={applyEdit} />
           </View>
         </>
       )}
@@ -127,7 +123,7 @@ export function CanvasWorkspace({ design, state, dispatch }: CanvasWorkspaceProp
         design={design}
         isOpen={areExamplesOpen}
         onClose={() => setAreExamplesOpen(false)}
-        onSelect={replaceText}
+        onSelect={(exampleText) => applyEdit(() => createTextState(exampleText))}
       />
     </View>
   );

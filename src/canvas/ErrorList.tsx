@@ -39,7 +39,12 @@ export function ErrorList({ errors, isCompact, onSelect }: ErrorListProps): Reac
 const styles = StyleSheet.create((theme) => ({
   list: { backgroundColor: theme.statusFill.danger },
   card: { alignSelf: "stretch", borderCurve: "continuous", borderRadius: RADIUS_PT.field, flex: 1 },
-  strip: { flexGrow: 0, maxHeight: 2.5 * TOUCH_TARGET_PT },
+  strip: {
+    borderTopColor: theme.text.danger,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    flexGrow: 0,
+    maxHeight: 2.5 * TOUCH_TARGET_PT,
+  },
   row: (isCompact: boolean) => ({
     justifyContent: "center",
     minHeight: TOUCH_TARGET_PT,

@@ -1,4 +1,4 @@
-/** Format, Copy and Paste, each for the whole text. */
+/** Format, Copy and Paste. A pasted canvas replaces the text, and a fragment goes in at the cursor. */
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -6,12 +6,17 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "../components/Button";
 import { normalizePunctuation } from "../core/canvas/normalizePunctuation";
-import { normalizeLineEndings } from "./editorState";
+import {
+  createTextState,
+  normalizeLineEndings,
+  replaceSelection,
+  type TextEdit,
+} from "./editorState";
 import { formatJson } from "./formatJson";
 
-type TextActionsProps = { text: string; canFormat: boolean; onReplace: (text: string) => void };
+type TextActionsProps = { text: string; canFormat: boolean; onEdit: (edit: TextEdit) => void };
 
-export function TextActions({ text, canFormat, onReplace }: TextActionsProps): ReactNode {
+export function TextActions({ text, canFormat, onEdit }: TextActionsProps): ReactNode {
   const [copiedText, setCopiedText] = useState<string | null>(null);
 
   async function copyText(): Promise<void> {
@@ -20,8 +25,12 @@ export function TextActions({ text, canFormat, onReplace }: TextActionsProps): R
 
   async function pasteText(): Promise<void> {
     // The text stays when the clipboard is empty or the user refuses access to it.
-    const pastedText = await getStringAsync().catch(() => "");
-    if (pastedText.trim() !== "") onReplace(normalizeLineEndings(pastedText));
+    const pastedText = normalizeLineEndings(await getStringAsync().catch(() => ""));
+    if (pastedText === "") return;
+    const isWholeCanvas = /["“]root["”]\s*:/.test(pastedText);
+    onEdit((state) =>
+      isWholeCanvas ? createTextState(pastedText) : replaceSelection(state, pastedText),
+    );
   }
 
   return (
@@ -31,7 +40,7 @@ export function TextActions({ text, canFormat, onReplace }: TextActionsProps): R
         variant="plain"
         label="Format"
         disabled={!canFormat}
-        onPress={() => onReplace(formatJson(text))}
+        onPress={() => onEdit((state) => createTextState(formatJson(state.text)))}
         style={styles.action}
       />
       <Button

@@ -1,4 +1,6 @@
 /** The text that the editor opens on: the design's canvas, or a new one that shows its slots. */
+import capitalize from "lodash/capitalize";
+
 import type { CanvasDocument, CanvasNode, CanvasText } from "../core/canvas/canvasSchema";
 import { getSlotDefinitions } from "../core/design/slotDefinitions";
 import type { Design } from "../core/schema/design";
@@ -61,7 +63,11 @@ function createStarterCanvas(design: Design): CanvasDocument {
   const isRanking = design.layoutId === "value-list" || design.layoutId === "donut-chart";
   const declarations = definitions.map(({ key, kind, label }) => [
     key,
-    { kind, label, rowWindow: kind === "series" && !isRanking ? "last" : undefined },
+    {
+      kind,
+      label: label === capitalize(key) ? undefined : label,
+      rowWindow: kind === "series" && !isRanking ? "last" : undefined,
+    },
   ]);
   return {
     version: 1,

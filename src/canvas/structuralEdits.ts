@@ -72,16 +72,27 @@ export function findTargetArray(state: EditorState): Node | undefined {
   return array?.type === "array" ? array : undefined;
 }
 
+/** Gives a root stack its `children`, and wraps any other root in a stack. */
+function insertFirstChild(state: EditorState, node: CanvasNode): TextState {
+  const { text } = state;
+  const root = findProperty(getCursorContext(state).tree, "root");
+  if (root && /^[hv]stack$/.test(findProperty(root, "type")?.value)) {
+    const next = insertProperty(text, root, "children", [node]);
+    return createTextState(next.text, next.selection.end - 1);
+  }
+  const target = root ? createTextState(text, root.offset, root.offset + root.length) : state;
+  const { start, end } = target.selection;
+  const json = root
+    ? `{"type":"vstack","children":[${text.slice(start, end)},${JSON.stringify(node)}]}`
+    : JSON.stringify(node);
+  return replaceSelection(target, formatJson(json, getLineIndentation(text, start)));
+}
+
 /** Adds `node` after the node at the cursor, and moves the cursor into it. */
 export function insertNode(state: EditorState, node: CanvasNode): TextState {
   const { text, selection } = state;
   const array = findTargetArray(state);
-  if (!array) {
-    return replaceSelection(
-      state,
-      formatJson(JSON.stringify(node), getLineIndentation(text, selection.start)),
-    );
-  }
+  if (!array) return insertFirstChild(state, node);
   const isBeforeArray = selection.start <= array.offset;
   const index = (array.children ?? []).filter(
     ({ offset }) => isBeforeArray || offset <= selection.start,

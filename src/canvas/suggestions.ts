@@ -34,6 +34,14 @@ function listPlaceholders({ lastValidDocument }: EditorState): string[] {
   return [...references, "title", "updatedAt"].map((reference) => `{{${reference}}}`);
 }
 
+/** A complete value is offered its alternatives, and a partly typed one its completions. */
+function filterValues(values: string[], currentValue: string): string[] {
+  const completions = values.filter((value) => value.includes(currentValue));
+  return completions.length === 0 || completions.includes(currentValue)
+    ? values.filter((value) => value !== currentValue)
+    : completions;
+}
+
 /** The group that fits the cursor best comes first. */
 export function listSuggestions(state: EditorState): SuggestionGroup[] {
   const { canvasNode, stringValue } = getCursorContext(state);
@@ -44,7 +52,7 @@ export function listSuggestions(state: EditorState): SuggestionGroup[] {
       ? listSlotKeys(state, propertyName === "slot" ? SLOT_KINDS : ROW_KINDS)
       : listPropertyValues(nodeType, propertyName);
   const groups: SuggestionGroup[] = [
-    { kind: "value", names: values.filter((value) => value !== stringValue?.value) },
+    { kind: "value", names: filterValues(values, stringValue?.value ?? "") },
     { kind: "node", names: NODE_SNIPPETS.map(({ type }) => type) },
     {
       kind: "property",
@@ -69,13 +77,12 @@ function insertSnippet(state: EditorState, snippet: CanvasNode): TextState {
 
 /** Inside a string it inserts the placeholder; elsewhere it adds a text node that shows it. */
 function insertPlaceholder(state: EditorState, placeholder: string): TextState {
-  const { stringValue } = getCursorContext(state);
+  const { tree, stringValue } = getCursorContext(state);
   const { start, end } = state.selection;
-  const array = findTargetArray(state);
   const isInString =
     stringValue && start > stringValue.offset && end < stringValue.offset + stringValue.length;
-  if (isInString || !array) return replaceSelection(state, placeholder);
-  let repeatedNode = findCanvasNode(array);
+  if (isInString || !tree) return replaceSelection(state, placeholder);
+  let repeatedNode = findCanvasNode(findTargetArray(state));
   while (repeatedNode && !findProperty(repeatedNode, "repeat")) {
     repeatedNode = findCanvasNode(repeatedNode.parent);
   }

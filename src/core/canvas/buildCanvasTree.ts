@@ -3,7 +3,8 @@ import { createTheme } from "../appearance/theme";
 import type { WidgetContent } from "../design/widgetContent";
 import type { LayoutNode, StackNode } from "../render/nodes";
 import type { WidgetSize } from "../schema/design";
-import { resolveColor } from "./canvasColors";
+import { alignBarColumns } from "./alignBarColumns";
+import { resolveColor, resolveContentPaint } from "./canvasColors";
 import type { CanvasDocument, CanvasNode, CanvasStack } from "./canvasSchema";
 import { getRowGroup } from "./canvasSlots";
 import { hasFullBackground } from "./frameDesign";
@@ -11,6 +12,9 @@ import { buildImage, buildText, getProgressFields, type LeafContext } from "./le
 import { evaluateCondition } from "./referenceValues";
 import { listRows } from "./repeatRows";
 
+/** A short list shrinks its rows before it leaves one out; a long list keeps their size. */
+const MAX_SHRINKING_ROW_COUNT = 5;
+const MIN_ROW_SCALE = 0.55;
 /** The content of an empty ring whose value or target is missing. */
 const MISSING_RATIO_CONTENT: CanvasNode[] = [{ type: "text", text: "–" }];
 
@@ -23,10 +27,11 @@ function convertPadding({ padding }: CanvasStack): StackNode["padding"] {
 }
 
 function buildStack(node: CanvasStack, context: BuildContext): StackNode {
-  const { type, gap, alignment, distribution, cornerRadius } = node;
+  const { type, gap, alignment, distribution, cornerRadius, children = [] } = node;
   const childContext = {
     ...context,
-    inheritedPaint: resolveColor(node.color, context) ?? context.inheritedPaint,
+    inheritedPaint: resolveContentPaint(node, context, context.inheritedPaint),
+    isInBarRow: context.row && type === "hstack" && children.some((child) => child.type === "bar"),
     textAlignment:
       type === "vstack" && (alignment === "center" || alignment === "end") ? alignment : undefined,
   };
@@ -40,7 +45,7 @@ function buildStack(node: CanvasStack, context: BuildContext): StackNode {
     background: resolveColor(node.background, context, node.backgroundOpacity),
     children: [],
   };
-  for (const child of node.children ?? []) {
+  for (const child of children) {
     if (child.sizes && !child.sizes.includes(context.size)) continue;
     if (child.repeat === undefined) {
       stack.children.push(...buildNode(child, childContext));
@@ -49,8 +54,10 @@ function buildStack(node: CanvasStack, context: BuildContext): StackNode {
     const rowGroup = getRowGroup(context.document, child);
     const { rows, isFromEnd } = listRows(context.content, rowGroup, child.maxRowCount);
     const rowNodes = rows.flatMap((row) => buildNode(child, { ...childContext, row, rows }));
+    alignBarColumns(rowNodes);
     stack.children.push(...rowNodes.map((rowNode) => ({ ...rowNode, isOptional: true })));
     stack.omitsFromStart ||= isFromEnd;
+    if (rowNodes.length <= MAX_SHRINKING_ROW_COUNT) stack.minOptionalScale = MIN_ROW_SCALE;
   }
   return stack;
 }
@@ -96,7 +103,17 @@ export function buildCanvasTree(
   { size, now }: { size: WidgetSize; now: number },
 ): LayoutNode {
   const { root } = document;
-  const context = { document, content, size, now, theme: createTheme(content.design) };
+  const inheritedPaint = hasFullBackground(root)
+    ? resolveContentPaint(root, { content, now })
+    : undefined;
+  const context = {
+    document,
+    content,
+    size,
+    now,
+    inheritedPaint,
+    theme: createTheme(content.design),
+  };
   // The wrapper gives the root a parent stack, so that `repeat`, `when` and `sizes` apply to it too.
   const flex = root.repeat === undefined && root.height === undefined ? 1 : undefined;
   const child = hasFullBackground(root) ? { ...root, background: undefined } : root;

@@ -38,8 +38,10 @@ export function suggestName(name: string, candidates: readonly string[]): string
   if (name.length > MAX_QUOTED_LENGTH) return "";
   const distances = candidates.map((candidate) => getNameDistance(name, candidate));
   const minDistance = Math.min(...distances);
-  return minDistance <= Math.max(2, name.length / 3) && minDistance < name.length
-    ? ` Did you mean "${candidates[distances.indexOf(minDistance)]}"?`
+  const closest = candidates[distances.indexOf(minDistance)] ?? "";
+  const maxDistance = Math.max(2, 0.45 * Math.max(name.length, closest.length));
+  return minDistance <= maxDistance && minDistance < name.length
+    ? ` Did you mean "${closest}"?`
     : "";
 }
 

@@ -50,8 +50,7 @@ function findLimitIssues(entries: NodeEntry[]): PathIssue[] {
 function findDeclarationIssues(declarations: JsonObject): PathIssue[] {
   return Object.keys(declarations).flatMap((key, index) => {
     const location = { path: ["slots", key], isKey: true };
-    // zod skips a record's `__proto__` key without an issue.
-    if (BUILT_IN_NAMES.includes(key) || key === "__proto__") {
+    if (BUILT_IN_NAMES.includes(key)) {
       return { ...location, message: `"${key}" is a built-in name. Give this slot another name.` };
     }
     return index === MAX_SLOT_COUNT

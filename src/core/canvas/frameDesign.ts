@@ -2,7 +2,7 @@
 import { blendColors } from "../appearance/colorMath";
 import type { WidgetContent } from "../design/widgetContent";
 import type { Design } from "../schema/design";
-import { resolveColor } from "./canvasColors";
+import { resolveColor, resolveContentPaint } from "./canvasColors";
 import type { CanvasDocument, CanvasNode, CanvasStack } from "./canvasSchema";
 import { listNodes } from "./listNodes";
 
@@ -25,8 +25,9 @@ export function getFrameDesign(
     hasFullBackground(root) && resolveColor(root.background, scope, root.backgroundOpacity);
   if (fill) {
     const bg = blendColors(design.colors.bg, fill.color, fill.opacity);
-    const fg = resolveColor(root.color, scope)?.color ?? design.colors.fg;
-    return { ...design, backgroundId: null, photoUri: null, colors: { ...design.colors, fg, bg } };
+    const fg = resolveContentPaint(root, scope)?.color;
+    const colors = fg ? { fg, bg, accent: fg } : { ...design.colors, bg };
+    return { ...design, backgroundId: null, photoUri: null, colors };
   }
   const drawsOwnPhoto = listNodes(document).some(({ node }) => node.source === "photo");
   return drawsOwnPhoto ? { ...design, photoUri: null } : design;

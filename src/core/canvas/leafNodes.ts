@@ -10,7 +10,8 @@ import type { CanvasImage, CanvasProgress, CanvasText } from "./canvasSchema";
 import { splitPlaceholders } from "./references";
 import { convertToNumber, readOperand, readReference, type Scope } from "./referenceValues";
 
-const DEFAULT_FONT_SIZE = 15;
+const DEFAULT_FONT_SIZE_PT = 15;
+const DEFAULT_ICON_WIDTH_PT = 24;
 
 export type LeafContext = Scope & {
   theme: Theme;
@@ -18,11 +19,13 @@ export type LeafContext = Scope & {
   inheritedPaint?: Paint;
   /** The `alignment` of the parent vstack or ring. */
   textAlignment?: Alignment;
+  /** True when the parent is an hstack with a bar, inside `repeat`. */
+  isInBarRow?: boolean;
 };
 
 /** Returns `null` for text with nothing to show, unless it holds a column open. */
 export function buildText(node: CanvasText, context: LeafContext): TextNode | null {
-  const { fontSize = DEFAULT_FONT_SIZE, letterSpacing = 0, textCase } = node;
+  const { fontSize = DEFAULT_FONT_SIZE_PT, letterSpacing = 0, textCase } = node;
   const sourceParts = splitPlaceholders(node.text);
   const references = sourceParts.filter((_part, index) => index % 2 === 1);
   const isTitle = references.length > 0 && references.every((reference) => reference === "title");
@@ -38,7 +41,8 @@ export function buildText(node: CanvasText, context: LeafContext): TextNode | nu
   }
 
   const text = joinParts(parts.map((part) => part.text));
-  if (text === "" && node.width === undefined && node.flex === undefined) return null;
+  const isColumn = context.isInBarRow || node.width !== undefined || node.flex !== undefined;
+  if (text === "" && !isColumn) return null;
   const hasNumber = parts.some((part) => part.compactText !== undefined);
   return {
     type: "text",
@@ -51,7 +55,7 @@ export function buildText(node: CanvasText, context: LeafContext): TextNode | nu
     fontSize,
     paint: resolveColor(node.color, context) ?? context.inheritedPaint ?? context.theme.primary,
     alignment: node.alignment ?? context.textAlignment,
-    maxLineCount: node.maxLineCount,
+    maxLineCount: node.maxLineCount ?? node.text.split("\n").length,
     letterSpacing: letterSpacing / fontSize,
   };
 }
@@ -99,7 +103,9 @@ export function buildImage(node: CanvasImage, context: LeafContext): LayoutNode 
   const { fit = "cover", cornerRadius } = node;
   const [sourceKind, name] = node.source.split(":");
   if (sourceKind === "icon") {
-    return buildIcon(name, resolveColor(node.color, context) ?? inheritedPaint ?? theme.accent);
+    const paint = resolveColor(node.color, context) ?? inheritedPaint ?? theme.accent;
+    // With a width, an icon aligns with the text around it instead of centering in a stretched frame.
+    return { ...buildIcon(name, paint), width: node.width ?? node.height ?? DEFAULT_ICON_WIDTH_PT };
   }
   if (sourceKind === "background") {
     const file = { kind: "scene", name } as const;

@@ -6,6 +6,8 @@ import { MAX_LEVEL_COUNT } from "./canvasSchema";
 
 /** Far above the depth of a valid canvas, and far below the depth that overflows the stack. */
 const MAX_JSON_DEPTH = 64;
+/** The parser skips the token of these errors, and then reports that it found no value. */
+const SKIPPING_ERRORS = ["InvalidSymbol", "PropertyNameExpected"];
 
 type SyntaxIssue = SourceIssue & {
   /** True when the parser still recovers the value that the author meant. */
@@ -50,6 +52,7 @@ function describeSyntaxError(
 function findSyntaxIssues(json: string): SyntaxIssue[] {
   const issuesByLine = new Map<number, SyntaxIssue>();
   const keysByDepth: Set<string>[] = [];
+  let previousErrorName = "";
   const enterContainer = (offset: number, _length: number, line: number): void => {
     if (keysByDepth.push(new Set()) <= MAX_JSON_DEPTH) return;
     const message = `This is nested too deeply. A canvas can have at most ${MAX_LEVEL_COUNT} levels.`;
@@ -73,8 +76,12 @@ function findSyntaxIssues(json: string): SyntaxIssue[] {
           keys.add(key);
         },
         onError: (code, offset, length, line) => {
+          const errorName = printParseErrorCode(code);
+          const isConsequence =
+            errorName === "ValueExpected" && SKIPPING_ERRORS.includes(previousErrorName);
+          previousErrorName = errorName;
           const firstIssue = issuesByLine.get(line);
-          if (firstIssue && !firstIssue.isRecoverable) return;
+          if (firstIssue ? !firstIssue.isRecoverable : isConsequence) return;
           const issue = describeSyntaxError(json, code, offset, length);
           issuesByLine.set(line, { ...(firstIssue ?? issue), isRecoverable: issue.isRecoverable });
         },

@@ -72,7 +72,9 @@ export function readReference(reference: string, scope: Scope): ReferenceValue {
     return text ? { value: text, text, compactText: text } : MISSING_VALUE;
   }
   if (reference === "rowNumber") {
-    return describeNumber(scope.row?.rowNumber ?? null, { pattern: null });
+    return scope.row
+      ? { value: scope.row.rowNumber, text: String(scope.row.rowNumber) }
+      : MISSING_VALUE;
   }
   const { key } = parseReference(reference);
   return Object.hasOwn(resolvedSlots, key)

@@ -1,4 +1,4 @@
-/** Selects the rows that a `repeat` draws, and pairs the lists and series inside it by row. */
+/** Selects the rows that a `repeat` draws, and pairs the lists and series inside it by source row. */
 import type { WidgetContent } from "../design/widgetContent";
 import type { ResolvedList, ResolvedSeries } from "../slots/resolvedSlot";
 import { MAX_REPEAT_ROW_COUNT } from "./canvasSchema";
@@ -10,61 +10,36 @@ export type Row = {
   items: Map<string, string | number | undefined>;
 };
 
-type Column = {
-  key: string;
-  isSeries: boolean;
-  values: (string | number)[];
-  rowIndexes: number[];
-  /** `null` for typed values. */
-  connectionId: string | null;
-  isFromEnd: boolean;
-};
-
-function readColumn({ design, resolvedSlots }: WidgetContent, key: string): Column {
-  const slot = design.slots.find((candidate) => candidate.key === key);
-  const { kind, value, rowIndexes, totalRowCount } = resolvedSlots[key] as
-    | ResolvedList
-    | ResolvedSeries;
-  const values = value ?? [];
-  // Without a row window, a long series resolves to its last rows, so its first ones are not here.
-  const isStartOmitted = kind === "series" && totalRowCount > values.length;
-  return {
-    key,
-    isSeries: kind === "series",
-    values,
-    rowIndexes,
-    connectionId: slot && slot.source !== "typed" ? slot.connectionId : null,
-    isFromEnd: slot?.rowWindow ? slot.rowWindow === "last" : isStartOmitted,
-  };
-}
-
 /**
- * `rowGroup` starts with the repeated key. Columns of one source pair by source row, and others by
- * position. A repeated slot without values gives one row, so that its placeholders show as missing.
+ * `rowGroup` starts with the repeated key. When that slot has no values there is one row, so that
+ * its placeholders show as missing. `isFromEnd` is true when the rows are the source's last ones.
  */
 export function listRows(
-  content: WidgetContent,
+  { design, resolvedSlots }: WidgetContent,
   rowGroup: string[],
   maxRowCount = MAX_REPEAT_ROW_COUNT,
 ): { rows: Row[]; isFromEnd: boolean } {
-  const columns = rowGroup.map((key) => readColumn(content, key));
-  const [repeated] = columns;
-  const isPaired = (column: Column): boolean => column.connectionId === repeated.connectionId;
-  const { isFromEnd } = columns.find((column) => column.isSeries && isPaired(column)) ?? repeated;
-  const rowCount = Math.max(1, Math.min(repeated.values.length, maxRowCount));
-  const getWindowStart = (column: Column, isWindowAtEnd: boolean): number =>
-    isWindowAtEnd ? Math.max(0, column.values.length - rowCount) : 0;
+  const columns = rowGroup.map((key) => ({
+    key,
+    ...(resolvedSlots[key] as ResolvedList | ResolvedSeries),
+  }));
+  // As in `resolveSlots`, the first series with values chooses the rows of its group.
+  const leader = columns.find(({ kind, value }) => kind === "series" && value) ?? columns[0];
+  const rowWindow = design.slots.find(({ key }) => key === leader.key)?.rowWindow;
+  // Without a row window, a long series resolves to its last rows, and its first ones are not here.
+  const isStartOmitted =
+    leader.kind === "series" && leader.totalRowCount > leader.rowIndexes.length;
+  const isFromEnd = rowWindow ? rowWindow === "last" : isStartOmitted;
 
-  const rows = Array.from({ length: rowCount }, (_, position) => {
-    const sourceRowIndex = repeated.rowIndexes[getWindowStart(repeated, isFromEnd) + position];
-    const getItemIndex = (column: Column): number =>
-      isPaired(column)
-        ? column.rowIndexes.indexOf(sourceRowIndex)
-        : getWindowStart(column, column.isFromEnd) + position;
-    const items = new Map(
-      columns.map((column) => [column.key, column.values[getItemIndex(column)]]),
-    );
-    return { rowNumber: position + 1, items };
-  });
+  const { rowIndexes } = columns[0];
+  const shownRowIndexes = isFromEnd
+    ? rowIndexes.slice(-maxRowCount)
+    : rowIndexes.slice(0, maxRowCount);
+  const rows = (shownRowIndexes.length > 0 ? shownRowIndexes : [-1]).map((rowIndex, position) => ({
+    rowNumber: position + 1,
+    items: new Map(
+      columns.map((column) => [column.key, column.value?.[column.rowIndexes.indexOf(rowIndex)]]),
+    ),
+  }));
   return { rows, isFromEnd };
 }

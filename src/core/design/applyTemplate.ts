@@ -7,6 +7,7 @@ import type { TemplateSnapshot } from "../schema/connection";
 import type { Design } from "../schema/design";
 import type { Slot } from "../schema/slot";
 import { memoizeResult } from "../slots/memoize";
+import { getSlotDefinitions } from "./slotDefinitions";
 
 function getTemplateDocument(snapshot: TemplateSnapshot): TemplateDocument | null {
   return memoizeResult(snapshot, "template", () => parseTemplate(snapshot.payload).document);
@@ -30,6 +31,16 @@ export function applyTemplate(design: Design, snapshot: TemplateSnapshot | null)
 export function linkDesignToTemplate(design: Design, snapshot: TemplateSnapshot): Design {
   const document = getTemplateDocument(snapshot);
   if (!document) return design;
-  const linkedDesign = { ...design, templateUrl: snapshot.url };
-  return adoptDocument(linkedDesign, document, snapshot.payload, createDeclaredSlots(document));
+  const linkedDesign = adoptDocument(
+    design,
+    document,
+    snapshot.payload,
+    createDeclaredSlots(document),
+  );
+  // A hidden sample of an earlier layout would appear if an update declared its key.
+  const visibleKeys = new Set(getSlotDefinitions(linkedDesign).map(({ key }) => key));
+  const slots = linkedDesign.slots.filter(
+    ({ key, source, isSample }) => visibleKeys.has(key) || source !== "typed" || !isSample,
+  );
+  return { ...linkedDesign, slots, templateUrl: snapshot.url };
 }
