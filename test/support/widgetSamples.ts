@@ -2,13 +2,21 @@
 import { createDesign } from "../../src/core/design/createDesign";
 import { renderDesign } from "../../src/core/design/renderDesign";
 import { getVisibleSlots } from "../../src/core/design/slotDefinitions";
-import type { DisplayList } from "../../src/core/render/displayList";
+import type { DisplayList, PathPrimitive } from "../../src/core/render/displayList";
+import { mapCoordinates } from "../../src/core/render/paths";
 import { getWidgetDimensions } from "../../src/core/render/widgetDimensions";
 import type { Design } from "../../src/core/schema/design";
 import { createSlot, type Slot } from "../../src/core/schema/slot";
 import { resolveSlots } from "../../src/core/slots/resolveSlots";
 
 export const SAMPLE_TIME = new Date(2027, 5, 10, 9, 41).getTime();
+
+/** The screens with the smallest, a typical and the largest widgets. */
+export const SCREEN_DIMENSIONS = [
+  { width: 320, height: 568 },
+  { width: 393, height: 852 },
+  { width: 440, height: 956 },
+];
 
 /** `title` and slot values by key; an array is a list or a series. */
 type SampleValues = Record<string, string | number | (string | number)[] | Partial<Slot>>;
@@ -99,4 +107,20 @@ export function getTextPrimitives({ foreground }: DisplayList) {
 
 export function getDrawnTexts(displayList: DisplayList) {
   return getTextPrimitives(displayList).map(({ text }) => text);
+}
+
+/** Includes control points and excludes the stroke width. */
+export function getPathBounds({ commands }: PathPrimitive) {
+  const [xValues, yValues]: number[][] = [[], []];
+  mapCoordinates(
+    commands,
+    (x) => xValues.push(x),
+    (y) => yValues.push(y),
+  );
+  return {
+    left: Math.min(...xValues),
+    top: Math.min(...yValues),
+    right: Math.max(...xValues),
+    bottom: Math.max(...yValues),
+  };
 }

@@ -12,27 +12,26 @@ import {
 } from "./fontMetrics.generated";
 
 /** The cap height of every typeface, as a fraction of the normalized font size. */
-export const NORMALIZED_CAP_HEIGHT = 0.71;
+export const CAP_HEIGHT_EM = 0.71;
 
-export type FontFamily = {
-  id: string;
-  name: string;
-  category: string;
-  capHeight: number;
-  /** PostScript names. */
-  faces: Record<FontWeight, string>;
-};
+/** Line boxes reserve at least this descent, which also holds commas and emoji. */
+export const MIN_DESCENT_EM = 0.24;
 
 export type FontFace = {
   /** The PostScript name. */
   name: string;
   /** Converts a normalized font size to the size at which this face is drawn. */
   sizeScale: number;
+  /** A fraction of the normalized font size. */
+  descent: number;
+  /** The distance in ems by which a slanted glyph can exceed its advance width. */
+  overhang: number;
   /** Advance widths in ems, by code point; zero or out of range when the face lacks the glyph. */
   advances: Float32Array;
 };
 
-export const FONT_FAMILIES: FontFamily[] = FAMILY_METRICS;
+/** Each has an `id`, a `name`, a `category` and the PostScript names of its `faces`. */
+export const FONT_FAMILIES = FAMILY_METRICS;
 export const FONT_IDS = FONT_FAMILIES.map(({ id }) => id);
 
 const decodeAdvances = memoize((faceName: string): Float32Array => {
@@ -47,7 +46,9 @@ const decodeAdvances = memoize((faceName: string): Float32Array => {
 
 /** An unknown `fontId` gives the first typeface. */
 export function getFontFace(fontId: string, weight: FontWeight): FontFace {
-  const { faces, capHeight } = FONT_FAMILIES.find(({ id }) => id === fontId) ?? FONT_FAMILIES[0];
-  const name = faces[weight];
-  return { name, sizeScale: NORMALIZED_CAP_HEIGHT / capHeight, advances: decodeAdvances(name) };
+  const family = FONT_FAMILIES.find(({ id }) => id === fontId) ?? FONT_FAMILIES[0];
+  const name = family.faces[weight];
+  const sizeScale = CAP_HEIGHT_EM / family.capHeight;
+  const descent = Math.max(MIN_DESCENT_EM, family.descent * sizeScale);
+  return { name, sizeScale, descent, overhang: family.overhang, advances: decodeAdvances(name) };
 }

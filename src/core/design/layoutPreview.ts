@@ -1,5 +1,6 @@
 /** Content for the thumbnails of the Layout tab. It is never saved. */
 import type { BuiltInLayoutId } from "../schema/design";
+import { createSlot } from "../schema/slot";
 import { formatNumber, formatPercent } from "../slots/formatNumber";
 import type { ResolvedNumber, ResolvedProgress, ResolvedSlot } from "../slots/resolvedSlot";
 import { resolveSlots } from "../slots/resolveSlots";
@@ -35,9 +36,13 @@ export function getLayoutPreviewContent(
   now: number,
 ): WidgetContent {
   if (layoutId === content.design.layoutId) return content;
-  const typedSlots = content.design.slots.filter(
-    ({ source, kind, typedValue }) => source === "typed" && (typedValue || kind === "text"),
-  );
+  // A bound number becomes a typed one, from which related samples are derived.
+  const typedSlots = content.design.slots.flatMap((slot) => {
+    if (slot.source === "typed") return slot.typedValue || slot.key === "caption" ? [slot] : [];
+    const value = content.resolvedSlots[slot.key]?.value;
+    const { key, kind } = slot;
+    return typeof value === "number" ? [createSlot({ key, kind, typedValue: String(value) })] : [];
+  });
   const design = changeLayout({ ...content.design, slots: typedSlots }, layoutId, now);
   const slots = getVisibleSlots(design);
   const samples = resolveSlots(slots, () => undefined, {}).resolvedSlots;

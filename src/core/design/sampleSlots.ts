@@ -4,15 +4,15 @@ import { addMonths } from "date-fns/addMonths";
 import range from "lodash/range";
 
 import type { Design } from "../schema/design";
-import type { Slot } from "../schema/slot";
+import { createSlot, type Slot } from "../schema/slot";
 import { formatDate, formatIsoDate } from "../slots/dates";
+import { resolveSlots } from "../slots/resolveSlots";
 
 const SAMPLE_TEXTS: Record<string, string> = {
   value: "8200",
   value2: "1340",
   value3: "96",
   value4: "27",
-  previousValue: "7300",
   caption: "This month",
   caption2: "This week",
   caption3: "Today",
@@ -20,11 +20,22 @@ const SAMPLE_TEXTS: Record<string, string> = {
   text: "Small steps, every day.",
 };
 const SAMPLE_CATEGORIES = ["Home", "Food", "Travel", "Health", "Gifts"];
+const SAMPLE_GROWTH_FACTOR = 1.12;
+
+function roundSample(value: number): number {
+  return Number(value.toPrecision(3));
+}
+
+function readTypedNumber(slot: Slot | undefined): number | null {
+  const numberSlot = createSlot({ ...slot, key: "value", kind: "number" });
+  const { value } = resolveSlots([numberSlot], () => undefined, {}).resolvedSlots.value;
+  return typeof value === "number" ? value : null;
+}
 
 /** Returns a round target that `value` has mostly reached, or `null` unless `value` is positive. */
 export function getSampleTarget(value: number): number | null {
   const step = 10 ** Math.floor(Math.log10(value)) / 2;
-  const target = Number((Math.ceil((value * 1.2) / step) * step).toPrecision(3));
+  const target = roundSample(Math.ceil((value * 1.2) / step) * step);
   return Number.isFinite(target) ? target : null;
 }
 
@@ -41,6 +52,10 @@ function getSampleText({ layoutId, slots }: Design, key: string, now: number): s
       return formatIsoDate(addDays(now, 24).getTime());
     case "startDate":
       return formatIsoDate(addDays(now, -36).getTime());
+    case "previousValue": {
+      const value = readTypedNumber(slots.find((slot) => slot.key === "value"));
+      return String(roundSample((value ?? Number(SAMPLE_TEXTS.value)) / SAMPLE_GROWTH_FACTOR));
+    }
     case "values":
       return joinRows((index) => 420 + 40 * index + 55 * ((index * 4) % 5));
     case "labels":
@@ -60,5 +75,7 @@ export function addSampleContent(design: Design, slot: Slot, now: number): Slot 
     ? slot
     : { ...slot, typedValue: getSampleText(design, slot.key, now), isSample: true };
   if (!sample.isSample || sample.kind !== "progress" || sample.target !== null) return sample;
-  return { ...sample, target: getSampleTarget(Number(sample.typedValue)) };
+  // A percentage is measured against 100% without a target.
+  if (sample.typedValue?.includes("%")) return sample;
+  return { ...sample, target: getSampleTarget(readTypedNumber(sample) ?? 0) };
 }

@@ -1,16 +1,16 @@
 /** Fits text into the available space: it wraps, shrinks, turns compact, then is truncated. */
-import { type FontFace, NORMALIZED_CAP_HEIGHT } from "../appearance/fonts";
+import { type FontFace, CAP_HEIGHT_EM, MIN_DESCENT_EM } from "../appearance/fonts";
 import type { Dimensions } from "./displayList";
 import { ELLIPSIS, isPlainText, measureGraphemes, measurePlainText } from "./graphemes";
 import type { TextNode } from "./nodes";
 import { FIT_TOLERANCE, getLineText, getLineWidth, truncateLine, wrapLines } from "./textLines";
 
 /** Vertical metrics, as fractions of the normalized font size. */
-export const DESCENT_EM = 0.24;
 const TRIMMED_LEADING_EM = 0.09;
-const LINE_PITCH_EM = 1.26;
+/** Distance from the descent of one line to the baseline of the next. */
+const LINE_ASCENT_EM = 1.03;
 /** For large text that has no accents above its capitals. */
-const DISPLAY_LINE_PITCH_EM = 1.15;
+const DISPLAY_LINE_ASCENT_EM = 0.91;
 
 export const MIN_FONT_SIZE_PT = 4;
 const MIN_DISPLAY_FONT_SIZE_PT = 18;
@@ -31,7 +31,7 @@ type FittedText = {
 
 /** Returns the distance from the top of the box to the first baseline, in normalized ems. */
 export function getAscent({ isTrimmed }: TextNode): number {
-  return NORMALIZED_CAP_HEIGHT + (isTrimmed ? TRIMMED_LEADING_EM : DESCENT_EM);
+  return CAP_HEIGHT_EM + (isTrimmed ? TRIMMED_LEADING_EM : MIN_DESCENT_EM);
 }
 
 /** Lays out `text` at the largest font size, down to `minFontSize`, at which all of it fits. */
@@ -43,7 +43,7 @@ function shrinkToFit(
   available: Dimensions,
 ): FittedText {
   const { maxLineCount = 1 } = node;
-  const lineHeight = getAscent(node) + DESCENT_EM;
+  const lineHeight = getAscent(node) + face.descent;
   const letterSpacing =
     node.letterSpacing && !JOINING_SCRIPT_PATTERN.test(text) ? node.letterSpacing : 0;
   let fontSize = Math.min(node.fontSize, available.height / lineHeight);
@@ -56,7 +56,7 @@ function shrinkToFit(
       lines,
       fontSize,
       sizeScale,
-      linePitch: LINE_PITCH_EM,
+      linePitch: 0,
       letterSpacing,
       isComplete: true,
     };
@@ -70,13 +70,13 @@ function shrinkToFit(
   if (hasFallback) sizeScale = Math.min(1, sizeScale);
   const hasTallGlyphs = TALL_GLYPH_PATTERN.test(getLineText(graphemes));
   if (maxLineCount === 1) {
-    const fittingSize = available.width / sizeScale / getLineWidth(graphemes);
+    const fittingSize = available.width / sizeScale / (getLineWidth(graphemes) + face.overhang);
     fontSize = Math.min(fontSize, Math.max(minFontSize, fittingSize));
   }
   for (; ; fontSize = Math.max(minFontSize, fontSize * SHRINK_FACTOR)) {
     const isDisplayText = fontSize >= MIN_DISPLAY_FONT_SIZE_PT && !hasTallGlyphs;
-    const linePitch = isDisplayText ? DISPLAY_LINE_PITCH_EM : LINE_PITCH_EM;
-    const maxWidth = available.width / sizeScale / fontSize + FIT_TOLERANCE;
+    const linePitch = face.descent + (isDisplayText ? DISPLAY_LINE_ASCENT_EM : LINE_ASCENT_EM);
+    const maxWidth = available.width / sizeScale / fontSize - face.overhang + FIT_TOLERANCE;
     const extraLineCount = (available.height / fontSize - lineHeight) / linePitch;
     const lineLimit = Math.min(maxLineCount, 1 + Math.floor(extraLineCount + FIT_TOLERANCE));
     const wrapped = wrapLines(graphemes, maxWidth, lineLimit);
@@ -88,7 +88,7 @@ function shrinkToFit(
     const lines = wrapped.lines
       .map((line) => truncateLine(line, maxWidth, ellipsis))
       .filter((line) => line.length > 0)
-      .map((line) => ({ text: getLineText(line), width: getLineWidth(line) }));
+      .map((line) => ({ text: getLineText(line), width: getLineWidth(line) + face.overhang }));
     return { lines, fontSize, sizeScale, linePitch, letterSpacing, isComplete };
   }
 }

@@ -52,7 +52,7 @@ export function isPlainText(text: string): boolean {
 
 /** Returns the width of plain `text` in ems. */
 export function measurePlainText(text: string, face: FontFace, letterSpacing: number): number {
-  let width = letterSpacing * text.length;
+  let width = face.overhang + letterSpacing * text.length;
   for (let index = 0; index < text.length; index += 1)
     width += face.advances[text.charCodeAt(index)];
   return width;

@@ -1,7 +1,7 @@
 /** Measures a text node and draws one primitive for each of its lines. */
 import { getFontFace } from "../appearance/fonts";
 import type { Dimensions } from "./displayList";
-import { DESCENT_EM, fitText, getAscent, MIN_FONT_SIZE_PT } from "./fitText";
+import { fitText, getAscent, MIN_FONT_SIZE_PT } from "./fitText";
 import { ALIGNMENT_FRACTIONS, EMPTY_BOX, type LayoutBox } from "./layoutBox";
 import type { TextNode } from "./nodes";
 import { roundLength } from "./paths";
@@ -10,11 +10,11 @@ const ANCHORS = { start: "start", center: "middle", end: "end" } as const;
 
 export function measureText(node: TextNode, available: Dimensions): LayoutBox {
   const { alignment = "start", paint } = node;
+  const face = getFontFace(node.fontId, node.fontWeight);
   const ascent = getAscent(node);
-  const lineHeight = ascent + DESCENT_EM;
+  const lineHeight = ascent + face.descent;
   if (available.width <= 0 || available.height < MIN_FONT_SIZE_PT * lineHeight) return EMPTY_BOX;
 
-  const face = getFontFace(node.fontId, node.fontWeight);
   const { lines, fontSize, sizeScale, linePitch, letterSpacing } = fitText(node, face, available);
   if (lines.length === 0) return EMPTY_BOX;
 
