@@ -4,6 +4,8 @@ import { findNodeAtLocation, type JSONPath, parseTree } from "jsonc-parser/lib/e
 
 const MAX_ERROR_COUNT = 100;
 const MAX_QUOTED_LENGTH = 40;
+/** Bounds the cost of suggestions in a document with far too many slots. */
+const MAX_CANDIDATE_COUNT = 200;
 
 /** A problem at a character offset of the source text. */
 export type SourceIssue = { offset: number; message: string };
@@ -35,7 +37,7 @@ function getNameDistance(name: string, candidate: string): number {
 
 /** Returns ` Did you mean "…"?` with the closest candidate, or an empty string when none is close. */
 export function suggestName(name: string, candidates: readonly string[]): string {
-  if (name.length > MAX_QUOTED_LENGTH) return "";
+  if (name.length > MAX_QUOTED_LENGTH || candidates.length > MAX_CANDIDATE_COUNT) return "";
   const distances = candidates.map((candidate) => getNameDistance(name, candidate));
   const minDistance = Math.min(...distances);
   const closest = candidates[distances.indexOf(minDistance)] ?? "";
