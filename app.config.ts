@@ -48,6 +48,8 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "expo-background-task",
+    // An app built with Xcode 27 does not launch without the UIScene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-dev-client", { addGeneratedScheme: false }],
     [
       "expo-image-picker",
