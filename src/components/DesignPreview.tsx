@@ -1,4 +1,4 @@
-/** Live widget previews: laid out at the real widget size, then scaled down to fit. */
+/** Live widget previews: laid out at the real widget size, then scaled to fit. */
 import type { ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
@@ -18,6 +18,8 @@ import { WidgetView } from "./WidgetView";
 type PreviewOptions = {
   /** Defaults to the design's own size. */
   size?: WidgetSize;
+  /** Scales the preview up or down to exactly this width. */
+  displayWidth?: number;
   maxWidth?: number;
   maxHeight?: number;
   imageQuality?: "full" | "tile";
@@ -38,6 +40,7 @@ function RenderedContent({ content, size, dimensions, ...props }: RenderedConten
 export function WidgetPreview({
   content,
   size,
+  displayWidth,
   maxWidth,
   maxHeight,
   imageQuality,
@@ -45,7 +48,11 @@ export function WidgetPreview({
   const widgetSize = size ?? content.design.size;
   const dimensions = useWidgetDimensions(widgetSize);
   const { width, height } = dimensions;
-  const scale = Math.min(1, (maxWidth ?? width) / width, (maxHeight ?? height) / height);
+  const scale = Math.min(
+    (displayWidth ?? width) / width,
+    (maxWidth ?? Infinity) / width,
+    (maxHeight ?? Infinity) / height,
+  );
   return (
     <View style={styles.frame(width * scale, height * scale, WIDGET_CORNER_RADIUS * scale)}>
       <ErrorBoundary

@@ -1,14 +1,24 @@
 /** A row that scrolls sideways. It sits inside the screen margins and extends over them. */
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { SCREEN_MARGIN_PT } from "../styles/tokens";
 
-export function HorizontalScroll({ children }: { children: ReactNode }): ReactNode {
+type HorizontalScrollProps = { initialOffset?: number; children: ReactNode };
+
+export function HorizontalScroll({
+  initialOffset = 0,
+  children,
+}: HorizontalScrollProps): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <ScrollView
       horizontal
+      ref={scrollRef}
+      onContentSizeChange={() =>
+        initialOffset > 0 && scrollRef.current?.scrollTo({ x: initialOffset, animated: false })
+      }
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}

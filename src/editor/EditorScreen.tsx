@@ -1,7 +1,8 @@
 /** The Editor: the live preview above the Content, Look and Layout tabs. */
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Banner } from "../components/Banner";
@@ -69,6 +70,7 @@ function Editor({ draft }: { draft: Design }): ReactNode {
   const isDirty = useAppSelector((state) => selectIsDraftDirty(state, designId));
   const isOffline = useAppSelector(selectIsOffline);
   const [tab, setTab] = useState<EditorTab>("content");
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const name = draft.name.trim() || "Untitled";
 
   return (
@@ -99,10 +101,12 @@ function Editor({ draft }: { draft: Design }): ReactNode {
           onChange={setTab}
         />
       </View>
-      <ScreenScroll key={tab}>
+      <ScreenScroll key={tab} ref={scrollRef}>
         <TemplateErrorBanner templateUrl={draft.templateUrl} />
         {tab === "content" && <ContentTab designId={designId} />}
-        {tab === "look" && <LookTab content={content} />}
+        {tab === "look" && (
+          <LookTab content={content} scrollToEnd={() => scrollRef.current?.scrollToEnd()} />
+        )}
         {tab === "layout" && <LayoutTab content={content} />}
       </ScreenScroll>
       <DiscardPrompt

@@ -19,7 +19,7 @@ export function PreviewTile({ content, width, ...props }: PreviewTileProps): Rea
   const scale = width / useWidgetDimensions("small").width;
   return (
     <ChoiceTile {...props} sampleWidth={width} sampleRadius={WIDGET_CORNER_RADIUS * scale}>
-      <WidgetPreview content={content} size="small" maxWidth={width} imageQuality="tile" />
+      <WidgetPreview content={content} size="small" displayWidth={width} imageQuality="tile" />
     </ChoiceTile>
   );
 }

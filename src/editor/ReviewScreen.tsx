@@ -13,7 +13,8 @@ import { useSubscriptionGate } from "../components/useSubscriptionGate";
 import type { Design } from "../core/schema/design";
 import { useWidgetContent } from "../store/contentHooks";
 import { saveDraft } from "../store/designThunks";
-import { useAppDispatch } from "../store/hooks";
+import { selectIsDraftDirty } from "../store/draftsSlice";
+import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { ContrastBanner } from "./look/ContrastBanner";
 import { WallpaperStage } from "./WallpaperStage";
 
@@ -23,6 +24,11 @@ function Review({ draft }: { draft: Design }): ReactNode {
   const content = useWidgetContent(draft);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const hasOtherDirtyDraft = useAppSelector((state) =>
+    Object.keys(state.drafts).some(
+      (designId) => designId !== draft.id && selectIsDraftDirty(state, designId),
+    ),
+  );
   const slotIssue = Object.values(content.slotIssues).at(0);
 
   /** Resolves to false when saving needs a subscription. */
@@ -33,7 +39,9 @@ function Review({ draft }: { draft: Design }): ReactNode {
     setErrorMessage(result.status === "error" ? result.message : null);
     if (result.status === "ok") {
       void notificationAsync(NotificationFeedbackType.Success);
-      router.dismissTo({ pathname: "/", params: { savedDesignId: draft.id } });
+      // A widget tap can open this design above another Editor, whose draft must survive.
+      if (hasOtherDirtyDraft) router.dismiss(2);
+      else router.dismissTo({ pathname: "/", params: { savedDesignId: draft.id } });
     }
     return result.status !== "paywall";
   }

@@ -20,13 +20,13 @@ const ICON_STYLE = {
   overflow: "hidden",
   width: 60,
 } as const;
-const ICON_ROW_COUNTS = { small: 2, medium: 2, large: 1 };
+const ICON_ROW_COUNTS = { small: 3, medium: 3, large: 1 };
 
 function IconRows({ rowCount, columnCount }: { rowCount: number; columnCount: number }): ReactNode {
   return range(rowCount).map((rowIndex) => (
     <View key={rowIndex} style={styles.iconRow}>
       {range(columnCount).map((columnIndex) => (
-        <BlurView key={columnIndex} intensity={22} tint="light" style={ICON_STYLE} />
+        <BlurView key={columnIndex} intensity={32} tint="light" style={ICON_STYLE} />
       ))}
     </View>
   ));
@@ -43,7 +43,7 @@ export function WallpaperStage({ content }: { content: WidgetContent }): ReactNo
         contentFit="cover"
         style={{ position: "absolute", inset: 0 }}
       />
-      <View style={styles.grid(gridWidth)}>
+      <View style={styles.grid(gridWidth, smallSide - 2 * ICON_STYLE.height)}>
         <View style={styles.widgetRow}>
           <View testID="review-preview">
             <WidgetPreview content={content} />
@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     paddingTop: 24,
   },
-  grid: (width: number) => ({ gap: 34, width }),
-  widgetRow: { flexDirection: "row", justifyContent: "space-between", marginBottom: -22 },
+  grid: (width: number, gap: number) => ({ gap, width }),
+  widgetRow: { flexDirection: "row", justifyContent: "space-between", marginBottom: -23 },
   appName: { color: "#FFFFFF", fontSize: 12, marginTop: 3, textAlign: "center" },
   iconBlock: (side: number) => ({ height: side, justifyContent: "space-between", width: side }),
   iconRow: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: 3 },

@@ -1,4 +1,5 @@
-import { useNavigation } from "expo-router";
+import { useNavigation, useRoute } from "expo-router";
+import some from "lodash/some";
 import { useLayoutEffect } from "react";
 
 import { closeDraft, openDraft } from "../store/draftThunks";
@@ -8,17 +9,14 @@ import { useAppDispatch } from "../store/hooks";
 export function useOpenDraft(designId: string): void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { name } = useRoute();
 
   useLayoutEffect(() => {
     dispatch(openDraft(designId));
     return () => {
       // An error boundary also unmounts the Editor, and its retry must find the draft.
-      const isRouteInStack = navigation
-        .getState()
-        ?.routes.some(
-          ({ params }) => params && "designId" in params && params.designId === designId,
-        );
+      const isRouteInStack = some(navigation.getState()?.routes, { name, params: { designId } });
       if (!isRouteInStack) dispatch(closeDraft(designId));
     };
-  }, [designId, dispatch, navigation]);
+  }, [designId, dispatch, name, navigation]);
 }

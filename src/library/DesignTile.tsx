@@ -36,7 +36,7 @@ export function DesignTile({ design, width, onShowActions }: DesignTileProps): R
       }}
       style={styles.tile(width)}
     >
-      <DesignPreview design={design} maxWidth={width} />
+      <DesignPreview design={design} displayWidth={width} />
       <View style={styles.caption}>
         <AppText variant="label" numberOfLines={1}>
           {design.name}

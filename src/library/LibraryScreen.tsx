@@ -11,6 +11,7 @@ import { EmptyState } from "../components/EmptyState";
 import { Screen } from "../components/Screen";
 import type { Design } from "../core/schema/design";
 import { selectPublicationError, selectStorageWarning } from "../store/appSlice";
+import { selectNonStarterSavedCount } from "../store/billingSlice";
 import { selectDesigns } from "../store/designsSlice";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { publishDesigns } from "../store/publicationThunks";
@@ -27,9 +28,21 @@ function openGallery(): void {
   router.navigate("/gallery");
 }
 
+function FirstWidgetPrompt(): ReactNode {
+  return (
+    <EmptyState
+      icon="grid"
+      title="Create your first widget"
+      message="Pick a template, make it yours, and connect it to a sheet or an API."
+      action={{ label: "Browse templates", onPress: openGallery }}
+    />
+  );
+}
+
 export function LibraryScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const designs = useAppSelector(selectDesigns);
+  const savedCount = useAppSelector(selectNonStarterSavedCount);
   const storageWarning = useAppSelector(selectStorageWarning);
   const publicationError = useAppSelector(selectPublicationError);
   const [menu, setMenu] = useState<{ design: Design; isOpen: boolean } | null>(null);
@@ -69,18 +82,14 @@ export function LibraryScreen(): ReactNode {
         </View>
       )}
       {designs.length === 0 ? (
-        <EmptyState
-          icon="grid"
-          title="Create your first widget"
-          message="Pick a template, make it yours, and connect it to a sheet or an API."
-          action={{ label: "Browse templates", onPress: openGallery }}
-        />
+        <FirstWidgetPrompt />
       ) : (
         <FlashList
           data={groupIntoRows(designs)}
           keyExtractor={(row) => row[0].id}
           getItemType={(row) => row[0].size}
           maintainVisibleContentPosition={{ disabled: true }}
+          ListFooterComponent={savedCount === 0 ? FirstWidgetPrompt : null}
           refreshing={isRefreshing}
           onRefresh={() => void refreshSources()}
           renderItem={({ item: row }) => (

@@ -45,7 +45,11 @@ type SwatchStripProps = {
 
 function SwatchStrip({ label, swatches, selectedColor, onSelect }: SwatchStripProps): ReactNode {
   return (
-    <ChoiceStrip label={label}>
+    <ChoiceStrip
+      label={label}
+      sampleWidth={SWATCH_DIAMETER_PT}
+      selectedIndex={swatches.findIndex(([, color]) => color === selectedColor)}
+    >
       {swatches.map(([name, color]) => (
         <ChoiceTile
           key={color}
@@ -63,9 +67,19 @@ function SwatchStrip({ label, swatches, selectedColor, onSelect }: SwatchStripPr
   );
 }
 
-type ColorRoleEditorProps = { designId: string; colorRole: keyof DesignColors; color: string };
+type ColorRoleEditorProps = {
+  designId: string;
+  colorRole: keyof DesignColors;
+  color: string;
+  onPickerShown: () => void;
+};
 
-export function ColorRoleEditor({ designId, colorRole, color }: ColorRoleEditorProps): ReactNode {
+export function ColorRoleEditor({
+  designId,
+  colorRole,
+  color,
+  onPickerShown,
+}: ColorRoleEditorProps): ReactNode {
   const dispatch = useAppDispatch();
   const { changeLook, endUndoGroup } = useLookEditor(designId);
   const recentColors = useAppSelector(selectRecentColors);
@@ -106,14 +120,6 @@ export function ColorRoleEditor({ designId, colorRole, color }: ColorRoleEditorP
           onPress={() => setIsPickerOpen(!isPickerOpen)}
         />
       </View>
-      {isPickerOpen && (
-        <SpectrumPicker
-          key={colorRole}
-          color={color}
-          onChange={changeColor}
-          onComplete={completeColor}
-        />
-      )}
       {recentColors.length > 0 && (
         <>
           <AppText variant="metadata" tone="secondary" style={styles.recentTitle}>
@@ -126,6 +132,16 @@ export function ColorRoleEditor({ designId, colorRole, color }: ColorRoleEditorP
             onSelect={selectColor}
           />
         </>
+      )}
+      {isPickerOpen && (
+        <View testID="color-picker" onLayout={onPickerShown}>
+          <SpectrumPicker
+            key={colorRole}
+            color={color}
+            onChange={changeColor}
+            onComplete={completeColor}
+          />
+        </View>
       )}
     </>
   );

@@ -26,19 +26,19 @@ const ROLE_OPTIONS = [
 
 function PaletteStrip({
   designId,
-  selectedName,
+  selectedIndex,
 }: {
   designId: string;
-  selectedName?: string;
+  selectedIndex: number;
 }): ReactNode {
   const { changeLook } = useLookEditor(designId);
   return (
-    <ChoiceStrip label="Palette">
-      {PALETTES.map(({ name, colors }) => (
+    <ChoiceStrip label="Palette" sampleWidth={PALETTE_WIDTH_PT} selectedIndex={selectedIndex}>
+      {PALETTES.map(({ name, colors }, index) => (
         <ChoiceTile
           key={name}
           label={name}
-          isSelected={name === selectedName}
+          isSelected={index === selectedIndex}
           sampleWidth={PALETTE_WIDTH_PT}
           sampleRadius={RADIUS_PT.field}
           onPress={() => changeLook({ type: "palette", colors })}
@@ -55,14 +55,16 @@ function PaletteStrip({
   );
 }
 
-export function ColorSection({ design }: { design: Design }): ReactNode {
+type ColorSectionProps = { design: Design; onPickerShown: () => void };
+
+export function ColorSection({ design, onPickerShown }: ColorSectionProps): ReactNode {
   const { changeLook } = useLookEditor(design.id);
   const [colorRole, setColorRole] = useState<keyof DesignColors>("fg");
-  const selectedPalette = PALETTES.find(({ colors }) => isEqual(colors, design.colors));
+  const paletteIndex = PALETTES.findIndex(({ colors }) => isEqual(colors, design.colors));
   return (
     <>
       <Section title="Palette">
-        <PaletteStrip designId={design.id} selectedName={selectedPalette?.name} />
+        <PaletteStrip designId={design.id} selectedIndex={paletteIndex} />
       </Section>
       <Section title="Colors">
         <SegmentedControl
@@ -75,6 +77,7 @@ export function ColorSection({ design }: { design: Design }): ReactNode {
           designId={design.id}
           colorRole={colorRole}
           color={design.colors[colorRole]}
+          onPickerShown={onPickerShown}
         />
         <Button
           isCompact

@@ -11,19 +11,19 @@ import { parseHexColor } from "./parseHexColor";
 type Entry = { text: string; color: string; isRejected: boolean };
 
 export function HexField({ color, onChange, onComplete }: ColorInputProps): ReactNode {
-  const [latestEntry, setLatestEntry] = useState<Entry | null>(null);
-  const entry = latestEntry?.color === color ? latestEntry : null;
+  const [entry, setEntry] = useState<Entry | null>(null);
+  if (entry && entry.color !== color) setEntry(null);
 
   function changeText(text: string): void {
     const parsedColor = parseHexColor(text);
-    setLatestEntry({ text, color: parsedColor ?? color, isRejected: false });
+    setEntry({ text, color: parsedColor ?? color, isRejected: false });
     if (parsedColor) onChange(parsedColor);
   }
 
   function completeEntry(): void {
     if (!entry) return;
     const parsedColor = parseHexColor(entry.text);
-    setLatestEntry(parsedColor ? null : { ...entry, isRejected: true });
+    setEntry(parsedColor ? null : { ...entry, isRejected: true });
     if (parsedColor) onComplete(parsedColor);
   }
 

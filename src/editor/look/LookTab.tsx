@@ -10,7 +10,9 @@ import { StyleSection } from "./StyleSection";
 import { TypefaceSection } from "./TypefaceSection";
 import { useLookEditor } from "./useLookEditor";
 
-export function LookTab({ content }: { content: WidgetContent }): ReactNode {
+type LookTabProps = { content: WidgetContent; scrollToEnd: () => void };
+
+export function LookTab({ content, scrollToEnd }: LookTabProps): ReactNode {
   const { design } = content;
   const { changeLook } = useLookEditor(design.id);
   // During a drag, the main preview renders before the five style previews.
@@ -19,16 +21,16 @@ export function LookTab({ content }: { content: WidgetContent }): ReactNode {
     <>
       <StyleSection content={deferredContent} />
       <BackgroundSection design={design} />
-      <TypefaceSection content={content} />
-      <ColorSection design={design} />
       <ListCard>
         <SwitchRow
           title="Hide title"
-          detail="Your content uses the space. VoiceOver still reads the title."
+          icon="eye-off"
           value={design.hideTitle}
           onChange={(hideTitle) => changeLook({ type: "hide-title", hideTitle })}
         />
       </ListCard>
+      <TypefaceSection content={content} />
+      <ColorSection design={design} onPickerShown={scrollToEnd} />
     </>
   );
 }

@@ -17,7 +17,11 @@ export function StyleSection({ content }: { content: WidgetContent }): ReactNode
   const { changeLook } = useLookEditor(design.id);
   return (
     <Section title="Style">
-      <ChoiceStrip label="Style">
+      <ChoiceStrip
+        label="Style"
+        sampleWidth={TILE_WIDTH_PT}
+        selectedIndex={STYLE_IDS.indexOf(design.styleId)}
+      >
         {STYLE_IDS.map((styleId) => (
           <PreviewTile
             key={styleId}

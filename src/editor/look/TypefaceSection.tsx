@@ -4,7 +4,7 @@ import { Text, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Section } from "../../components/Section";
-import { FONT_FAMILIES, getFontFace } from "../../core/appearance/fonts";
+import { FONT_FAMILIES, FONT_IDS, getFontFace } from "../../core/appearance/fonts";
 import type { WidgetContent } from "../../core/design/widgetContent";
 import type { FontWeight } from "../../core/render/nodes";
 import { formatNumber } from "../../core/slots/formatNumber";
@@ -14,7 +14,7 @@ import { ChoiceTile } from "../ChoiceTile";
 import { ChoiceStrip } from "./ChoiceStrip";
 import { useLookEditor } from "./useLookEditor";
 
-const CARD_WIDTH_PT = 132;
+const CARD_WIDTH_PT = 140;
 
 function getSampleText(slot: ResolvedSlot): string | undefined {
   if (slot.value === null) return undefined;
@@ -46,7 +46,12 @@ export function TypefaceSection({ content }: { content: WidgetContent }): ReactN
     Object.values(content.resolvedSlots).map(getSampleText).find(Boolean) ?? "Aa 123";
   return (
     <Section title="Typeface">
-      <ChoiceStrip label="Typeface">
+      <ChoiceStrip
+        label="Typeface"
+        rowCount={2}
+        sampleWidth={CARD_WIDTH_PT}
+        selectedIndex={FONT_IDS.indexOf(fontId)}
+      >
         {FONT_FAMILIES.map((family) => (
           <ChoiceTile
             key={family.id}
@@ -76,7 +81,7 @@ const styles = StyleSheet.create((theme) => ({
   card: {
     backgroundColor: theme.surface.raised,
     borderRadius: RADIUS_PT.field,
-    height: 72,
+    height: 68,
     justifyContent: "center",
     paddingHorizontal: 12,
   },
