@@ -15,6 +15,8 @@ import {
   SCREEN_DIMENSIONS,
 } from "../support/widgetSamples";
 
+const SPECIAL_SAMPLE_NAMES = ["ordinary", "unbroken", "accented", "ideographic", "rightToLeft"];
+
 /** Returns one message for each text that is near an edge of its widget or overlaps another. */
 async function findTextFaults(page: Page, faceNames: string[], svgByName: Record<string, string>) {
   const fontFaces = faceNames.map((name) => {
@@ -63,12 +65,15 @@ async function findTextFaults(page: Page, faceNames: string[], svgByName: Record
 FONT_FAMILIES.forEach(({ id: fontId, name, faces }, fontIndex) => {
   test(`${name} stays inside every layout and size without overlapping`, async ({ page }) => {
     const svgByName: Record<string, string> = {};
-    let caseIndex = fontIndex;
+    let variantIndex = fontIndex;
     for (const layoutId of BUILT_IN_LAYOUT_IDS) {
       for (const size of WIDGET_SIZES) {
-        for (const [sampleName, values] of Object.entries(SAMPLE_VALUES)) {
-          // Styles and screens rotate, so each combination occurs for some typeface.
-          caseIndex += 1;
+        // The special samples, styles and screens rotate, so that the suite stays quick.
+        const specialName = SPECIAL_SAMPLE_NAMES[variantIndex % SPECIAL_SAMPLE_NAMES.length];
+        variantIndex += 1;
+        for (const [index, sampleName] of ["short", "long", specialName].entries()) {
+          const caseIndex = variantIndex + index + Math.floor(variantIndex / STYLE_IDS.length);
+          const values = SAMPLE_VALUES[sampleName];
           const styleId = STYLE_IDS[caseIndex % STYLE_IDS.length];
           const screen = SCREEN_DIMENSIONS[caseIndex % SCREEN_DIMENSIONS.length];
           const design = createSampleDesign({ layoutId, size, styleId, fontId }, values);

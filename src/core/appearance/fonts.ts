@@ -16,6 +16,8 @@ export const CAP_HEIGHT_EM = 0.71;
 
 /** Line boxes reserve at least this descent, which also holds commas and emoji. */
 export const MIN_DESCENT_EM = 0.24;
+/** Contextual alternates descend further than the glyphs that the metrics measure. */
+const DESCENT_MARGIN_EM = 0.025;
 
 export type FontFace = {
   /** The PostScript name. */
@@ -49,6 +51,6 @@ export function getFontFace(fontId: string, weight: FontWeight): FontFace {
   const family = FONT_FAMILIES.find(({ id }) => id === fontId) ?? FONT_FAMILIES[0];
   const name = family.faces[weight];
   const sizeScale = CAP_HEIGHT_EM / family.capHeight;
-  const descent = Math.max(MIN_DESCENT_EM, family.descent * sizeScale);
+  const descent = Math.max(MIN_DESCENT_EM, family.descent * sizeScale + DESCENT_MARGIN_EM);
   return { name, sizeScale, descent, overhang: family.overhang, advances: decodeAdvances(name) };
 }

@@ -8,8 +8,9 @@ import { BLACK, blendColors, getExtremes, isReadable, WHITE } from "./colorMath"
 import { type Style, STYLES } from "./styles";
 
 const SECONDARY_OPACITIES = [0.62, 0.7, 0.8, 0.9];
+/** Indexed by the extreme that is nearest to `bg`. */
 const PANEL_OPACITIES: Record<string, number> = { [BLACK]: 0.1, [WHITE]: 0.06 };
-const IMAGE_PANEL_OPACITY = 0.28;
+const IMAGE_PANEL_OPACITIES: Record<string, number> = { [BLACK]: 0.3, [WHITE]: 0.45 };
 /** The strongest tint that the Glass style's glow leaves behind text. */
 const GLOW_OPACITY = 0.24;
 
@@ -56,7 +57,7 @@ export function createTheme(design: Design): Theme {
     return { color, opacity };
   }
 
-  const imageTint = { color: deepColor, opacity: IMAGE_PANEL_OPACITY };
+  const imageTint = { color: deepColor, opacity: IMAGE_PANEL_OPACITIES[deepColor] };
   const glow =
     styleId === "glass" && !backdrop.image ? addTint(tintColor, GLOW_OPACITY) : imageTint;
   const panel = backdrop.image ? imageTint : addTint(fg, PANEL_OPACITIES[deepColor]);

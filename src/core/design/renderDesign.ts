@@ -14,18 +14,18 @@ import { buildBackgroundLayers } from "./styleBackground";
 import { buildStyleFrame } from "./styleFrame";
 import type { WidgetContent } from "./widgetContent";
 
-const STALE_DOT_RADIUS = 3;
+const STALE_DOT_RADIUS_PT = 3;
 
 type RenderOptions = { size: WidgetSize; dimensions: Dimensions; now: number };
 
 /** The dot lies in the corner of the margin, where no content is drawn. */
 function buildStaleDot({ style, secondary }: Theme): LayoutNode {
-  const inset = style.margin - STALE_DOT_RADIUS - 0.5;
+  const inset = style.margin - STALE_DOT_RADIUS_PT - 0.5;
   return {
     type: "chart",
     accessibilityLabel: "Data may be out of date",
     draw: ({ width }) => [
-      fillPath(traceCircle([width - inset, inset], STALE_DOT_RADIUS), secondary),
+      fillPath(traceCircle([width - inset, inset], STALE_DOT_RADIUS_PT), secondary),
     ],
   };
 }

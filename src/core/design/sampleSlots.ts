@@ -57,7 +57,7 @@ function getSampleText({ layoutId, slots }: Design, key: string, now: number): s
       return String(roundSample((value ?? Number(SAMPLE_TEXTS.value)) / SAMPLE_GROWTH_FACTOR));
     }
     case "values":
-      return joinRows((index) => 420 + 40 * index + 55 * ((index * 4) % 5));
+      return joinRows((index) => 420 + 40 * index + 75 * ((index + 1) % 2));
     case "labels":
       return joinRows((index) =>
         hasCategories

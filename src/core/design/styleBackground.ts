@@ -6,14 +6,14 @@ import type { LayoutNode } from "../render/nodes";
 import { centerFrame, fillFade, fillPath, strokePath, traceRectangle } from "../render/paths";
 import { WIDGET_CORNER_RADIUS } from "../render/widgetDimensions";
 
-const PANE_INSET = 6;
+const PANE_INSET_PT = 6;
 const MIN_PANE_OPACITY = 0.3;
 
 /** Over an image, the pane is the scrim, so the border around it shows the image undimmed. */
 function drawGlassPane({ backdrop, colors, tintColor, glow }: Theme, frame: Frame): Primitive[] {
   const { width, height } = frame;
-  const paneFrame = centerFrame(frame, width - 2 * PANE_INSET, height - 2 * PANE_INSET);
-  const pane = traceRectangle(paneFrame, WIDGET_CORNER_RADIUS - PANE_INSET);
+  const paneFrame = centerFrame(frame, width - 2 * PANE_INSET_PT, height - 2 * PANE_INSET_PT);
+  const pane = traceRectangle(paneFrame, WIDGET_CORNER_RADIUS - PANE_INSET_PT);
   const [deepColor] = getExtremes(colors.bg);
   const edge = strokePath(pane, { color: WHITE, opacity: deepColor === WHITE ? 0.8 : 0.3 }, 1);
   if (backdrop.image) {

@@ -13,12 +13,12 @@ import {
 import { createColumn, createLabel, createRow, getNaturalWidth } from "./elements";
 import { createNumberText, type LayoutContext, type Series } from "./layoutContext";
 
-const AXIS_FONT_SIZE = 10;
-const AXIS_LABEL_HEIGHT = 12;
-const AXIS_GAP = 6;
-const MAX_AXIS_WIDTH = 72;
+const AXIS_FONT_SIZE_PT = 10;
+const AXIS_LABEL_HEIGHT_PT = 12;
+const AXIS_GAP_PT = 6;
+const MAX_AXIS_WIDTH_PT = 72;
 /** A narrower label would be truncated to too few letters. */
-const MIN_TRUNCATED_LABEL_WIDTH = 36;
+const MIN_TRUNCATED_LABEL_WIDTH_PT = 36;
 
 const CALENDAR_NAME_PATTERN =
   /^((mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?|(jan|febr?)(uary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|(sept?|oct|nov|dec)(ember|ober)?)$/i;
@@ -61,16 +61,16 @@ function createCategoryLabels(
     : [labels, ...(distinctCount === labels.length ? [abbreviations] : [])];
   for (const texts of plotType === "column" || labels.length === 1 ? candidates : []) {
     const nodes = texts.map((text) =>
-      createLabel(context, text, AXIS_FONT_SIZE, { alignment: "center" }),
+      createLabel(context, text, AXIS_FONT_SIZE_PT, { alignment: "center" }),
     );
-    if (pitch >= MIN_TRUNCATED_LABEL_WIDTH || getNaturalWidth(nodes) <= pitch - 2) {
+    if (pitch >= MIN_TRUNCATED_LABEL_WIDTH_PT || getNaturalWidth(nodes) <= pitch - 2) {
       const padding = { left: 1, right: 1 };
       const cells = nodes.map((node) => createColumn([node], { flex: 1, padding }));
       return createRow(cells, { width: plotWidth });
     }
   }
   const endLabels = [labels[0], labels[labels.length - 1]].map((text) =>
-    createColumn([createLabel(context, text, AXIS_FONT_SIZE)]),
+    createColumn([createLabel(context, text, AXIS_FONT_SIZE_PT)]),
   );
   return createRow(endLabels, { width: plotWidth, gap: 8, distribution: "space-between" });
 }
@@ -90,11 +90,11 @@ export function createPlot(
   const domain = getDomain([...dataDomain, ...ticks.map(({ value }) => value)]);
   const tickLabels = ticks
     .map(({ text }) =>
-      createLabel(context, text, AXIS_FONT_SIZE, { compactText: text, alignment: "end" }),
+      createLabel(context, text, AXIS_FONT_SIZE_PT, { compactText: text, alignment: "end" }),
     )
     .reverse();
-  const axisWidth = Math.min(MAX_AXIS_WIDTH, getNaturalWidth(tickLabels));
-  const plotWidth = ticks.length > 0 ? width - axisWidth - AXIS_GAP : width;
+  const axisWidth = Math.min(MAX_AXIS_WIDTH_PT, getNaturalWidth(tickLabels));
+  const plotWidth = ticks.length > 0 ? width - axisWidth - AXIS_GAP_PT : width;
 
   const marks: LayoutNode = {
     type: "chart",
@@ -106,13 +106,13 @@ export function createPlot(
     ],
   };
   // The inset centers the outer grid lines on their labels and keeps the line's dot inside.
-  const inset = ticks.length > 0 || plotType === "line" ? AXIS_LABEL_HEIGHT / 2 : 0;
+  const inset = ticks.length > 0 || plotType === "line" ? AXIS_LABEL_HEIGHT_PT / 2 : 0;
   const plot = createRow(
     [
       createColumn([marks], { width: plotWidth, padding: { top: inset, bottom: inset } }),
       ticks.length > 0 && createColumn(tickLabels, { flex: 1, distribution: "space-between" }),
     ],
-    { flex: 1, gap: AXIS_GAP },
+    { flex: 1, gap: AXIS_GAP_PT },
   );
   const [minText, maxText] = getDomain(values).map(
     (value) => createNumberText(value, series.numberFormat).text,

@@ -4,7 +4,7 @@ import type { LayoutNode, TextNode } from "../render/nodes";
 import { createPlot, type PlotType } from "./chartAxes";
 import { drawCellGrid, getDomain, normalizeValue } from "./chartMarks";
 import {
-  COLUMN_GAP,
+  COLUMN_GAP_PT,
   createCaption,
   createColumn,
   createEmptyState,
@@ -41,7 +41,7 @@ export function buildNumberSparkline(context: LayoutContext): LayoutNode {
   const { alignment } = context.theme.style;
   const series = readSeries(context);
   const summaryWidth = context.size === "medium" ? context.width * 0.46 : undefined;
-  const plotWidth = summaryWidth ? context.width - summaryWidth - COLUMN_GAP : context.width;
+  const plotWidth = summaryWidth ? context.width - summaryWidth - COLUMN_GAP_PT : context.width;
   const plot =
     series.values.length > 0
       ? createPlot(context, "line", series, [], plotWidth)
@@ -54,7 +54,9 @@ export function buildNumberSparkline(context: LayoutContext): LayoutNode {
   ]);
   if (!summaryWidth) return createChartColumn(context, [summary, plot]);
   const distribution = getAnchorDistribution(context);
-  return createRow([{ ...summary, width: summaryWidth, distribution }, plot], { gap: COLUMN_GAP });
+  return createRow([{ ...summary, width: summaryWidth, distribution }, plot], {
+    gap: COLUMN_GAP_PT,
+  });
 }
 
 /** The dominant value is the last one, named by its label and emphasized in the plot. */

@@ -21,9 +21,9 @@ import {
 
 const { move, line, cubic, close } = PATH_OPCODE;
 
-const COLUMN_SEGMENT_PITCH = 6;
+const COLUMN_SEGMENT_PITCH_PT = 6;
 const MAX_SEGMENTED_COLUMN_COUNT = 16;
-const MIN_COLUMN_HEIGHT = 1.5;
+const MIN_COLUMN_HEIGHT_PT = 1.5;
 /** Fewer cells leave part of the grid empty instead of growing. */
 const MIN_GRID_CELL_COUNT = 5;
 
@@ -105,10 +105,14 @@ export function drawLine(
 }
 
 function traceSegments(column: Frame): number[] {
-  const count = Math.max(1, Math.round(column.height / COLUMN_SEGMENT_PITCH));
-  const pitch = (column.height + MIN_COLUMN_HEIGHT) / count;
+  const count = Math.max(1, Math.round(column.height / COLUMN_SEGMENT_PITCH_PT));
+  const pitch = (column.height + MIN_COLUMN_HEIGHT_PT) / count;
   return range(count).flatMap((index) =>
-    traceRectangle({ ...column, y: column.y + index * pitch, height: pitch - MIN_COLUMN_HEIGHT }),
+    traceRectangle({
+      ...column,
+      y: column.y + index * pitch,
+      height: pitch - MIN_COLUMN_HEIGHT_PT,
+    }),
   );
 }
 
@@ -128,7 +132,7 @@ export function drawColumns(
   const cornerRadius = style.markShape === "round" ? Math.min(7, width / 3) : 0;
   const columns = values.map((value, index) => {
     if (value === 0) return [];
-    const height = Math.max(MIN_COLUMN_HEIGHT, Math.abs(getY(frame, value, domain) - zeroY));
+    const height = Math.max(MIN_COLUMN_HEIGHT_PT, Math.abs(getY(frame, value, domain) - zeroY));
     const x = frame.x + pitch * (index + 0.5) - width / 2;
     const column = { x, y: value > 0 ? zeroY - height : zeroY, width, height };
     return isSegmented ? traceSegments(column) : traceRectangle(column, cornerRadius);

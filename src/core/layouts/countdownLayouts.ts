@@ -8,7 +8,7 @@ import { formatDate, getDaysUntil } from "../slots/dates";
 import { DEFAULT_NUMBER_FORMAT, formatPercent, MISSING_VALUE_TEXT } from "../slots/formatNumber";
 import { drawCellGrid } from "./chartMarks";
 import {
-  COLUMN_GAP,
+  COLUMN_GAP_PT,
   createBar,
   createCaption,
   createColumn,
@@ -141,7 +141,7 @@ export function buildCountdown(context: LayoutContext): LayoutNode {
     return createColumn([summary, dateLabel], { gap: 1, distribution });
   }
   const header = createRow([{ ...summary, flex: 1 }, createDateTile(context, date)], {
-    gap: COLUMN_GAP,
+    gap: COLUMN_GAP_PT,
     alignment: distribution === "end" ? "end" : "center",
   });
   const hasGrid = size === "large" && date.daysUntil > 0;
@@ -198,7 +198,7 @@ export function buildCountdownProgress(context: LayoutContext): LayoutNode {
   const header =
     size === "medium"
       ? createRow(summary.children, {
-          gap: COLUMN_GAP,
+          gap: COLUMN_GAP_PT,
           alignment: "baseline",
           distribution: "space-between",
         })

@@ -5,7 +5,7 @@ import type { LayoutNode } from "../render/nodes";
 import { formatPercent } from "../slots/formatNumber";
 import { NO_VALUES_MESSAGE } from "./chartLayouts";
 import {
-  COLUMN_GAP,
+  COLUMN_GAP_PT,
   createCaption,
   createColumn,
   createEmptyState,
@@ -55,6 +55,7 @@ function getSlices(context: LayoutContext, maxCount: number): Slice[] {
 }
 
 function formatShare({ ratio }: Slice): NumberText {
+  if (ratio >= 0.995 && ratio < 1) return createFixedText(">99%");
   return createFixedText(ratio < 0.005 ? "<1%" : formatPercent(ratio));
 }
 
@@ -128,5 +129,5 @@ export function buildDonutChart(context: LayoutContext): LayoutNode {
     return createColumn([{ ...donut, flex: 1 }, createColumn(rows, { gap: 6 })], { gap: 14 });
   }
   const legend = createColumn(rows, { flex: 1, distribution: "space-evenly" });
-  return createRow([donut, legend], { gap: COLUMN_GAP + 4 });
+  return createRow([donut, legend], { gap: COLUMN_GAP_PT + 4 });
 }

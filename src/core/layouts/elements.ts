@@ -11,7 +11,7 @@ type OptionalNode = LayoutNode | false | null;
 type ThemeContext = Pick<LayoutContext, "theme">;
 
 export const SPACER: LayoutNode = { type: "spacer" };
-export const COLUMN_GAP = 16;
+export const COLUMN_GAP_PT = 16;
 export const MIN_FIGURE_SCALE = 0.85;
 
 function isVisible(node: OptionalNode): node is LayoutNode {

@@ -26,7 +26,7 @@ import {
 } from "./layoutContext";
 import { createRowList } from "./rowList";
 
-const FOOTER_HEIGHT = 15;
+const FOOTER_HEIGHT_PT = 15;
 
 type RowPlan = {
   /** Indexes of the drawn rows among the slot's values. */
@@ -46,11 +46,11 @@ function planRows(context: LayoutContext, key: string, rowCount: number, columnC
   const getCapacity = (height: number): number =>
     columnCount * Math.max(1, Math.floor(height / selectBySize(context, 18, 18, 27)));
   const hasFooter = totalRowCount > Math.min(rowCount, getCapacity(context.height));
-  const height = context.height - (hasFooter ? FOOTER_HEIGHT : 0);
+  const height = context.height - (hasFooter ? FOOTER_HEIGHT_PT : 0);
   const count = Math.min(rowCount, getCapacity(height));
   const pitch = Math.min(
     height / Math.ceil(count / columnCount),
-    selectBySize(context, 36, 36, 62),
+    selectBySize(context, 36, 46, 74),
   );
 
   const rowWindow = context.design.slots.find((slot) => slot.key === key)?.rowWindow;
@@ -128,12 +128,14 @@ export function buildValueList(context: LayoutContext): LayoutNode {
 
   const plan = planRows(context, "values", rowCount);
   const { indexes, fontSize } = plan;
+  // Labels without values keep their rows; NaN is formatted as the missing-value dash.
+  const amounts = indexes.map((index) => values[index] ?? NaN);
   const namePaint = size === "small" ? theme.secondary : theme.primary;
   const names = indexes.map((index) =>
     createLabel(context, labels[index] || " ", fontSize, { paint: namePaint }),
   );
-  const figures = indexes.map((index) =>
-    createFigure(context, createFixedText(formatNumber(values[index], numberFormat)), fontSize, {
+  const figures = amounts.map((amount) =>
+    createFigure(context, createFixedText(formatNumber(amount, numberFormat)), fontSize, {
       alignment: "end",
     }),
   );
@@ -143,7 +145,7 @@ export function buildValueList(context: LayoutContext): LayoutNode {
     // The whole column turns compact, so that its rows stay comparable.
     figures.forEach((figure, position) => {
       figure.accessibilityLabel = figure.text;
-      figure.text = formatCompactNumber(values[indexes[position]], numberFormat);
+      figure.text = formatCompactNumber(amounts[position], numberFormat);
     });
     figureWidth = getNaturalWidth(figures);
   }
@@ -156,10 +158,10 @@ export function buildValueList(context: LayoutContext): LayoutNode {
     maxValue > 0 &&
     Math.min(...values) >= 0 &&
     nameWidth + figureWidth < width * 0.72;
-  const rows = indexes.map((index, position) => {
+  const rows = amounts.map((amount, position) => {
     const figure = { width: figureWidth, ...figures[position] };
     if (!hasBars) return createRow([{ flex: 1, ...names[position] }, figure], { gap: 6 });
-    const bar = createBar(context, values[index] / maxValue, fontSize * 0.42, { flex: 1 });
+    const bar = createBar(context, amount / maxValue, fontSize * 0.42, { flex: 1 });
     return createRow([{ width: nameWidth, ...names[position] }, bar, figure], { gap: 12 });
   });
   return arrangeRows(context, plan, rows);

@@ -5,7 +5,7 @@ import { tracePolyline } from "../render/paths";
 import { formatPercent, isPercentFormat } from "../slots/formatNumber";
 import { drawColumns, getZeroBasedDomain } from "./chartMarks";
 import {
-  COLUMN_GAP,
+  COLUMN_GAP_PT,
   createCaption,
   createColumn,
   createFigure,
@@ -120,7 +120,7 @@ export function buildNumberChange(context: LayoutContext): LayoutNode {
 
   const comparison = createComparison(context, [previous, current]);
   if (context.size === "medium") {
-    return createRow([{ ...summary, distribution, flex: 3 }, comparison], { gap: COLUMN_GAP });
+    return createRow([{ ...summary, distribution, flex: 3 }, comparison], { gap: COLUMN_GAP_PT });
   }
   const statistics = createStatistics(context, [
     ["Previous", previous],

@@ -1,8 +1,8 @@
 /** Layouts that show one value against its target: ring, gauge and bar. */
 import type { LayoutNode, RingNode, TextNode } from "../render/nodes";
-import { FULL_TURN } from "../render/paths";
+import { FULL_TURN_RADIANS } from "../render/paths";
 import {
-  COLUMN_GAP,
+  COLUMN_GAP_PT,
   createBar,
   createCaption,
   createColumn,
@@ -12,6 +12,7 @@ import {
   SPACER,
 } from "./elements";
 import {
+  createFixedText,
   createNumberText,
   type LayoutContext,
   type NumberText,
@@ -22,7 +23,9 @@ import {
 import { getAnchorDistribution } from "./numberLayouts";
 import { createStatistics } from "./statistics";
 
-const GAUGE_SWEEP_ANGLE = FULL_TURN * 0.68;
+const GAUGE_SWEEP_RADIANS = FULL_TURN_RADIANS * 0.68;
+/** The longest text such as `17 of 24` that is legible inside a small ring. */
+const MAX_FRACTION_LENGTH = 9;
 const MISSING_PERCENT_TEXT = "–";
 
 export type Progress = NumberValue & {
@@ -91,10 +94,13 @@ function createProgressStatistics(context: LayoutContext, progress: Progress): L
 function buildDial(context: LayoutContext, sweepAngle: number): LayoutNode {
   const { size, height, theme } = context;
   const progress = readProgress(context);
-  const isValueInside = sweepAngle < FULL_TURN && size !== "medium";
+  const isValueInside = sweepAngle < FULL_TURN_RADIANS && size !== "medium";
+  const fraction = `${progress.text} of ${progress.targetText.text}`;
+  const hasFraction =
+    size === "small" && progress.target !== null && fraction.length <= MAX_FRACTION_LENGTH;
   const [mainText, detailText] = isValueInside
     ? [progress, progress.percent]
-    : [progress.percent, progress];
+    : [progress.percent, hasFraction ? createFixedText(fraction) : progress];
   const centered = { alignment: "center" } as const;
   const child = createColumn([
     createValue(context, mainText, height * selectBySize(context, 0.2, 0.24, 0.18), {
@@ -119,7 +125,7 @@ function buildDial(context: LayoutContext, sweepAngle: number): LayoutNode {
       ],
       { flex: 1, gap: 1 },
     );
-    return createRow([ring, details], { gap: COLUMN_GAP + 4 });
+    return createRow([ring, details], { gap: COLUMN_GAP_PT + 4 });
   }
   return createColumn(
     [
@@ -132,11 +138,11 @@ function buildDial(context: LayoutContext, sweepAngle: number): LayoutNode {
 }
 
 export function buildProgressRing(context: LayoutContext): LayoutNode {
-  return buildDial(context, FULL_TURN);
+  return buildDial(context, FULL_TURN_RADIANS);
 }
 
 export function buildGauge(context: LayoutContext): LayoutNode {
-  return buildDial(context, GAUGE_SWEEP_ANGLE);
+  return buildDial(context, GAUGE_SWEEP_RADIANS);
 }
 
 export function buildProgressBar(context: LayoutContext): LayoutNode {

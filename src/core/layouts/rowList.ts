@@ -4,19 +4,19 @@ import { createColumn, createRow, createRule, getPanelFields, joinNodes } from "
 import type { LayoutContext } from "./layoutContext";
 
 /** Denser rows read better without separators. */
-const MIN_SEPARATED_PITCH = 23;
-const PANEL_PADDING = { left: 9, right: 9 };
+const MIN_SEPARATED_PITCH_PT = 23;
+const PANEL_PADDING_PT = { left: 9, right: 9 };
 
 export function createRowList(
   context: LayoutContext,
   rows: StackNode[],
   pitch: number,
 ): LayoutNode {
-  const separator = pitch < MIN_SEPARATED_PITCH ? "none" : context.theme.style.separator;
+  const separator = pitch < MIN_SEPARATED_PITCH_PT ? "none" : context.theme.style.separator;
   const hasPanels = separator === "panel" && context.size !== "small";
   const cellFields = {
     flex: 1,
-    ...(hasPanels && { ...getPanelFields(context, pitch * 0.3), padding: PANEL_PADDING }),
+    ...(hasPanels && { ...getPanelFields(context, pitch * 0.3), padding: PANEL_PADDING_PT }),
   };
   const cells = rows.map((row) => createRow(row.children, { gap: row.gap, ...cellFields }));
   return createColumn(joinNodes(cells, separator === "rule" && createRule(context)), {

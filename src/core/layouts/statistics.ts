@@ -18,8 +18,8 @@ import {
   type Series,
 } from "./layoutContext";
 
-const CELL_GAP = 6;
-const PANEL_PADDING = { top: 7, bottom: 7, left: 9, right: 9 };
+const CELL_GAP_PT = 6;
+const PANEL_PADDING_PT = { top: 7, bottom: 7, left: 9, right: 9 };
 
 export function createStatistics(
   context: LayoutContext,
@@ -27,10 +27,10 @@ export function createStatistics(
 ): LayoutNode {
   const { separator, alignment } = context.theme.style;
   const hasPanels = separator === "panel";
-  const cellWidth = (context.width + CELL_GAP) / statistics.length - CELL_GAP;
+  const cellWidth = (context.width + CELL_GAP_PT) / statistics.length - CELL_GAP_PT;
   const figures = equalizeFontSizes(
     statistics.map(([, figure]) => createFigure(context, figure, 17, { alignment })),
-    cellWidth - (hasPanels ? PANEL_PADDING.left + PANEL_PADDING.right : CELL_GAP),
+    cellWidth - (hasPanels ? PANEL_PADDING_PT.left + PANEL_PADDING_PT.right : CELL_GAP_PT),
   );
   const cells = statistics.map(([label], index) =>
     createColumn(
@@ -38,11 +38,11 @@ export function createStatistics(
       {
         flex: 1,
         gap: 1,
-        ...(hasPanels && { ...getPanelFields(context, 12), padding: PANEL_PADDING }),
+        ...(hasPanels && { ...getPanelFields(context, 12), padding: PANEL_PADDING_PT }),
       },
     ),
   );
-  const row = createRow(cells, { gap: CELL_GAP, alignment: "stretch" });
+  const row = createRow(cells, { gap: CELL_GAP_PT, alignment: "stretch" });
   return hasPanels ? row : createColumn([createRule(context), row], { gap: 10 });
 }
 

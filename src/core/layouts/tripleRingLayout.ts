@@ -6,7 +6,7 @@ import type { LayoutNode } from "../render/nodes";
 import { centerFrame } from "../render/paths";
 import { drawRing } from "../render/progressMarks";
 import {
-  COLUMN_GAP,
+  COLUMN_GAP_PT,
   createColumn,
   createFigure,
   createLabel,
@@ -20,11 +20,11 @@ import { createRowList } from "./rowList";
 
 const RING_INDEXES = range(3);
 /** The radial distance between neighboring rings, as a fraction of the outer diameter. */
-const RING_PITCH = 0.125;
+const RING_PITCH_FRACTION = 0.125;
 
 function createRings(context: LayoutContext, diameter: number): LayoutNode {
   const { theme } = context;
-  const pitch = diameter * RING_PITCH;
+  const pitch = diameter * RING_PITCH_FRACTION;
   const thickness = pitch * Math.min(0.9, 0.84 * theme.style.thicknessScale);
   return {
     type: "chart",
@@ -81,6 +81,6 @@ export function buildTripleRing(context: LayoutContext): LayoutNode {
   const diameter = size === "small" ? width * 0.56 : height;
   const legend = createColumn(entries, { flex: 1, distribution: "space-evenly" });
   return createRow([createRings(context, diameter), legend], {
-    gap: size === "small" ? 8 : COLUMN_GAP + 4,
+    gap: size === "small" ? 8 : COLUMN_GAP_PT + 4,
   });
 }

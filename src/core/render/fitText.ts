@@ -9,13 +9,13 @@ import { FIT_TOLERANCE, getLineText, getLineWidth, truncateLine, wrapLines } fro
 const TRIMMED_LEADING_EM = 0.09;
 /** Distance from the descent of one line to the baseline of the next. */
 const LINE_ASCENT_EM = 1.03;
-/** For large text that has no accents above its capitals. */
+/** For large text that has no accents or brackets above its capitals. */
 const DISPLAY_LINE_ASCENT_EM = 0.91;
 
 export const MIN_FONT_SIZE_PT = 4;
 const MIN_DISPLAY_FONT_SIZE_PT = 18;
 const SHRINK_FACTOR = 0.93;
-const TALL_GLYPH_PATTERN = /[^ -~\u2010-\u2026]/;
+const TALL_GLYPH_PATTERN = /[^ -~\u2010-\u2026]|[$()/[\]{|}]/;
 /** Letter spacing would break the joins of Arabic and Indic scripts. */
 const JOINING_SCRIPT_PATTERN = /[\u0600-\u0dff]/;
 

@@ -4,12 +4,12 @@ import { type DrawOutput, EMPTY_BOX, type LayoutBox } from "./layoutBox";
 import { measureStack } from "./measureStack";
 import { measureText } from "./measureText";
 import type { BarNode, IconNode, ImageNode, LayoutNode, RingNode } from "./nodes";
-import { centerFrame, fillPath, FULL_TURN, mapCoordinates } from "./paths";
+import { centerFrame, fillPath, FULL_TURN_RADIANS, mapCoordinates } from "./paths";
 import { CENTERED_PLACEMENT, getPhotoCrop } from "./photoCrop";
 import { drawBar, drawRing } from "./progressMarks";
 
-const DEFAULT_BAR_THICKNESS = 8;
-const DEFAULT_ICON_SIZE = 24;
+const DEFAULT_BAR_THICKNESS_PT = 8;
+const DEFAULT_ICON_SIZE_PT = 24;
 const DEFAULT_RING_THICKNESS_FRACTION = 0.12;
 /** The box for a ring's content, as fractions of the inner diameter. */
 const RING_CONTENT_FRACTIONS = { width: 0.78, height: 0.7 };
@@ -35,7 +35,7 @@ function fitAspectRatio(available: Dimensions, aspectRatio: number): Dimensions 
 function measureBar(node: BarNode, available: Dimensions): LayoutBox {
   const axis = node.isVertical ? "width" : "height";
   const thickness = Math.min(
-    node.thickness ?? node[axis] ?? DEFAULT_BAR_THICKNESS,
+    node.thickness ?? node[axis] ?? DEFAULT_BAR_THICKNESS_PT,
     available[axis],
   );
   const [width, height] = node.isVertical
@@ -48,7 +48,7 @@ function measureBar(node: BarNode, available: Dimensions): LayoutBox {
 
 function measureRing(node: RingNode, available: Dimensions): LayoutBox {
   // An open ring ends above the bottom of its circle; the margin leaves room for its caps.
-  const openingHeight = (1 + Math.cos((node.sweepAngle ?? FULL_TURN) / 2)) / 2;
+  const openingHeight = (1 + Math.cos((node.sweepAngle ?? FULL_TURN_RADIANS) / 2)) / 2;
   const { width, height } = fitAspectRatio(available, 1 / Math.min(1, 1.04 - openingHeight));
   if (width < 1) return EMPTY_BOX;
   const thickness = Math.min(node.thickness ?? width * DEFAULT_RING_THICKNESS_FRACTION, width / 3);
@@ -85,7 +85,7 @@ function measureImage(node: ImageNode, available: Dimensions): LayoutBox {
 }
 
 function measureIcon(node: IconNode, available: Dimensions): LayoutBox {
-  const preferredSize = node.width ?? node.height ?? DEFAULT_ICON_SIZE;
+  const preferredSize = node.width ?? node.height ?? DEFAULT_ICON_SIZE_PT;
   const size = Math.min(preferredSize, available.width, available.height);
   const scale = size / node.viewBoxSize;
   return createLeafBox({ width: size, height: size }, (frame) => {

@@ -11,7 +11,7 @@ import type { Insets, LayoutNode, StackNode } from "./nodes";
 import { fillPanel, strokePath, traceRectangle } from "./paths";
 import { FIT_TOLERANCE } from "./textLines";
 
-const BORDER_WIDTH = 0.75;
+const BORDER_WIDTH_PT = 0.75;
 
 type Axis = keyof Dimensions;
 type Item = { node: LayoutNode; flex: number; box: LayoutBox };
@@ -101,7 +101,7 @@ function drawDecoration(stack: StackNode, frame: Frame, { primitives }: DrawOutp
   const { background, border, cornerRadius } = stack;
   if (background) primitives.push(fillPanel(frame, background, cornerRadius));
   if (border)
-    primitives.push(strokePath(traceRectangle(frame, cornerRadius), border, BORDER_WIDTH));
+    primitives.push(strokePath(traceRectangle(frame, cornerRadius), border, BORDER_WIDTH_PT));
 }
 
 export function measureStack(

@@ -3,8 +3,8 @@ import { type Frame, type Paint, PATH_OPCODE, type PathPrimitive } from "./displ
 
 const { move, line, cubic, close } = PATH_OPCODE;
 
-export const FULL_TURN = 2 * Math.PI;
-const QUARTER_TURN = FULL_TURN / 4;
+export const FULL_TURN_RADIANS = 2 * Math.PI;
+const QUARTER_TURN_RADIANS = FULL_TURN_RADIANS / 4;
 /** Distance from a corner to the control points of its quarter circle, as a fraction of the radius. */
 const CORNER_HANDLE_INSET = 0.4477;
 /** The number of coordinates that follow each opcode. */
@@ -39,7 +39,7 @@ export function traceArc(
   startAngle: number,
   sweepAngle: number,
 ): number[] {
-  const segmentCount = Math.max(1, Math.ceil(sweepAngle / QUARTER_TURN));
+  const segmentCount = Math.max(1, Math.ceil(sweepAngle / QUARTER_TURN_RADIANS));
   const segmentAngle = sweepAngle / segmentCount;
   const handleLength = (4 / 3) * Math.tan(segmentAngle / 4);
   const getPoint = (angle: number, tangentOffset: number): Point => [
@@ -61,7 +61,7 @@ export function traceArc(
 }
 
 export function traceCircle(center: Point, radius: number): number[] {
-  return [...traceArc(center, radius, 0, FULL_TURN), close];
+  return [...traceArc(center, radius, 0, FULL_TURN_RADIANS), close];
 }
 
 /** `cornerRadius` is limited to half of the shorter side. */

@@ -3,12 +3,12 @@ import clamp from "lodash/clamp";
 
 import { type Frame, PATH_OPCODE, type Primitive } from "./displayList";
 import type { BarNode, RingNode } from "./nodes";
-import { FULL_TURN, getCenter, strokePath, traceArc } from "./paths";
+import { FULL_TURN_RADIANS, getCenter, strokePath, traceArc } from "./paths";
 
-const SEGMENT_PITCH = 7;
-const SEGMENT_GAP = 2;
+const SEGMENT_PITCH_PT = 7;
+const SEGMENT_GAP_PT = 2;
 /** Renderers disagree on whether a stroke of zero length has caps. */
-const MIN_STROKE_LENGTH = 0.3;
+const MIN_STROKE_LENGTH_PT = 0.3;
 
 /** Returns the center line of the part of a mark between two fractions of its length. */
 type TraceRange = (start: number, end: number) => number[];
@@ -23,9 +23,9 @@ function strokeProgress(
   const ratio = node.ratio ?? 0;
   let track = traceRange(0, 1);
   let progress = ratio > 0 ? traceRange(0, ratio) : [];
-  if (shape === "segmented" && length >= 2 * SEGMENT_PITCH) {
-    const count = Math.round(length / SEGMENT_PITCH);
-    const gap = SEGMENT_GAP / length;
+  if (shape === "segmented" && length >= 2 * SEGMENT_PITCH_PT) {
+    const count = Math.round(length / SEGMENT_PITCH_PT);
+    const gap = SEGMENT_GAP_PT / length;
     const pitch = (isClosed ? 1 : 1 + gap) / count;
     const segments = Array.from({ length: count }, (_, index) =>
       traceRange(index * pitch, (index + 1) * pitch - gap),
@@ -56,7 +56,7 @@ export function drawBar(node: BarNode, frame: Frame): Primitive[] {
   const bottom = frame.y + frame.height;
   return strokeProgress(node, { length: outerLength, thickness, isClosed: false }, (start, end) => {
     const from = start * outerLength + capLength;
-    const to = Math.max(from + MIN_STROKE_LENGTH, end * outerLength - capLength);
+    const to = Math.max(from + MIN_STROKE_LENGTH_PT, end * outerLength - capLength);
     return isVertical
       ? [move, centerX, bottom - from, line, centerX, bottom - to]
       : [move, frame.x + from, centerY, line, frame.x + to, centerY];
@@ -65,8 +65,8 @@ export function drawBar(node: BarNode, frame: Frame): Primitive[] {
 
 /** `frame` is square. */
 export function drawRing(node: RingNode, frame: Frame, thickness: number): Primitive[] {
-  const { sweepAngle = FULL_TURN } = node;
-  const isClosed = sweepAngle === FULL_TURN;
+  const { sweepAngle = FULL_TURN_RADIANS } = node;
+  const isClosed = sweepAngle === FULL_TURN_RADIANS;
   const startAngle = isClosed ? 0 : -sweepAngle / 2;
   const radius = (frame.width - thickness) / 2;
   const length = radius * sweepAngle;
@@ -76,7 +76,7 @@ export function drawRing(node: RingNode, frame: Frame, thickness: number): Primi
 
   let end = 0;
   return node.slices.map(({ ratio, paint }) => {
-    const inset = ratio === 1 ? 0 : Math.min(SEGMENT_GAP / length, ratio / 2) / 2;
+    const inset = ratio === 1 ? 0 : Math.min(SEGMENT_GAP_PT / length, ratio / 2) / 2;
     end += ratio;
     return strokePath(traceRange(end - ratio + inset, end - inset), paint, thickness);
   });
