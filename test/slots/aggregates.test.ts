@@ -1,3 +1,4 @@
+import { formatNumber } from "../../src/core/slots/formatNumber";
 import { createColumn, createJson, createSheet, readSlot, readTyped } from "./readSlots";
 
 describe("aggregates", () => {
@@ -93,6 +94,17 @@ describe("aggregates", () => {
     expect(readSlot(createColumn(["2", "pending"]), "A", { aggregate: "last" }).code).toBe(
       "not-a-number",
     );
+  });
+
+  test.each([
+    [["5.2", "6"], "0.8"],
+    [["5.25 km", "5.3 km"], "0.05 km"],
+    [["1:02:15", "45:30"], "-0:16:45"],
+  ])("the change across %j is written as %s", (cells, text) => {
+    const sheet = createColumn(cells);
+    const last = readSlot(sheet, "A", { aggregate: "last" });
+    const previous = readSlot(sheet, "A", { aggregate: "previous" });
+    expect(formatNumber(last.value - previous.value, last.numberFormat)).toBe(text);
   });
 
   test("an empty column has a count but no sum, and one value has no previous", () => {

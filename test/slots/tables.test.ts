@@ -65,6 +65,7 @@ describe("the header row", () => {
     ["a dated note without a gap", "Updated,4/25/2027|What,Paid|Rent,900|Food,300", 1],
     ["a title and a note without a gap", "Budget,|Owner,Sam|Item,Cost|Rent,900", 2],
     ["group headers", ",Q1,,Q2,|Who,Plan,Real,Plan,Real|Ana,1,2,3,4", 1],
+    ["two full header rows", "Details,Values|Name,Value|Users,42", 1],
     ["a title above text only", "Chores,|What,Who|Dishes,Ana|Trash,Ben", 1],
     ["a title above a sparse table", "Chores,,|What,Who,Due|Dishes,,|Trash,,|Mop,,", 1],
     ["a title above one column of numbers", "Morning readings|Pulse|61|64", 1],

@@ -8,7 +8,7 @@ import { memoizeResult } from "./memoize";
 import { createProfile, type NumberProfile } from "./numberProfile";
 import { type Numbers, readNumbers } from "./readNumbers";
 import { describeCell, readCellText, type Selection } from "./selection";
-import { createIssue, SlotError, type SlotIssue } from "./slotIssues";
+import { catchSlotError, createIssue, SlotError, type SlotIssue } from "./slotIssues";
 
 export type Quantity = {
   value: number;
@@ -121,16 +121,23 @@ function countValues(selection: Selection): number {
   return count;
 }
 
+function readQuantity(selection: Selection, index: number): Quantity {
+  const numbers = readNumbers(selection, index, index + 1);
+  checkNumberCount(selection, numbers);
+  const { values, profile } = numbers;
+  const cellText = readCellText(selection, index);
+  // Only the rest of the column tells whether `45:30` is in hours or in minutes.
+  const column = profile.notations.has("h:mm") && catchSlotError(() => readAllNumbers(selection));
+  if (column && !(column instanceof SlotError)) {
+    return { value: column.values[index], profile: column.profile, cellText };
+  }
+  return { value: values[0], profile, cellText };
+}
+
 function computeQuantity(selection: Selection, aggregate: Aggregate): Quantity {
   if (aggregate === "count")
     return { value: countValues(selection), profile: createProfile(false) };
-  if (isPositional(aggregate)) {
-    const index = findCellIndex(selection, aggregate);
-    const numbers = readNumbers(selection, index, index + 1);
-    checkNumberCount(selection, numbers);
-    const cellText = readCellText(selection, index);
-    return { value: numbers.values[0], profile: numbers.profile, cellText };
-  }
+  if (isPositional(aggregate)) return readQuantity(selection, findCellIndex(selection, aggregate));
   const { statistics, profile, notice } = memoizeResult(selection, "statistics", () => {
     const numbers = readAllNumbers(selection);
     const { sum, min, max } = computeStatistics(numbers.values);

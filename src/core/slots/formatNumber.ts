@@ -13,11 +13,19 @@ const MIN_POSITIONAL_MAGNITUDE = 1e-12;
 /** numfmt, like a spreadsheet, writes zeros after the fifteenth digit. */
 const MAX_PATTERN_MAGNITUDE = 1e15;
 
-/** Inserts thousands commas into the integer part of `digits`. */
+/** Inserts thousands commas into the integer part of `digits`, which can have a minus sign. */
 export function groupDigits(digits: string): string {
-  return digits.replace(/\d{4,}/, (run, offset: number) =>
-    digits[offset - 1] === "." ? run : run.replace(/\B(?=(?:\d{3})+$)/g, ","),
-  );
+  const startIndex = digits[0] === "-" ? 1 : 0;
+  const pointIndex = digits.indexOf(".");
+  let text = digits;
+  for (
+    let index = (pointIndex < 0 ? text.length : pointIndex) - 3;
+    index > startIndex;
+    index -= 3
+  ) {
+    text = `${text.slice(0, index)},${text.slice(index)}`;
+  }
+  return text;
 }
 
 function formatScientific(magnitude: number): string {
@@ -72,10 +80,10 @@ function formatWithPattern(value: number, { pattern, hasIndianGrouping }: Number
   if (pattern === null) return formatDefault(value);
   if (pattern === COMPACT_PATTERN) return formatCompact(value);
   const grouping: [number, number] = [3, hasIndianGrouping ? 2 : 3];
-  const text = applyPattern(pattern, value, { throws: false, grouping }).trim();
-  if (Math.abs(value) >= MAX_PATTERN_MAGNITUDE) return replaceDigits(text, formatScientific);
+  let text = applyPattern(pattern, value, { throws: false, grouping }).trim();
   // Optional decimals leave a bare point after a whole number.
-  return pattern.includes(".#") ? text.replace(/(\d)\.(?!\d)/, "$1") : text;
+  if (pattern.includes(".#")) text = text.replace(/(\d)\.(?!\d)/, "$1");
+  return Math.abs(value) < MAX_PATTERN_MAGNITUDE ? text : replaceDigits(text, formatScientific);
 }
 
 /** A pattern's literal text can have digits of its own, as in `0" m2"`. */

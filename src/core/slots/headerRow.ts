@@ -95,7 +95,8 @@ function isHeaderAfterNotes(sample: SampleRow[], index: number): boolean {
     );
   }
   if (!hasValues && labelsValues(row, body)) {
-    if (startsWiderTable || (isWider && widthAbove === 1) || hasFirstWords) return true;
+    const hasMostWords = rowsAbove.every((other) => other.headerWordCount < row.headerWordCount);
+    if (startsWiderTable || (isWider && widthAbove === 1) || hasMostWords) return true;
     const followsNote = row.width === 1 || previousRow.types.includes("date");
     return !lacksWords && (followsGap || (followsNote && !previousRow.types.includes("number")));
   }

@@ -6,6 +6,7 @@ import type { ResolvedSlot } from "./resolvedSlot";
 
 const numberFormat = z.object({
   pattern: z.nullable(z.string()),
+  unit: z.optional(z.string()),
   prefix: z.optional(z.string()),
   suffix: z.optional(z.string()),
   decimalSeparator: z.optional(z.string()),

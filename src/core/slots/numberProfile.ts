@@ -6,6 +6,7 @@ import type { NumberFormat } from "./resolvedSlot";
 export type NumberProfile = {
   /** Only a sheet's digits are display text; those of JSON and typed values are raw. */
   isDisplayText: boolean;
+  isSingleCell: boolean;
   /** The number whose unit is used: preferably one that has a unit, in the plural. */
   example: ParsedNumber | null;
   notations: Set<ParsedNumber["notation"]>;
@@ -30,9 +31,10 @@ const DURATION_PATTERNS: [DurationNotation, string][] = [
   ["h:mm", "[h]:mm"],
 ];
 
-export function createProfile(isDisplayText: boolean): NumberProfile {
+export function createProfile(isDisplayText: boolean, isSingleCell = false): NumberProfile {
   return {
     isDisplayText,
+    isSingleCell,
     example: null,
     notations: new Set(),
     minDecimalCount: MAX_DECIMAL_COUNT,
@@ -76,24 +78,18 @@ export function getUnitlessFormat(profile: NumberProfile): NumberFormat {
   return { pattern: null, decimalSeparator, groupSeparator };
 }
 
-function getDecimalsPattern(profile: NumberProfile, isAverage: boolean): string {
+function getDecimalsPattern(profile: NumberProfile): string {
   const affixes = profile.example?.affixes;
   const maxDecimalCount = Math.min(profile.maxDecimalCount, MAX_DECIMAL_COUNT);
   const requiredCount = affixes?.isCurrency ? maxDecimalCount : profile.minDecimalCount;
-  // Bare whole numbers show no format, and the average of 1 and 2 must not be written as 2.
-  const hasFixedDecimals = requiredCount > 0 || affixes?.isCurrency || affixes?.unit === "%";
-  const totalCount =
-    isAverage && !hasFixedDecimals
-      ? Math.max(maxDecimalCount, DEFAULT_DECIMAL_COUNT)
-      : maxDecimalCount;
+  // A derived number can need more decimals: the average of 1 and 2, or the change from 5.25 to 5.3.
+  const hasFixedDecimals =
+    affixes?.isCurrency || (!profile.isSingleCell && (requiredCount > 0 || affixes?.unit === "%"));
+  const totalCount = Math.max(maxDecimalCount, hasFixedDecimals ? 0 : DEFAULT_DECIMAL_COUNT);
   return totalCount === 0 ? "" : `.${"0".repeat(requiredCount).padEnd(totalCount, "#")}`;
 }
 
-function getPattern(
-  profile: NumberProfile,
-  percentSuffix: string,
-  isAverage: boolean,
-): string | null {
+function getPattern(profile: NumberProfile, percentSuffix: string): string | null {
   const durationPattern = DURATION_PATTERNS.find(([name]) => profile.notations.has(name))?.[1];
   if (durationPattern) {
     const fraction = "0".repeat(Math.min(profile.maxDecimalCount, 3));
@@ -106,21 +102,22 @@ function getPattern(
     !profile.isDisplayText &&
     (profile.maxDecimalCount > DEFAULT_DECIMAL_COUNT || profile.example?.affixes.unit === "");
   if (isRaw || profile.notations.size > 1) return percentSuffix ? `#,##0.##${percentSuffix}` : null;
-  const decimals = getDecimalsPattern(profile, isAverage);
+  const decimals = getDecimalsPattern(profile);
   if (profile.notations.has("scientific")) return `0${decimals}E+0${percentSuffix}`;
   const isUngrouped =
     profile.isDisplayText && profile.hasUngroupedThousands && !profile.groupSeparator;
   return `${isUngrouped ? "0" : "#,##0"}${decimals}${percentSuffix}`;
 }
 
-export function getProfileFormat(profile: NumberProfile, isAverage = false): NumberFormat {
+export function getProfileFormat(profile: NumberProfile): NumberFormat {
   if (!profile.example) return DEFAULT_NUMBER_FORMAT;
   const { prefix, suffix, unit } = profile.example.affixes;
   const isPercent = unit === "%";
   const percentSuffix = suffix === "%" ? "%" : " %";
   return {
     ...getUnitlessFormat(profile),
-    pattern: getPattern(profile, isPercent ? percentSuffix : "", isAverage),
+    pattern: getPattern(profile, isPercent ? percentSuffix : ""),
+    unit,
     prefix,
     suffix: isPercent ? "" : suffix,
     hasIndianGrouping: profile.hasIndianGrouping,

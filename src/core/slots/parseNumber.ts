@@ -19,6 +19,8 @@ type ShapeNode = {
 const MAX_NUMBER_LENGTH = 80;
 const MAX_SHAPE_COUNT = 200;
 const ZERO_CODE = 48;
+/** The digits, punctuation and currency signs of East Asian keyboards. */
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e\uffe5\uffe6]/;
 /** Up to here an integer and a power of ten are exact, so their quotient is correctly rounded. */
 const MAX_EXACT_DIGIT_COUNT = 15;
 const POWERS_OF_TEN = Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));
@@ -50,6 +52,8 @@ function parseNewShape(
   text: string,
   getDecimalSeparator: GetDecimalSeparator,
 ): ParsedNumber | "ambiguous" | null {
+  if (FULL_WIDTH_PATTERN.test(text))
+    return parseNumber(text.normalize("NFKC"), getDecimalSeparator);
   const withPoint = applyNumberGrammar(text, ".");
   if (!withPoint) return null;
   const otherReading = /[.,]\d{3}$/.test(withPoint.digits) ? applyNumberGrammar(text, ",") : null;

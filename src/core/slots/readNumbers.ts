@@ -104,7 +104,7 @@ function readNumber(selection: Selection, index: number, text: string): ParsedNu
  */
 export function readNumbers(selection: Selection, startIndex: number, endIndex: number): Numbers {
   const values = new Float64Array(endIndex - startIndex).fill(NaN);
-  const profile = createProfile(selection.origin === "sheet");
+  const profile = createProfile(selection.origin === "sheet", values.length === 1);
   const numbers: Numbers = { values, numberCount: 0, textCount: 0, firstTextIndex: -1, profile };
   const shortDurationOffsets: number[] = [];
   const examples: UnitExample[] = [];

@@ -1,5 +1,5 @@
 /** Resolves number and progress slots. */
-import type { Aggregate, Slot } from "../schema/slot";
+import type { Slot } from "../schema/slot";
 import { aggregateNumbers, type Quantity } from "./aggregates";
 import {
   DEFAULT_NUMBER_FORMAT,
@@ -33,13 +33,9 @@ function findSourceText({ value, profile, cellText }: Quantity): string | null {
   return isUnsafeInteger ? groupDigits(cellText) : null;
 }
 
-export function resolveNumber(
-  slot: Slot,
-  quantity: Quantity,
-  aggregate: Aggregate,
-): ResolvedNumber {
+export function resolveNumber(slot: Slot, quantity: Quantity): ResolvedNumber {
   const value = scaleValue(quantity.value, slot);
-  const numberFormat = getNumberFormat(slot, quantity.profile, aggregate === "average");
+  const numberFormat = getNumberFormat(slot, quantity.profile);
   const sourceText = isScaled(slot) || getSlotPattern(slot) ? null : findSourceText(quantity);
   return {
     kind: "number",

@@ -63,7 +63,7 @@ function getAggregate(slot: Pick<Slot, "source" | "aggregate">, selection: Selec
 function readProgress(slot: Slot, selection: Selection, data: SlotData | undefined): Reading {
   const aggregate = getAggregate(slot, selection);
   const quantity = aggregateNumbers(selection, aggregate);
-  const number = resolveNumber(slot, quantity, aggregate);
+  const number = resolveNumber(slot, quantity);
   const { notice } = quantity;
   const selector = slot.targetSelector;
   if (!selector || !data?.snapshot) {
@@ -103,7 +103,7 @@ function readSlot(
     return { resolvedSlot: { kind: "text", value: text, text } };
   }
   const quantity = aggregateNumbers(selection, aggregate);
-  const number = resolveNumber(slot, quantity, aggregate);
+  const number = resolveNumber(slot, quantity);
   const { text } = number;
   return {
     resolvedSlot: slot.kind === "text" ? { kind: "text", value: text, text } : number,

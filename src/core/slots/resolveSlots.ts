@@ -85,11 +85,13 @@ function resolveTogether(
   const hasBadResponse = outcomes.some(({ issue }) => isBadResponse(issue));
   const canFallBack = slots.every(({ key }) => lastGoodValues[key]?.bindingHash === bindingHash);
   if (data.snapshot && !(hasBadResponse && canFallBack)) {
-    const fields = { bindingHash, fetchedAt: data.snapshot.fetchedAt, isStale: hasBadResponse };
-    return outcomes.map((outcome) => ({
-      ...outcome,
+    const { fetchedAt } = data.snapshot;
+    return outcomes.map(({ key, resolvedSlot, issue }) => ({
+      key,
+      resolvedSlot,
+      issue,
       isStale: hasFailed || hasBadResponse,
-      entry: { ...fields, resolvedSlot: outcome.resolvedSlot },
+      entry: { bindingHash, fetchedAt, isStale: hasBadResponse, resolvedSlot },
     }));
   }
   if (!canFallBack) return outcomes.map((outcome) => ({ ...outcome, isStale: hasFailed }));

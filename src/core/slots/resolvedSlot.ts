@@ -4,6 +4,8 @@
 export type NumberFormat = {
   /** A numfmt pattern, `compact`, or `null` for the default format. */
   pattern: string | null;
+  /** Equal for two spellings of one unit; two values with different units are not comparable. */
+  unit?: string;
   /** A currency or unit around the digits, with its spacing. */
   prefix?: string;
   suffix?: string;

@@ -37,15 +37,11 @@ export function findFormatIssue(slot: Slot): SlotIssue | null {
   return createIssue("invalid-format", message);
 }
 
-export function getNumberFormat(
-  slot: Slot,
-  profile: NumberProfile,
-  isAverage = false,
-): NumberFormat {
+export function getNumberFormat(slot: Slot, profile: NumberProfile): NumberFormat {
   const pattern = getSlotPattern(slot);
   if (pattern && pattern !== COMPACT_PATTERN) return { pattern };
   // Scaling changes the unit: 5200 m times 0.001 is not 5.2 m.
-  const format = isScaled(slot) ? getUnitlessFormat(profile) : getProfileFormat(profile, isAverage);
+  const format = isScaled(slot) ? getUnitlessFormat(profile) : getProfileFormat(profile);
   const isCompact = pattern && !isPercentFormat(format) && !isDurationFormat(format);
   return isCompact ? { ...format, pattern } : format;
 }

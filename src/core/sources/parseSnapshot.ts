@@ -23,8 +23,9 @@ export function isHtmlDocument(text: string): boolean {
 
 function parseTable(payload: string): ParsedTable | null {
   if (payload.includes("\0") || isHtmlDocument(payload)) return null;
-  // Splitting at LF and then removing CR also reads a file that mixes both line endings.
-  const newline = payload.includes("\n") ? "\n" : "\r";
+  // Splitting at LF and then removing CR reads a file that mixes both line endings.
+  const hasBareLineFeed = /(?:^|[^\r])\n/.test(payload);
+  const newline = hasBareLineFeed ? "\n" : payload.includes("\n") ? "\r\n" : "\r";
   const { data: rows, errors } = Papa.parse<string[]>(payload, { delimiter: ",", newline });
   if (errors.length > 0) return null;
   let columnCount = 0;

@@ -55,7 +55,12 @@ function buildCharacterPattern(character: string): string {
 }
 
 function buildSecretPattern(secret: string): string {
-  const pattern = secret.replace(/[^a-zA-Z\d]/gu, buildCharacterPattern);
+  const pattern = secret.replace(/\\+|[^a-zA-Z\d]/gu, (text) =>
+    // One quantifier for a run of backslashes, which would otherwise backtrack exponentially.
+    text[0] === "\\"
+      ? `(?:\\\\|%(?:25)?5c){${text.length},${2 * text.length}}`
+      : buildCharacterPattern(text),
+  );
   if (secret.length >= MIN_DISTINCTIVE_LENGTH && /[^\d.]/.test(secret)) return pattern;
   // A short or numeric secret matches only as a whole token, never inside a word or a number.
   return `(?:(?<![a-z\\d]|\\d[.,:/-])|(?<=%[\\da-f]{2}))${pattern}(?![a-z\\d]|[.,:/-]\\d)`;
