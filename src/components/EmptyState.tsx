@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <AppText tone="secondary" style={styles.text}>
         {message}
       </AppText>
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} variant="secondary" style={styles.action} />}
     </View>
   );
 }

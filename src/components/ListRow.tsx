@@ -69,6 +69,9 @@ export function ListRow({
   );
 }
 
+/** The iOS thumb is always white; react-native-web reads the color of an active one from this prop. */
+const THUMB_COLORS: object = { activeThumbColor: "#FFFFFF" };
+
 type SwitchRowProps = Pick<ListRowProps, "title" | "detail" | "icon"> & {
   value: boolean;
   onChange: (value: boolean) => void;
@@ -81,6 +84,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactN
       {...props}
       trailing={
         <Switch
+          {...THUMB_COLORS}
           aria-label={props.title}
           value={value}
           onValueChange={onChange}

@@ -2,6 +2,8 @@
 import { Image } from "expo-image";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { SCENE_ASSETS } from "../../catalog/sceneAssets.generated";
 import { Banner } from "../../components/Banner";
@@ -21,9 +23,31 @@ import { useLookEditor } from "./useLookEditor";
 /** Occupies the width of a row's icon, so that the row titles align. */
 const THUMBNAIL_STYLE = { borderRadius: 7, height: 26, marginHorizontal: -4, width: 26 };
 
+function ImportFailure({ isDenied }: { isDenied: boolean }): ReactNode {
+  const { device } = useServices();
+  return (
+    <View style={styles.failure}>
+      {isDenied ? (
+        <Banner
+          tone="danger"
+          message="Inlay can't see your photos"
+          detail="Allow photo access, then try again."
+          action={{ label: "Open Settings", onPress: () => void device.openSettings() }}
+        />
+      ) : (
+        <Banner
+          tone="danger"
+          message="That photo couldn't be opened"
+          detail="Nothing was changed. Try another one."
+        />
+      )}
+    </View>
+  );
+}
+
 export function BackgroundSection({ design }: { design: Design }): ReactNode {
   const dispatch = useAppDispatch();
-  const { device, photoLibrary } = useServices();
+  const { photoLibrary } = useServices();
   const { changeLook } = useLookEditor(design.id);
   const [importStatus, setImportStatus] = useState<PhotoImportResult["status"] | "pending" | null>(
     null,
@@ -57,6 +81,9 @@ export function BackgroundSection({ design }: { design: Design }): ReactNode {
         {photoUri !== null && photoPlacement && (
           <PhotoSliders design={design} zoom={photoPlacement.zoom} />
         )}
+        {(importStatus === "denied" || importStatus === "unreadable") && (
+          <ImportFailure isDenied={importStatus === "denied"} />
+        )}
         <ListRow
           title={photoUri ? "Replace photo" : "Use my photo"}
           icon="image"
@@ -74,21 +101,10 @@ export function BackgroundSection({ design }: { design: Design }): ReactNode {
           />
         )}
       </ListCard>
-      {importStatus === "denied" && (
-        <Banner
-          tone="danger"
-          message="Inlay can't see your photos"
-          detail="Allow photo access in Settings, then try again."
-          action={{ label: "Open Settings", onPress: () => void device.openSettings() }}
-        />
-      )}
-      {importStatus === "unreadable" && (
-        <Banner
-          tone="danger"
-          message="That photo couldn't be opened"
-          detail="Nothing was changed. Try another one."
-        />
-      )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { padding: 6 },
+});

@@ -7,13 +7,15 @@ export function getPreview(app: App) {
   return app.getByTestId("editor-preview").filter({ visible: true });
 }
 
-/** Returns the text and attributes of each shape that a widget draws. */
+/** Returns the content, paint and bounds of each shape that a widget draws. */
 export function readDrawing(widget: Locator) {
   return widget.locator("svg :is(path, image, text):not(defs *)").evaluateAll((elements) =>
-    elements.map((element) => ({
-      text: element.textContent,
-      ...Object.fromEntries([...element.attributes].map(({ name, value }) => [name, value])),
-    })),
+    elements.map((element) => {
+      const { x, y, width, height } = (element as SVGGraphicsElement).getBBox();
+      const { fill, fillOpacity } = getComputedStyle(element);
+      const content = element.getAttribute("href") ?? element.textContent;
+      return { content, fill, fillOpacity, bounds: [x, y, width, height].map(Math.round) };
+    }),
   );
 }
 
