@@ -27,6 +27,13 @@ export function storeSavedCount(nonStarterSavedCount: number): AsyncThunk {
   };
 }
 
+/** A subscription can lapse while the app is open. The free design never waits for the App Store. */
+function refreshGating(): AsyncThunk {
+  return async (dispatch, getState) => {
+    if (selectNonStarterSavedCount(getState()) > 0) await dispatch(refreshEntitlement());
+  };
+}
+
 function storeDesign(source: Design): AsyncThunk<ThunkResult | PaywallResult> {
   return async (dispatch, getState, { device, keyValueStorage }) => {
     const state = getState();
@@ -55,7 +62,7 @@ export function saveDraft(designId: string): AsyncThunk<ThunkResult | PaywallRes
   return async (dispatch, getState) => {
     const draft = selectDraft(getState(), designId);
     if (!draft) return DESIGN_NOT_FOUND;
-    if (!selectDesign(getState(), designId)) await dispatch(refreshEntitlement());
+    if (!selectDesign(getState(), designId)) await dispatch(refreshGating());
     return dispatch(
       commitChange("This design couldn't be saved.", async () => {
         // A discard or a deletion since the tap may have removed what `draft` refers to.
@@ -72,7 +79,7 @@ export function duplicateDesign(
   sourceId: string,
 ): AsyncThunk<ThunkResult<{ designId: string }> | PaywallResult> {
   return async (dispatch, getState, { device }) => {
-    await dispatch(refreshEntitlement());
+    await dispatch(refreshGating());
     const designId = device.createId();
     const result = await dispatch(
       commitChange("This design couldn't be duplicated.", async () => {

@@ -42,7 +42,11 @@
     sendRequest(requestJson, callback) {
       const request = JSON.parse(requestJson);
       requests.push(request);
-      callback(readNamedFile(request.url.split("?")[0]) ?? '{"type":"failure","code":"offline"}');
+      const [url] = request.url.split("?");
+      callback(
+        readNamedFile(url) ?? '{"type":"failure","code":"offline"}',
+        readNamedFile(`${url}.body`) ?? "",
+      );
     },
     getCurrentTime: () => now,
     completeTimeline(timelineJson) {

@@ -16,7 +16,7 @@ import { runBackgroundRefresh } from "../../src/store/lifecycleThunks";
 import { createApp, createConnectionInput, MINUTE_MS } from "../support/testApp";
 
 const RUNTIME_PATH = path.join(__dirname, "../../targets/widget/assets/runtime.js");
-const HARNESS_PATH = path.join(__dirname, "hostHarness.js");
+export const HARNESS_PATH = path.join(__dirname, "hostHarness.js");
 
 export type Scenario = {
   connection?: Partial<ConnectionInput>;
@@ -56,8 +56,11 @@ async function createScenarioFiles(scenario: Scenario) {
     secrets: Object.fromEntries(device.keychain),
     now: device.now + 30 * MINUTE_MS,
   };
-  const jsonFiles = Object.entries({ ...responses, "scenario.json": settings });
-  return [...device.appGroup, ...jsonFiles.map(([name, data]) => [name, JSON.stringify(data)])];
+  const responseFiles = Object.entries(responses).flatMap(([url, { body, ...result }]) => [
+    [url, JSON.stringify(result)],
+    [`${url}.body`, body],
+  ]);
+  return [...device.appGroup, ...responseFiles, ["scenario.json", JSON.stringify(settings)]];
 }
 
 export async function runScenario<Output>(
@@ -75,12 +78,10 @@ export async function runScenario<Output>(
   }
 }
 
-/** Runs without the JIT, as an iPhone does. `wrapperCommand` prefixes the command line. */
-export function runInJsc(directory: string, wrapperCommand: string[] = []): RuntimeOutput {
-  const [program, ...commandArguments] = [...wrapperCommand, "jsc", "--useJIT=false", HARNESS_PATH];
-  return JSON.parse(
-    execFileSync(program, commandArguments, { cwd: directory, encoding: "utf8", stdio: "pipe" }),
-  );
+/** Runs without the JIT, as an iPhone does. */
+export function runInJsc(directory: string): RuntimeOutput {
+  const options = { cwd: directory, encoding: "utf8", stdio: "pipe" } as const;
+  return JSON.parse(execFileSync("jsc", ["--useJIT=false", HARNESS_PATH], options));
 }
 
 /** Runs the TypeScript source, so that a comparison also covers bundling and minification. */

@@ -128,6 +128,14 @@ describe("refresh", () => {
     },
   );
 
+  test("a failed fetch reads no Snapshot when the values are already from the latest one", async () => {
+    const { device, network, designId } = await launchBoundApp();
+    network.setResponse(ENDPOINT_URL, createFailure("offline"));
+    const readFile = jest.spyOn(device.appGroup, "get");
+    expect((await loadWidget(device, designId, ALWAYS)).texts).toEqual(["42"]);
+    expect(readFile.mock.calls.join()).not.toContain("snapshots");
+  });
+
   test("fresh data is shown although it cannot be written", async () => {
     const { device, designId, setValue } = await launchBoundApp();
     device.shouldFailWrite = () => true;

@@ -8,9 +8,10 @@ import {
 import { getVisibleSlots } from "../design/slotDefinitions";
 import { type DesignFile, readRefreshedValues } from "../refresh/appGroupFiles";
 import { mergeLastGoodValues } from "../refresh/mergeLastGoodValues";
-import { compareRequests } from "../refresh/requestOrder";
+import { compareRequests, isLaterRequest } from "../refresh/requestOrder";
 import type { Connection } from "../schema/connection";
 import type { Design } from "../schema/design";
+import type { Slot } from "../schema/slot";
 import type { SlotData } from "../slots/resolveSlots";
 import type { RequestBudget } from "./requestBudget";
 import { loadSlotData, loadTemplateSnapshot, readConnectionState } from "./sourceRefresh";
@@ -27,12 +28,11 @@ async function readUsedConnections(host: TimelineHost, design: Design): Promise<
     .sort((first, second) => compareRequests(first.lastFetchAt, second.lastFetchAt, now));
 }
 
-/** Rows can pair with another connection's, which needs both Snapshots at once. */
-function canPairRows(design: Design, connectionId: string): boolean {
-  return getVisibleSlots(design).some(
-    (slot) =>
-      slot.connectionId === connectionId && (slot.kind === "list" || slot.kind === "series"),
-  );
+/** Lists the connections whose rows can pair with each other's, which needs their Snapshots at once. */
+function getPairedConnectionIds(boundSlots: Slot[]): Set<Slot["connectionId"]> {
+  const rowSlots = boundSlots.filter(({ kind }) => kind === "list" || kind === "series");
+  const connectionIds = new Set(rowSlots.map((slot) => slot.connectionId));
+  return connectionIds.size > 1 ? connectionIds : new Set();
 }
 
 export async function loadContent(
@@ -57,14 +57,28 @@ export async function loadContent(
   );
   let content = resolveContent(design, getSlotData, values);
 
+  const boundSlots = getVisibleSlots(design).filter((slot) => slot.source !== "typed");
+  const pairedIds = getPairedConnectionIds(boundSlots);
+
+  // To bound memory, a Snapshot is parsed only for values that it has not yet given, and is
+  // released before the next one; its results live on as last good values.
   async function resolveConnection(connection: Connection): Promise<void> {
-    const data = await loadSlotData(host, budget, connection);
-    slotData.set(connection.id, data);
+    const { id } = connection;
+    const needsSnapshot = (fetchedAt: string | null): boolean =>
+      pairedIds.has(id) ||
+      boundSlots.some(
+        ({ key, connectionId }) =>
+          connectionId === id &&
+          isLaterRequest(
+            fetchedAt,
+            content.lastGoodValues[key]?.fetchedAt ?? null,
+            host.getCurrentTime(),
+          ),
+      );
+    const data = await loadSlotData(host, budget, connection, needsSnapshot);
+    slotData.set(id, data);
     content = resolveContent(design, getSlotData, content.lastGoodValues);
-    // To bound memory, a resolved Snapshot is released and lives on as last good values.
-    if (data && !canPairRows(design, connection.id)) {
-      slotData.set(connection.id, { ...data, snapshot: null });
-    }
+    if (data && !pairedIds.has(id)) slotData.set(id, { ...data, snapshot: null });
   }
   for (const connection of connections) await resolveConnection(connection);
 

@@ -7,7 +7,8 @@ type NativeHost = {
   readFile: (path: string) => string | null | undefined;
   writeFile: (path: string, contents: string) => void;
   readSecret: (secretRef: string) => string | null | undefined;
-  sendRequest: (requestJson: string, callback: (resultJson: string) => void) => void;
+  /** The body crosses outside the JSON, which saves two copies of up to 512 KB. */
+  sendRequest: (requestJson: string, callback: (resultJson: string, body: string) => void) => void;
   getCurrentTime: () => number;
   completeTimeline: (timelineJson: string) => void;
 };
@@ -17,10 +18,12 @@ function adaptHost(host: NativeHost): TimelineHost {
     readFile: async (path) => host.readFile(path) ?? null,
     writeFile: async (path, contents) => host.writeFile(path, contents),
     readSecret: async (secretRef) => host.readSecret(secretRef) ?? null,
-    sendRequest: (request) =>
-      new Promise<string>((resolve) => host.sendRequest(JSON.stringify(request), resolve)).then(
-        JSON.parse,
-      ),
+    async sendRequest(request) {
+      const [resultJson, body] = await new Promise<[string, string]>((resolve) =>
+        host.sendRequest(JSON.stringify(request), (...result) => resolve(result)),
+      );
+      return { body, ...JSON.parse(resultJson) };
+    },
     getCurrentTime: () => Math.floor(host.getCurrentTime()),
   };
 }

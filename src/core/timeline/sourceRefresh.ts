@@ -80,11 +80,15 @@ async function writeConnectionResult(
   await writeJsonFile(host, getFilePath("refreshed", "connections", attempt.id), connection);
 }
 
-/** Resolves to `undefined` when the app has deleted the connection. */
+/**
+ * Resolves to `undefined` when the app has deleted the connection. A stored Snapshot is read only
+ * if `needsSnapshot` is true for its fetch time.
+ */
 export async function loadSlotData(
   host: TimelineHost,
   budget: RequestBudget,
   initialConnection: Connection,
+  needsSnapshot: (fetchedAt: string | null) => boolean,
 ): Promise<SlotData | undefined> {
   const { id, lastFetchAt } = initialConnection;
   const fetched = await budget.fetchIfDue(lastFetchAt, (boundedHost) =>
@@ -98,9 +102,13 @@ export async function loadSlotData(
   if (result) await writeConnectionResult(host, state.refreshed, result);
 
   const now = host.getCurrentTime();
-  const isResultLatest = result && hasLaterSnapshot(result.attempt, state.connection, now);
-  const response = isResultLatest ? result.response : await readLatestResponse(host, state);
   const connection = mergeConnectionAttempt(state.connection, result?.attempt ?? null, now);
+  let response: ParsedResponse | null = null;
+  if (result && hasLaterSnapshot(result.attempt, state.connection, now)) {
+    response = result.response;
+  } else if (needsSnapshot(connection.snapshotFetchedAt)) {
+    response = await readLatestResponse(host, state);
+  }
   return { connection, snapshot: response && toSlotSnapshot(response) };
 }
 
