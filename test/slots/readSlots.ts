@@ -62,3 +62,7 @@ export function readSlot(data: SlotData | undefined, selector: string, fields: P
 export function readTyped(typedValue: string | null, fields: Partial<Slot> = {}) {
   return readSlot(undefined, "", { source: "typed", typedValue, ...fields });
 }
+
+export function readCell(text: string, fields: Partial<Slot> = {}) {
+  return readSlot(createColumn([text]), "A2", fields);
+}

@@ -223,6 +223,19 @@ describe("last good values", () => {
     });
   });
 
+  test("the previous value falls back with the last one", () => {
+    const slots = [
+      bindSlot("A", { aggregate: "last" }),
+      bindSlot("A", { key: "previous", aggregate: "previous" }),
+    ];
+    const result = resolveInSequence(
+      slots,
+      createColumn(["1", "2"]),
+      createColumn(["1", "2", "#N/A"]),
+    );
+    expect(result.resolvedSlots).toMatchObject({ value: { value: 2 }, previous: { value: 1 } });
+  });
+
   test("a value falls back with its target", () => {
     const slots = [bindSlot("A2", { kind: "progress", targetSelector: "A3" })];
     const result = resolveInSequence(

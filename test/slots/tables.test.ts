@@ -147,6 +147,13 @@ describe("totals rows", () => {
     expect(sumColumn("Item,Cost|a,10|b,20|Total,30", { hasTotalsRow: false }).value).toBe(60);
   });
 
+  test("a sum after a gap that has an ordinary label is left out, with the same offer", () => {
+    expect(sumColumn("Day,Km|Mon,5|Tue,5|,|Wed,10")).toMatchObject({
+      value: 10,
+      issue: { remedy: "hasTotalsRow", message: expect.stringContaining("Row 5") },
+    });
+  });
+
   test("every column selector omits it, while a cell and a name still reach it", () => {
     const sheet = createSheet("Item,Cost|a,10|b,20|Total,30");
     expect(readSlot(sheet, "A", { kind: "list" }).value).toEqual(["a", "b"]);

@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 
 import { recordIdSchema, timestampSchema } from "./fields";
 
-export const FETCH_ERROR_CODES = [
+const FETCH_ERROR_CODES = [
   "offline",
   "timeout",
   "too-large",

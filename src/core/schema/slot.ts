@@ -4,17 +4,8 @@ import * as z from "zod/mini";
 import { recordIdSchema } from "./fields";
 
 export const SLOT_KINDS = ["text", "number", "progress", "date", "list", "series"] as const;
-export const SLOT_SOURCES = ["typed", "column", "cell", "fixed"] as const;
-export const AGGREGATES = [
-  "first",
-  "last",
-  "previous",
-  "sum",
-  "average",
-  "min",
-  "max",
-  "count",
-] as const;
+const SLOT_SOURCES = ["typed", "column", "cell", "fixed"] as const;
+const AGGREGATES = ["first", "last", "previous", "sum", "average", "min", "max", "count"] as const;
 
 export const slotSchema = z.object({
   key: z.string(),

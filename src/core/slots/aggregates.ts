@@ -68,6 +68,8 @@ export function findCellIndex(
     const count = position === "previous" ? 2 : 1;
     const indexes = findEndIndexes(selection, position === "first" ? "first" : "last", count);
     if (indexes.length === 0) throw createEmptyError(selection);
+    // A formula error in the last cell also holds back `previous`, so that the two stay comparable.
+    readCellText(selection, indexes[indexes.length - 1]);
     if (indexes.length === count) return indexes[0];
     throw new SlotError("empty", `${selection.name} has only one value so far.`);
   });

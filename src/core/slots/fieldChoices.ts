@@ -17,7 +17,7 @@ import { findFixedCell } from "./table";
 
 type NodePath = (string | number)[];
 
-export type PathChoice = {
+type PathChoice = {
   type: "this" | "last" | "all" | "match";
   label: string;
   source: "cell" | "column";

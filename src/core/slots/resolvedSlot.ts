@@ -18,7 +18,7 @@ export type NumberFormat = {
   hasParentheses?: boolean;
 };
 
-export type ResolvedText = {
+type ResolvedText = {
   kind: "text";
   value: string | null;
   /** Empty for an empty typed slot; the missing-value dash for an empty bound slot. */

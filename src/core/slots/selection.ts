@@ -41,8 +41,11 @@ function selectTableColumn(table: ParsedTable, selector: string, options: ReadOp
     name: `Column ${formatColumnName(columnIndex)}`,
     getCellName: (index) => formatCellName({ rowIndex: firstRowIndex + index, columnIndex }),
   };
-  if (totalsRows.unverifiedRowIndex === null) return selection;
-  const message = `Row ${totalsRows.unverifiedRowIndex + 1} looks like a total but isn't the sum of the rows above it, so it counts as data.`;
+  const { rowIndexes, uncertainRowIndex } = totalsRows;
+  if (uncertainRowIndex === null) return selection;
+  const message = rowIndexes.has(uncertainRowIndex)
+    ? `Row ${uncertainRowIndex + 1} adds up the rows above it, so it's left out as a total.`
+    : `Row ${uncertainRowIndex + 1} looks like a total but isn't the sum of the rows above it, so it counts as data.`;
   return { ...selection, notice: createIssue("possible-total", message) };
 }
 

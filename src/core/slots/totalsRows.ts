@@ -8,8 +8,8 @@ import { parseNumberWith } from "./parseNumber";
 export type TotalsRows = {
   /** Totals, subtotals, and the statistics and notes below the final total. */
   rowIndexes: Set<number>;
-  /** A final row that is labeled as a total although none of its numbers is a sum. */
-  unverifiedRowIndex: number | null;
+  /** A final row whose label says that it is a total while its numbers do not, or the reverse. */
+  uncertainRowIndex: number | null;
 };
 
 const TOTAL_LABEL_PATTERN =
@@ -56,9 +56,9 @@ export function findTotalsRows(
   const { rows } = table;
   const rowIndexes = new Set<number>();
   const lastRowIndex = rows.length - 1;
-  let unverifiedRowIndex: number | null = null;
+  let uncertainRowIndex: number | null = null;
   if (readOptions.hasTotalsRow === false || lastRowIndex < firstRowIndex) {
-    return { rowIndexes, unverifiedRowIndex };
+    return { rowIndexes, uncertainRowIndex };
   }
   const createRowTest = (startRowIndex: number): ReturnType<typeof createSummaryTest> => {
     const columnTests: ReturnType<typeof createSummaryTest>[] = [];
@@ -96,7 +96,10 @@ export function findTotalsRows(
       (isFinalTotal && (readOptions.hasTotalsRow || row.some(isFormulaError))) ||
       summarizesRowsAbove({ rowIndex, label, endRowIndex: rowIndex, minNumberCount });
     if (isSummary) rowIndexes.add(rowIndex);
-    else if (isFinalTotal && findRowLabel(row, false) === "total") unverifiedRowIndex = rowIndex;
+    const isUncertain = isSummary
+      ? label === "none" && isFilled(row[0]) && !readOptions.hasTotalsRow
+      : isFinalTotal && findRowLabel(row, false) === "total";
+    if (isUncertain) uncertainRowIndex = rowIndex;
     while (isSummary && isFinal && rowIndex < lastRowIndex) rowIndexes.add(++rowIndex);
   }
 
@@ -106,5 +109,5 @@ export function findTotalsRows(
   if (label === "total" && createRowTest(firstRowIndex + 1)({ ...topCandidate, label })) {
     rowIndexes.add(firstRowIndex);
   } else if (readOptions.hasTotalsRow) rowIndexes.add(lastRowIndex);
-  return { rowIndexes, unverifiedRowIndex };
+  return { rowIndexes, uncertainRowIndex };
 }

@@ -22,7 +22,7 @@ export type HttpResponse = {
 };
 
 /** Carries only a code, because an HTTP client's error object contains the request's secrets. */
-export type HttpFailure = {
+type HttpFailure = {
   type: "failure";
   code: "offline" | "timeout" | "too-large";
 };

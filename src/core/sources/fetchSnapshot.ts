@@ -8,7 +8,7 @@ import { fetchText } from "./fetchText";
 import { type ParsedSnapshot, parseSnapshot } from "./parseSnapshot";
 import { redactJson } from "./redaction";
 
-export type FetchSnapshotResult =
+type FetchSnapshotResult =
   | { ok: true; payload: string; parsedSnapshot: ParsedSnapshot }
   | FetchFailure;
 
