@@ -2,16 +2,13 @@
  * Binds a slot to a field. The format, scale, target, title and labels that described the previous
  * content are replaced by what the data says, unless the user wrote them.
  */
-import isEqual from "lodash/isEqual";
 import pick from "lodash/pick";
 
 import { TEMPLATES } from "../../catalog/templates";
-import { replaceSlots } from "../../components/replaceSlots";
+import { getTargetUnit, isSameField, replaceSlots } from "../../components/slotBindings";
 import type { Design } from "../../core/schema/design";
 import { createSlot, type Slot } from "../../core/schema/slot";
-import { isDurationFormat, isPercentFormat } from "../../core/slots/formatNumber";
 import { proposeLabels } from "../../core/slots/labelProposal";
-import { resolveSlot } from "../../core/slots/resolveSlot";
 import { proposeNames, proposeTarget, type LoadedConnection } from "./fieldProposals";
 import type { Field } from "./fieldSelection";
 
@@ -30,13 +27,8 @@ type Binding = Field & Pick<Slot, "aggregate">;
 /** What a binding implies for the rest of the design; `slotFields` is indexed by slot key. */
 type Proposal = { title: string | null; names: string[]; slotFields: Map<string, Partial<Slot>> };
 
-const BINDING_FIELDS = ["source", "connectionId", "selector"] as const;
 /** The keys of the slots that a widget is about. The digit pairs `value2` with `caption2`. */
 const SUBJECT_KEY_PATTERN = /^(?:value(\d)?|values|date|text)$/;
-
-function isSameField(firstSlot: Slot, secondSlot: Slot): boolean {
-  return isEqual(pick(firstSlot, BINDING_FIELDS), pick(secondSlot, BINDING_FIELDS));
-}
 
 function createProposal(
   { draft, slots, slot }: BindingContext,
@@ -73,15 +65,6 @@ function isSampleTitle({ draft, slot }: BindingContext): boolean {
       title === draft.title &&
       (name === draft.name || (slot.isSample && layoutId === draft.layoutId)),
   );
-}
-
-/** A target is a fraction for a percentage and a number of days for a duration. */
-function getTargetUnit(slot: Slot, data: LoadedConnection | null): string {
-  const slotData = data ? { ...data, snapshot: { ...data, fetchedAt: "" } } : undefined;
-  const { resolvedSlot } = resolveSlot(slot, slotData);
-  if (resolvedSlot.kind !== "progress") return "number";
-  if (isPercentFormat(resolvedSlot.numberFormat)) return "percent";
-  return isDurationFormat(resolvedSlot.numberFormat) ? "duration" : "number";
 }
 
 function createBoundSlot({ slot, data, previousData }: BindingContext, binding: Binding): Slot {

@@ -11,6 +11,8 @@ import {
   selectNodes,
   isAllSegment,
 } from "../../core/slots/jsonPath";
+import { parseNumberWith, type ParsedNumber } from "../../core/slots/parseNumber";
+import { haveSameUnit } from "../../core/slots/readNumbers";
 import { classifyCell } from "../../core/slots/rowSample";
 import { getHeaderRowIndex } from "../../core/slots/table";
 import type { JsonValue, ParsedSnapshot } from "../../core/sources/parseSnapshot";
@@ -87,11 +89,13 @@ export function proposeTarget(
   if (location?.type !== "table" || location.rowIndex === null) return null;
   const { rowIndex } = location;
   const header = parsedSnapshot.rows[getHeaderRowIndex(parsedSnapshot, connection)] ?? [];
-  const columnIndex = header.findIndex(
-    (name, index) =>
-      Math.abs(index - location.columnIndex) === 1 &&
-      TARGET_NAMES.includes(name.trim().toLowerCase()) &&
-      classifyCell(getCellText(parsedSnapshot.rows[rowIndex]?.[index])) === "number",
-  );
-  return columnIndex >= 0 ? formatCellName({ rowIndex, columnIndex }) : null;
+  const readNumber = (index: number): ParsedNumber | null =>
+    parseNumberWith(parsedSnapshot.rows[rowIndex]?.[index] ?? "", ".");
+  const value = readNumber(location.columnIndex);
+  const columnIndex = [location.columnIndex + 1, location.columnIndex - 1].find((index) => {
+    const target = readNumber(index);
+    const isTargetColumn = TARGET_NAMES.includes(getCellText(header[index]).toLowerCase());
+    return isTargetColumn && value && target && haveSameUnit(value, target);
+  });
+  return columnIndex === undefined ? null : formatCellName({ rowIndex, columnIndex });
 }

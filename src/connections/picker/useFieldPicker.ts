@@ -2,7 +2,7 @@
 import { useState } from "react";
 
 import type { BindingRequest } from "../../components/bindingRoutes";
-import { replaceSlots } from "../../components/replaceSlots";
+import { replaceSlots } from "../../components/slotBindings";
 import { getTargetField } from "../../components/slotText";
 import type { Design } from "../../core/schema/design";
 import type { Aggregate } from "../../core/schema/slot";

@@ -1,13 +1,20 @@
 import clamp from "lodash/clamp";
 /** Sizes a table's columns, finds the visible ones and filters its rows. */
 import escapeRegExp from "lodash/escapeRegExp";
+import maxBy from "lodash/maxBy";
 import range from "lodash/range";
+import sum from "lodash/sum";
+import sumBy from "lodash/sumBy";
 
+import { getFontFace } from "../../core/appearance/fonts";
+import { measureGraphemes } from "../../core/render/graphemes";
 import type { ParsedTable } from "../../core/sources/parseSnapshot";
+import { TYPE_STYLES } from "../../styles/tokens";
 
 /** Widths come from the first and last rows only, so the cost is independent of the row count. */
 const SAMPLE_ROW_COUNT = 20;
-const CHARACTER_WIDTH_PT = 8;
+/** Text beyond this length would exceed `MAX_COLUMN_WIDTH_PT` anyway. */
+const MAX_MEASURED_LENGTH = 40;
 const MIN_COLUMN_WIDTH_PT = 64;
 const MAX_COLUMN_WIDTH_PT = 190;
 
@@ -33,12 +40,14 @@ export function layOutColumns(
     ...rows.slice(startIndex, endIndex),
     ...rows.slice(Math.max(endIndex, rows.length - SAMPLE_ROW_COUNT)),
   ];
+  const fontFace = getFontFace("geist", "medium");
   const widths = range(columnCount).map((index) => {
-    const characterCount = Math.max(0, ...sampleRows.map((row) => row[index]?.length ?? 0));
-    const width = characterCount * CHARACTER_WIDTH_PT + 2 * CELL_PADDING_PT;
+    const longestText = maxBy(sampleRows, (row) => row[index]?.length)?.[index] ?? "";
+    const graphemes = measureGraphemes(longestText.slice(0, MAX_MEASURED_LENGTH), fontFace, 0);
+    const width = sumBy(graphemes, "width") * TYPE_STYLES.label.fontSize + 2 * CELL_PADDING_PT;
     return clamp(width, MIN_COLUMN_WIDTH_PT, MAX_COLUMN_WIDTH_PT) * fontScale;
   });
-  const stretchFactor = Math.max(1, minTotalWidth / widths.reduce((sum, width) => sum + width, 0));
+  const stretchFactor = Math.max(1, minTotalWidth / sum(widths));
   let x = 0;
   return widths.map((width, index) => {
     const column = { index, x, width: width * stretchFactor };

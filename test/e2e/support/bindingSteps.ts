@@ -65,7 +65,7 @@ export async function saveNewConnection(app: App, { url, name, auth }: NewConnec
     await fillAuth(app, auth);
   }
   await getTextField(app, "Link").fill(url);
-  await expect(app.getByRole("alert").filter({ hasText: "Connected" })).toBeVisible();
+  await expect(getAlert(app, "Connected")).toBeVisible();
   if (name) await getTextField(app, "Name").fill(name);
   await getButton(app, "Save").click();
   await getButton(app, "Paste").waitFor({ state: "hidden" });
@@ -124,4 +124,13 @@ export async function bindSlot(
   for (const name of options.fields) await getField(app, name).click();
   for (const name of options.choices ?? []) await chooseRadio(app, name);
   await applySelection(app);
+}
+
+export function getAlert(app: App, text: string | RegExp) {
+  return app.getByRole("alert").filter({ hasText: text });
+}
+
+/** The Editor's live preview. Its accessible name is the widget's texts, joined by commas. */
+export function getPreview(app: App) {
+  return app.getByTestId("editor-preview").getByRole("img").first();
 }
