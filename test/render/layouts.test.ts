@@ -31,6 +31,11 @@ describe("number-change", () => {
     );
   });
 
+  test("shows no change between different units", () => {
+    const values = { value: "5 km", previousValue: "3 mi" };
+    expect(getLayoutTexts("number-change", "large", values)).toEqual(["5 km"]);
+  });
+
   test("shows no change without a previous value", () => {
     expect(getLayoutTexts("number-change", "large", { value: 5 })).toEqual(["5"]);
   });

@@ -1,5 +1,5 @@
 /** Alpha compositing and WCAG contrast on six-digit hex colors. */
-import { colord, extend } from "colord";
+import { type Colord, colord, extend } from "colord";
 import a11yPlugin from "colord/plugins/a11y";
 
 extend([a11yPlugin]);
@@ -11,24 +11,27 @@ export const MIN_GRAPHIC_CONTRAST = 3;
 /** A color with this ratio to white has the same ratio to black. */
 const MIDPOINT_CONTRAST = Math.sqrt(21);
 
+function blendChannels(base: Colord, overlay: Colord, opacity: number): Colord {
+  const [from, to] = [base.rgba, overlay.rgba];
+  return colord({
+    r: Math.round(from.r + (to.r - from.r) * opacity),
+    g: Math.round(from.g + (to.g - from.g) * opacity),
+    b: Math.round(from.b + (to.b - from.b) * opacity),
+  });
+}
+
 /** Returns the color of `overlay` drawn at `opacity` over `base`. */
 export function blendColors(base: string, overlay: string, opacity: number): string {
-  if (opacity === 1) return overlay;
-  const [from, to] = [colord(base).rgba, colord(overlay).rgba];
-  return colord({
-    r: from.r + (to.r - from.r) * opacity,
-    g: from.g + (to.g - from.g) * opacity,
-    b: from.b + (to.b - from.b) * opacity,
-  }).toHex();
+  return blendChannels(colord(base), colord(overlay), opacity).toHex();
 }
 
 /** Returns the lowest contrast ratio of `color`, drawn at `opacity`, over any of `backdrops`. */
 export function getMinContrast(color: string, backdrops: string[], opacity = 1): number {
-  return Math.min(
-    ...backdrops.map((backdrop) =>
-      colord(backdrop).contrast(blendColors(backdrop, color, opacity)),
-    ),
-  );
+  const overlay = colord(color);
+  return backdrops.reduce((minContrast, backdrop) => {
+    const base = colord(backdrop);
+    return Math.min(minContrast, base.contrast(blendChannels(base, overlay, opacity)));
+  }, Infinity);
 }
 
 export function isReadable(color: string, backdrops: string[], opacity = 1): boolean {

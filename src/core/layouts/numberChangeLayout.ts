@@ -32,6 +32,8 @@ type Change = { sign: number; difference: NumberText; percent: NumberText; summa
 /** A change between percentages is summarized in points, and one from zero as a difference. */
 function getChange(current: NumberValue, previous: NumberValue): Change | null {
   if (current.value === null || previous.value === null) return null;
+  const [unit, previousUnit] = [current.numberFormat.unit, previous.numberFormat.unit];
+  if (unit && previousUnit && unit !== previousUnit) return null;
   const sign = Math.sign(current.value - previous.value);
   const magnitude = Math.abs(current.value - previous.value);
   const addSign = ({ text, compactText }: NumberText): NumberText => {

@@ -2,7 +2,7 @@
 import range from "lodash/range";
 
 import { getSeriesPaint } from "../appearance/seriesColors";
-import type { LayoutNode } from "../render/nodes";
+import type { LayoutNode, StackNode } from "../render/nodes";
 import { centerFrame } from "../render/paths";
 import { drawRing } from "../render/progressMarks";
 import {
@@ -42,7 +42,7 @@ function createRings(context: LayoutContext, diameter: number): LayoutNode {
   };
 }
 
-function createLegendEntry(context: LayoutContext, index: number): LayoutNode {
+function createLegendEntry(context: LayoutContext, index: number): StackNode {
   const { size, theme } = context;
   const progress = readProgress(context, getIndexedKey("value", index));
   const caption = readText(context, getIndexedKey("caption", index));

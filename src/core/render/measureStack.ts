@@ -28,10 +28,10 @@ function sumLengths(items: Item[], axis: Axis): number {
 /** Omits optional items until the rest fit. Any other item that fills the axis can shrink. */
 function omitOverflowingItems(stack: StackNode, items: Item[], axis: Axis, length: number): Item[] {
   const { gap = 0, omitsFromStart, minOptionalScale = 1 } = stack;
+  if (sumLengths(items, axis) + gap * (items.length - 1) <= length) return items;
   const getRequiredLength = ({ node, box }: Item): number =>
     gap + box[axis] * (node.isOptional ? minOptionalScale : Number(box[axis] < length));
   let overflow = items.reduce((sum, item) => sum + getRequiredLength(item), -gap - length);
-  if (overflow <= FIT_TOLERANCE) return items;
   const keepItem = (item: Item): boolean => {
     if (!item.node.isOptional || overflow <= FIT_TOLERANCE) return true;
     overflow -= getRequiredLength(item);
@@ -100,8 +100,8 @@ function distributeSpace(
 function drawDecoration(stack: StackNode, frame: Frame, { primitives }: DrawOutput): void {
   const { background, border, cornerRadius } = stack;
   if (background) primitives.push(fillPanel(frame, background, cornerRadius));
-  if (border)
-    primitives.push(strokePath(traceRectangle(frame, cornerRadius), border, BORDER_WIDTH_PT));
+  if (!border) return;
+  primitives.push(strokePath(traceRectangle(frame, cornerRadius), border, BORDER_WIDTH_PT));
 }
 
 export function measureStack(
@@ -110,7 +110,8 @@ export function measureStack(
   measureNode: MeasureNode,
 ): LayoutBox {
   const isRow = stack.type === "hstack";
-  const [mainAxis, crossAxis]: Axis[] = isRow ? ["width", "height"] : ["height", "width"];
+  const mainAxis = isRow ? "width" : "height";
+  const crossAxis = isRow ? "height" : "width";
   const alignment = stack.alignment ?? (isRow ? "center" : "stretch");
   const { top, right, bottom, left } = getInsets(stack);
   const removeInsets = ({ width, height }: Dimensions): Dimensions => ({
