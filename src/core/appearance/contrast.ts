@@ -9,7 +9,7 @@ import {
   raiseContrast,
 } from "./colorMath";
 
-export type ContrastProblem = {
+type ContrastProblem = {
   message: string;
   /** The fields that correct every contrast problem of the design at once. */
   fix: Pick<Design, "colors" | "photoPlacement">;

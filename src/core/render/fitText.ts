@@ -69,10 +69,13 @@ function shrinkToFit(
   );
   if (hasFallback) sizeScale = Math.min(1, sizeScale);
   const hasTallGlyphs = TALL_GLYPH_PATTERN.test(getLineText(graphemes));
-  if (maxLineCount === 1) {
-    const fittingSize = available.width / sizeScale / (getLineWidth(graphemes) + face.overhang);
-    fontSize = Math.min(fontSize, Math.max(minFontSize, fittingSize));
-  }
+  // The line limit and the available area both bound the size, which skips most iterations.
+  const singleLineSize = available.width / sizeScale / (getLineWidth(graphemes) + face.overhang);
+  const maxFontSize = Math.min(
+    singleLineSize * maxLineCount,
+    Math.sqrt(singleLineSize * available.height),
+  );
+  fontSize = Math.min(fontSize, Math.max(minFontSize, maxFontSize));
   for (; ; fontSize = Math.max(minFontSize, fontSize * SHRINK_FACTOR)) {
     const isDisplayText = fontSize >= MIN_DISPLAY_FONT_SIZE_PT && !hasTallGlyphs;
     const linePitch = face.descent + (isDisplayText ? DISPLAY_LINE_ASCENT_EM : LINE_ASCENT_EM);

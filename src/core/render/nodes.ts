@@ -12,7 +12,7 @@ export type Insets = { top: number; right: number; bottom: number; left: number 
 /** The outline of bars, rings and chart marks. */
 export type MarkShape = "round" | "square" | "segmented";
 
-export type BaseNode = {
+type BaseNode = {
   /** A fixed length; it is reduced when the parent has less space. */
   width?: number;
   height?: number;
@@ -92,7 +92,7 @@ export type RingNode = BaseNode &
   };
 
 /** Has `flex: 1` unless it has a length on its stack's main axis. */
-export type SpacerNode = BaseNode & { type: "spacer" };
+type SpacerNode = BaseNode & { type: "spacer" };
 
 /** With one length, the other follows `aspectRatio`; with none, it fills the available space. */
 export type ImageNode = BaseNode & {
