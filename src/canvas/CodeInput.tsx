@@ -35,13 +35,14 @@ type CodeInputProps = {
 export function CodeInput({ ref, state, dispatch }: CodeInputProps): ReactNode {
   const { text, selection, isSelectionControlled, result } = state;
   const { theme } = useUnistyles();
-  const font = getCodeFont(useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [blockIndex, setBlockIndex] = useState(0);
   const verticalScrollRef = useRef<ScrollView>(null);
   const horizontalScrollRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef({ x: 0, y: 0 });
 
+  const font = getCodeFont(fontScale);
   const { lineHeight } = font;
   const columnWidth = getColumnWidth(font);
   const lines = text.slice(0, MAX_SOURCE_LENGTH).split("\n");
@@ -49,7 +50,7 @@ export function CodeInput({ ref, state, dispatch }: CodeInputProps): ReactNode {
   const isPlain = columnCount > MAX_COLUMN_COUNT || text.length > MAX_SOURCE_LENGTH;
   const gutterWidth = isPlain
     ? 0
-    : Math.ceil(columnWidth * (Math.max(2, String(lines.length).length) + 1.5));
+    : Math.ceil(columnWidth * (Math.max(2, String(lines.length).length) + 2));
   const codeWidth = Math.max(0, viewport.width - gutterWidth);
   const widthStepCount = Math.ceil(
     (columnCount + 2 * CURSOR_MARGIN_COLUMN_COUNT) / WIDTH_STEP_COLUMN_COUNT,
@@ -70,17 +71,20 @@ export function CodeInput({ ref, state, dispatch }: CodeInputProps): ReactNode {
   const errorLines = isPlain ? [] : [...new Set(result.errors.map(({ line }) => line))];
 
   const linesBeforeCursor = text.slice(0, isPlain ? 0 : selection.end).split("\n");
-  const cursorX = countColumns(linesBeforeCursor[linesBeforeCursor.length - 1]) * columnWidth;
+  const linePrefix = linesBeforeCursor[linesBeforeCursor.length - 1];
+  const cursorX = countColumns(linePrefix) * columnWidth;
+  // After a toolbar edit or a jump to an error, the start of the line comes into view too.
+  const revealStartX = isSelectionControlled ? linePrefix.search(/\S|$/) * columnWidth : cursorX;
   const cursorY = CODE_PADDING_PT + (linesBeforeCursor.length - 1) * lineHeight;
   // The user may be dragging either end of a range, so scrolling would fight the gesture.
-  const isCursorFollowed = isSelectionControlled || selection.start === selection.end;
+  const isCursorFollowed = !isPlain && (isSelectionControlled || selection.start === selection.end);
   const controlledSelection = isSelectionControlled ? selection : undefined;
 
   useEffect(() => {
-    if (!isCursorFollowed) return;
+    if (!isCursorFollowed || codeWidth === 0) return;
     const margin = CURSOR_MARGIN_COLUMN_COUNT * columnWidth;
     const scrollOffset = scrollOffsetRef.current;
-    const x = getRevealOffset(scrollOffset.x, codeWidth, cursorX - margin, cursorX + margin);
+    const x = getRevealOffset(scrollOffset.x, codeWidth, revealStartX - margin, cursorX + margin);
     const y = getRevealOffset(
       scrollOffset.y,
       viewport.height,
@@ -92,6 +96,7 @@ export function CodeInput({ ref, state, dispatch }: CodeInputProps): ReactNode {
   }, [
     isCursorFollowed,
     controlledSelection,
+    revealStartX,
     cursorX,
     cursorY,
     codeWidth,
@@ -125,7 +130,7 @@ export function CodeInput({ ref, state, dispatch }: CodeInputProps): ReactNode {
           ]}
         />
       ))}
-      <View aria-hidden style={{ width: gutterWidth }}>
+      <View aria-hidden style={[styles.gutter, { width: gutterWidth }]}>
         <Text allowFontScaling={false} style={[styles.lineNumbers, font, { top: renderedTop }]}>
           {range(firstLineIndex + 1, firstLineIndex + renderedLines.length + 1).join("\n")}
         </Text>
@@ -142,7 +147,7 @@ export function CodeInput({ ref, state, dispatch }: CodeInputProps): ReactNode {
         }}
       >
         <View style={contentDimensions}>
-          <CodeLines lines={renderedLines} font={font} top={renderedTop} />
+          <CodeLines lines={renderedLines} fontScale={fontScale} top={renderedTop} />
           <TextInput
             ref={ref}
             aria-label="Canvas JSON"
@@ -181,11 +186,12 @@ const styles = StyleSheet.create((theme) => ({
     position: "absolute",
     right: 0,
   },
+  gutter: { borderRightColor: theme.border.hairline, borderRightWidth: StyleSheet.hairlineWidth },
   lineNumbers: {
     color: theme.text.secondary,
     left: 0,
     position: "absolute",
-    right: 2,
+    right: 6,
     textAlign: "right",
   },
   input: {
@@ -197,7 +203,10 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: CODE_PADDING_PT,
     paddingTop: CODE_PADDING_PT,
     verticalAlign: "top",
-    _web: { caretColor: theme.syntax.key },
+    _web: {
+      caretColor: theme.syntax.key,
+      _selection: { backgroundColor: `${theme.syntax.key}40` },
+    },
   },
   plainInput: { color: theme.text.primary },
 }));

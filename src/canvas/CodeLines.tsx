@@ -1,24 +1,25 @@
 /** The colored text that shows through the editor's transparent input. */
 import { memo, type ReactNode } from "react";
 import { Text, View } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 
 import { normalizePunctuation } from "../core/canvas/normalizePunctuation";
-import type { Theme } from "../styles/themes";
-import { CODE_PADDING_PT, type CodeFont } from "./codeMetrics";
+import { CODE_PADDING_PT, getCodeFont } from "./codeMetrics";
 import { tokenizeLine } from "./syntaxTokens";
 
-type CodeLineProps = { line: string; font: CodeFont; theme: Theme };
-
-const CodeLine = memo(function CodeLine({ line, font, theme }: CodeLineProps): ReactNode {
+const CodeLine = memo(function CodeLine({
+  line,
+  fontScale,
+}: {
+  line: string;
+  fontScale: number;
+}): ReactNode {
+  const font = getCodeFont(fontScale);
   return (
-    <Text
-      allowFontScaling={false}
-      style={{ ...font, color: theme.text.secondary, height: font.lineHeight }}
-    >
+    <Text allowFontScaling={false} style={[styles.line, font, { height: font.lineHeight }]}>
       {tokenizeLine(normalizePunctuation(line)).map(({ text, kind }, index) =>
         kind ? (
-          <Text key={index} style={{ color: theme.syntax[kind] }}>
+          <Text key={index} style={styles[kind]}>
             {text}
           </Text>
         ) : (
@@ -39,21 +40,25 @@ function getLineKeys(lines: string[]): string[] {
   });
 }
 
-type CodeLinesProps = { lines: string[]; font: CodeFont; top: number };
+type CodeLinesProps = { lines: string[]; fontScale: number; top: number };
 
-export function CodeLines({ lines, font, top }: CodeLinesProps): ReactNode {
-  const { theme } = useUnistyles();
+export function CodeLines({ lines, fontScale, top }: CodeLinesProps): ReactNode {
   const keys = getLineKeys(lines);
   return (
     <View aria-hidden style={[styles.layer, { top }]}>
       {lines.map((line, index) => (
-        <CodeLine key={keys[index]} line={line} font={font} theme={theme} />
+        <CodeLine key={keys[index]} line={line} fontScale={fontScale} />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  line: { color: theme.text.secondary },
+  key: { color: theme.syntax.key },
+  string: { color: theme.syntax.string },
+  number: { color: theme.syntax.number },
+  keyword: { color: theme.syntax.keyword },
   layer: {
     alignItems: "flex-start",
     left: CODE_PADDING_PT,
@@ -61,4 +66,4 @@ const styles = StyleSheet.create({
     position: "absolute",
     right: 0,
   },
-});
+}));

@@ -46,7 +46,7 @@ export const KeyboardToolbar = memo(function KeyboardToolbar({
     <View role="toolbar" aria-label="Insert" style={styles.toolbar}>
       <ScrollView
         // A new first group scrolls the row back to its start.
-        key={groups[0].kind}
+        key={`${groups[0].kind} ${groups[0].names.length}`}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}

@@ -9,7 +9,7 @@ const COLUMN_WIDTH_EM = 0.6;
 export const CODE_PADDING_PT = 8;
 
 /** The input and the colored text under it share this style, so that their glyphs coincide. */
-export type CodeFont = { fontFamily: string; fontSize: number; lineHeight: number };
+type CodeFont = { fontFamily: string; fontSize: number; lineHeight: number };
 
 /** Applies Dynamic Type here, because the line height must be known and a whole number of points. */
 export function getCodeFont(fontScale: number): CodeFont {
@@ -30,12 +30,12 @@ export function countColumns(line: string): number {
   return line.replace(/[^ -~]/g, (character) => " ".repeat(character === "\t" ? 8 : 3)).length;
 }
 
-/** Returns the scroll offset nearest to `scrollOffset` at which `start` to `end` is visible. */
+/** Returns the scroll offset nearest to `scrollOffset` that shows `end`, and `start` if it fits. */
 export function getRevealOffset(
   scrollOffset: number,
   viewportLength: number,
   start: number,
   end: number,
 ): number {
-  return Math.max(0, Math.min(start, Math.max(scrollOffset, end - viewportLength)));
+  return Math.max(0, Math.min(start, scrollOffset), end - viewportLength);
 }
