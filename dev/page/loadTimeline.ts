@@ -32,10 +32,8 @@ async function drawDisplayList(displayList: DisplayList): Promise<string> {
       await timelineHost.readFile(getPhotoPath(primitive.file.name)),
     );
   }
-  const getImageHref = ({ kind, name }: ImageReference): string => {
-    const source = kind === "scene" ? SCENE_ASSETS[name]?.full : undefined;
-    return source ? Asset.fromModule(source).uri : (photoUrls.get(name) ?? "");
-  };
+  const getImageHref = ({ kind, name }: ImageReference): string =>
+    kind === "scene" ? Asset.fromModule(SCENE_ASSETS[name].full).uri : (photoUrls.get(name) ?? "");
   return renderSvg(displayList, getImageHref, uniqueId("widget"));
 }
 

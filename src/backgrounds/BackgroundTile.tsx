@@ -11,6 +11,7 @@ import { AppText } from "../components/AppText";
 import { WidgetPreview } from "../components/DesignPreview";
 import { Icon } from "../components/Icon";
 import { Touchable } from "../components/Touchable";
+import { useWidgetDimensions } from "../components/useWidgetDimensions";
 import { findBackground } from "../core/appearance/backgrounds";
 import { applyLookChange } from "../core/appearance/lookChange";
 import type { WidgetContent } from "../core/design/widgetContent";
@@ -35,17 +36,18 @@ export function BackgroundTile({
 }: BackgroundTileProps): ReactNode {
   const design = applyLookChange(content.design, { type: "background", backgroundId: id });
   const isSelected = content.design.backgroundId === id && content.design.photoUri === null;
-  const { fg, bg } = (findBackground(id) ?? design).colors;
+  const sceneColors = findBackground(id)?.colors;
+  const scale = width / useWidgetDimensions(design.size).width;
   return (
     <Touchable
       aria-label={[name, ...moods].join(", ")}
       aria-selected={isSelected}
       onPress={() => onSelect(id)}
-      style={styles.tile(bg)}
+      style={styles.tile(sceneColors?.bg, WIDGET_CORNER_RADIUS * scale)}
     >
       {id !== null && (
         <>
-          <Image aria-hidden source={SCENE_ASSETS[id]?.tile} recyclingKey={id} style={FILL_STYLE} />
+          <Image aria-hidden source={SCENE_ASSETS[id].tile} recyclingKey={id} style={FILL_STYLE} />
           <BlurView
             intensity={BLUR_INTENSITY}
             tint={moods.includes("dark") ? "dark" : "light"}
@@ -55,13 +57,22 @@ export function BackgroundTile({
       )}
       <WidgetPreview
         content={{ ...content, design }}
-        maxWidth={width}
+        displayWidth={width}
         imageQuality={design.size === "medium" ? "full" : "tile"}
       />
       <View style={styles.nameRow}>
-        <AppText variant="label" numberOfLines={1} style={styles.name(fg)}>
-          {name}
-        </AppText>
+        <View style={styles.names}>
+          <AppText variant="label" numberOfLines={1} style={styles.text(sceneColors?.fg)}>
+            {name}
+          </AppText>
+          <AppText
+            variant="detail"
+            numberOfLines={1}
+            style={[styles.text(sceneColors?.fg), styles.moods]}
+          >
+            {id === null ? "no scene" : moods.slice(0, 2).join(", ")}
+          </AppText>
+        </View>
         {isSelected && (
           <View style={styles.checkmark}>
             <Icon name="check" size={14} tone="onAction" />
@@ -73,13 +84,21 @@ export function BackgroundTile({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  tile: (backgroundColor: string) => ({
-    backgroundColor,
-    borderRadius: WIDGET_CORNER_RADIUS,
+  tile: (sceneColor: string | undefined, borderRadius: number) => ({
+    backgroundColor: sceneColor ?? theme.surface.sunken,
+    borderCurve: "continuous",
+    borderRadius,
     overflow: "hidden",
   }),
-  nameRow: { alignItems: "center", flexDirection: "row", minHeight: 40, paddingHorizontal: 16 },
-  name: (color: string) => ({ color, flex: 1 }),
+  nameRow: {
+    alignItems: "center",
+    flexDirection: "row",
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  names: { flex: 1 },
+  text: (sceneColor: string | undefined) => ({ color: sceneColor ?? theme.text.primary }),
+  moods: { fontSize: 12, lineHeight: 16 },
   checkmark: {
     backgroundColor: theme.surface.action,
     borderColor: theme.text.onAction,

@@ -169,6 +169,6 @@ const styles = StyleSheet.create({
   benefit: { alignItems: "center", flexDirection: "row", gap: 8 },
   benefitText: { flexShrink: 1 },
   plans: { justifyContent: "center", minHeight: 100 },
-  terms: { fontSize: 12, lineHeight: 17 },
+  terms: { alignSelf: "center", fontSize: 12, lineHeight: 17, maxWidth: 335 },
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
 });

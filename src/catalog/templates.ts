@@ -21,10 +21,10 @@ import type { SampleSlot, SampleValue, Template } from "./templateData/template"
 const DEFINITIONS_BY_CATEGORY = {
   Business: BUSINESS_TEMPLATES,
   Fitness: FITNESS_TEMPLATES,
-  Countdowns: COUNTDOWN_TEMPLATES,
+  Home: HOME_TEMPLATES,
   Money: MONEY_TEMPLATES,
   Personal: PERSONAL_TEMPLATES,
-  Home: HOME_TEMPLATES,
+  Countdowns: COUNTDOWN_TEMPLATES,
 };
 
 export const TEMPLATE_CATEGORIES = Object.keys(DEFINITIONS_BY_CATEGORY);

@@ -10,12 +10,11 @@ import { ChipGroup } from "./ChipGroup";
 import type { ChoiceOption } from "./choiceProps";
 import { EmptyState } from "./EmptyState";
 import { SearchField } from "./TextField";
-import { useWidgetDimensions } from "./useWidgetDimensions";
 
-const MIN_COLUMN_GAP_PT = 16;
+const COLUMN_GAP_PT = 18;
 const CONTENT_STYLE = {
   paddingBottom: 10,
-  paddingHorizontal: SCREEN_MARGIN_PT - MIN_COLUMN_GAP_PT / 2,
+  paddingHorizontal: SCREEN_MARGIN_PT - COLUMN_GAP_PT / 2,
 };
 
 type CatalogGridProps<Item> = {
@@ -46,10 +45,7 @@ export function CatalogGrid<Item extends { name: string; category?: string }>({
 
   const columnCount = tileSize === "small" ? 2 : 1;
   const rowWidth = useWindowDimensions().width - 2 * CONTENT_STYLE.paddingHorizontal;
-  const tileWidth = Math.min(
-    useWidgetDimensions(tileSize).width,
-    rowWidth / columnCount - MIN_COLUMN_GAP_PT,
-  );
+  const tileWidth = rowWidth / columnCount - COLUMN_GAP_PT;
 
   return (
     <>

@@ -26,7 +26,7 @@ export function TemplateTile({ template, size, width, onSelect }: TemplateTilePr
     <Touchable aria-label={`${template.name}, ${layoutName}`} onPress={() => onSelect(template)}>
       <DesignPreview
         design={design}
-        maxWidth={width}
+        displayWidth={width}
         imageQuality={size === "small" ? "tile" : "full"}
       />
       <View style={styles.caption}>

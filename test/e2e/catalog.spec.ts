@@ -1,6 +1,7 @@
 import { BACKGROUNDS } from "../../src/core/appearance/backgrounds";
 import { chooseRadio, getButton, getTextField } from "./support/bindingSteps";
 import { getTile, openDesign, openTab, openTemplate, saveDesign } from "./support/designFlows";
+import { getPreview } from "./support/editorSteps";
 import { expect, test } from "./support/test";
 
 /** The tiles that are currently rendered: the buttons that hold a widget preview. */
@@ -68,7 +69,7 @@ test.describe("Template Gallery", () => {
 });
 
 test.describe("Background Browser", () => {
-  test("acceptance check 12: a mood shows only its tiles, each with the user's content", async ({
+  test("acceptance 12: a mood shows only its tiles, each with the user's content", async ({
     app,
     page,
   }) => {
@@ -89,11 +90,28 @@ test.describe("Background Browser", () => {
     }
   });
 
+  test("a recycled tile at the end of the list shows and applies its own scene", async ({
+    app,
+    page,
+  }) => {
+    const { id, name } = BACKGROUNDS.at(-1);
+    await openTemplate(app);
+    await openBackgroundBrowser(app);
+    await getTile(app, "Aurora").hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 2000);
+      expect(await getTile(app, name).count()).toBe(1);
+    }).toPass();
+    await expect(getTile(app, name).locator("image")).toHaveAttribute("href", new RegExp(id));
+    await openDesign(app, name);
+    await expect(getPreview(app).locator("image")).toHaveAttribute("href", new RegExp(id));
+  });
+
   test("a tap applies a scene or the plain color, and returns to the Editor", async ({
     app,
     page,
   }) => {
-    const previewImage = app.getByTestId("editor-preview").locator("image");
+    const previewImage = getPreview(app).locator("image");
     await openTemplate(app);
     await openBackgroundBrowser(app);
     await expect(getTile(app, "Aurora")).toHaveAttribute("aria-selected", "true");

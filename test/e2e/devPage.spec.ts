@@ -1,3 +1,4 @@
+import { MAX_RESPONSE_BYTES } from "../../src/core/sources/connectionSource";
 import { bindSlot, getButton, getTextField } from "./support/bindingSteps";
 import { openTemplate, saveDesign } from "./support/designFlows";
 import { createHomeScreen } from "./support/homeScreen";
@@ -12,10 +13,9 @@ test("a cell edited on the dev page reaches the Home Screen", async ({ page }) =
   await getButton(page, "Copy link").click();
   const url = await page.evaluate(() => navigator.clipboard.readText());
   await openTemplate(app);
-  await getTextField(app, "Name").fill("My customers");
   await bindSlot(app, { connection: { url }, fields: ["B2"] });
   await saveDesign(app);
-  const widget = await homeScreen.addWidget("My customers");
+  const widget = await homeScreen.addWidget("Monthly revenue");
   await expect(widget.getByText("42", { exact: true })).toBeVisible();
 
   await getTextField(page, "B2").fill("157");
@@ -30,17 +30,31 @@ test("a cell edited on the dev page reaches the Home Screen", async ({ page }) =
   await expect(app.getByText("Offline, showing saved data")).toBeVisible();
 });
 
-test("placed widgets survive a reload and follow the simulated clock", async ({
-  homeScreen,
-  app,
-}) => {
-  await getButton(app, "New").waitFor();
+test("placed widgets survive a reload and follow the simulated clock", async ({ page }) => {
+  const homeScreen = createHomeScreen(page);
+  await page.goto("/");
   const widget = await homeScreen.addWidget("Next getaway");
   const dayCount = widget.getByText(/^\d+$/);
-  await homeScreen.page.reload();
+  await page.reload();
   await expect(dayCount).toHaveText("24");
-  await getButton(homeScreen.page, "+1 day").click();
+  await getButton(page, "+1 day").click();
   await expect(dayCount).toHaveText("23");
-  await getButton(homeScreen.page, "Now").click();
+  await getButton(page, "Now").click();
   await expect(dayCount).toHaveText("24");
+});
+
+test("the fake storage holds 20 Snapshots of 512 KB until the device is erased", async ({
+  page,
+  device,
+}) => {
+  const countBytes = async () => Object.values(await device.readStore("storage")).join("").length;
+  for (let index = 0; index < 20; index++) {
+    await device.writeStore("storage", { [`snapshot-${index}`]: "7".repeat(MAX_RESPONSE_BYTES) });
+  }
+  await page.goto("/?panels");
+  expect(await countBytes()).toBe(20 * MAX_RESPONSE_BYTES);
+
+  page.once("dialog", (dialog) => dialog.accept());
+  await Promise.all([page.waitForEvent("load"), getButton(page, "Erase device").click()]);
+  expect(await countBytes()).toBe(0);
 });

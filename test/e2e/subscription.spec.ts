@@ -1,5 +1,6 @@
 import { getButton, getTextField } from "./support/bindingSteps";
 import { getTile, openDesign, openTab, openTemplate, saveDesign } from "./support/designFlows";
+import { chooseDesignAction, getPreview } from "./support/editorSteps";
 import { expect, test } from "./support/test";
 
 /** Taps a template as a user who has used the free design. */
@@ -12,10 +13,10 @@ async function openPaywall(page, device) {
 }
 
 async function expectTemplateInEditor(page) {
-  await expect(page.getByTestId("editor-preview")).toContainText("7,420");
+  await expect(getPreview(page)).toContainText("7,420");
 }
 
-test("acceptance check 2: after the free design, a template opens the Paywall", async ({ app }) => {
+test("acceptance 2: after the free design, a template opens the Paywall", async ({ app }) => {
   await openTemplate(app);
   await saveDesign(app);
   await getButton(app, "New").click();
@@ -28,7 +29,7 @@ test("acceptance check 2: after the free design, a template opens the Paywall", 
   await expect(getTextField(app, "Search templates")).toBeVisible();
 });
 
-test("acceptance check 3: a saved design stays editable without a subscription", async ({
+test("acceptance 3: a saved design stays editable without a subscription", async ({
   app,
   page,
 }) => {
@@ -62,8 +63,7 @@ test("a purchase continues to the tapped template, and Settings shows the plan",
 test("a purchase continues the duplication that needed it", async ({ app }) => {
   await openTemplate(app);
   await saveDesign(app);
-  await getTile(app, "Monthly revenue").click({ delay: 900 });
-  await app.getByRole("button", { name: /^Duplicate/ }).click();
+  await chooseDesignAction(app, "Monthly revenue", "Duplicate");
   await getButton(app, "Subscribe").click();
   await expect(app.getByRole("button", { name: /^Monthly revenue/ })).toHaveCount(2);
 });

@@ -14,7 +14,7 @@ export const FITNESS_TEMPLATES: TemplateDefinition[] = [
     slots: { value: { value: 7420, target: 10000 }, caption: "today" },
   },
   {
-    name: "Activity rings",
+    name: "Daily goals",
     title: "Activity",
     size: "medium",
     layoutId: "triple-ring",
@@ -35,7 +35,7 @@ export const FITNESS_TEMPLATES: TemplateDefinition[] = [
     size: "small",
     layoutId: "bar-chart",
     styleId: "bold",
-    backgroundId: "halftone",
+    palette: "Sunflower",
     slots: {
       values: { value: [5.2, 8.1, 3.4, 6.5, 4, 12.3, 7.6], format: "0.0" },
       labels: WEEKDAY_LABELS,

@@ -34,11 +34,14 @@ export async function openTemplate(app: App, name = "Monthly revenue") {
 /** Goes from the Editor through Review to the Library. */
 export async function saveDesign(app: App) {
   await app.getByRole("button", { name: "Review & Save" }).click();
-  await app.getByRole("button", { name: "Save", exact: true }).click();
-  await getNewButton(app).waitFor();
-  const sheet = app.getByRole("dialog", { name: "Add it to your Home Screen" });
-  if (await sheet.isVisible()) {
+  const saveButton = app.getByRole("button", { name: "Save", exact: true });
+  const records = await saveButton.evaluate(() => globalThis.deviceCommands.readStore("storage"));
+  const preferences = JSON.parse(records["inlay/preferences/current"] ?? "{}").data;
+  await saveButton.click();
+  if (!preferences?.hasSeenAddWidgetSheet) {
+    const sheet = app.getByRole("dialog", { name: "Add it to your Home Screen" });
     await sheet.getByRole("button", { name: "Got it" }).click();
     await sheet.waitFor({ state: "hidden" });
   }
+  await getNewButton(app).waitFor();
 }

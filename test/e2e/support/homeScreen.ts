@@ -14,6 +14,7 @@ export function createHomeScreen(page: Page) {
     locator,
     /** Resolves to the drawn widget; clicking it opens its design in the app. */
     async addWidget(designName: string, size: WidgetSize = "small") {
+      await locator.waitFor();
       const widget = widgets.nth(await widgets.count());
       await locator.getByRole("button", { name: `Add ${size} widget` }).click();
       await widget.getByRole("combobox", { name: "Design" }).selectOption({ label: designName });
