@@ -21,7 +21,7 @@ import type { EditorAction, EditorState } from "./editorState";
 /** Text with a longer line, such as minified JSON, wraps in a plain input until it is formatted. */
 const MAX_COLUMN_COUNT = 800;
 /** Only the blocks of lines in and beside the viewport are colored. */
-const BLOCK_LINE_COUNT = 40;
+const BLOCK_LINE_COUNT = 20;
 const CURSOR_MARGIN_COLUMN_COUNT = 4;
 /** The content widens in steps, so that typed text does not wrap before the next layout. */
 const WIDTH_STEP_COLUMN_COUNT = 16;

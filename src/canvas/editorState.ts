@@ -16,6 +16,8 @@ export type EditorState = TextState & {
   redoStack: TextState[];
   /** The cursor offset at which a further keystroke joins the latest undo step. */
   undoGroupOffset: number | null;
+  /** The cursor offset that iOS reports after Return, before it receives the indented text. */
+  obsoleteCursorOffset: number | null;
 };
 
 /** A function of the state, so that the controls that dispatch it need not render on each keystroke. */
@@ -52,6 +54,7 @@ export function createEditorState(initialText: string): EditorState {
     undoStack: [],
     redoStack: [],
     undoGroupOffset: null,
+    obsoleteCursorOffset: null,
   };
 }
 
@@ -65,6 +68,7 @@ function applyTextState(state: EditorState, { text, selection }: TextState): Edi
     result,
     lastValidDocument: result.document ?? state.lastValidDocument,
     undoGroupOffset: null,
+    obsoleteCursorOffset: null,
   };
 }
 
@@ -89,7 +93,10 @@ function applyKeystroke(state: EditorState, text: string): EditorState {
   if (text === replaceSelection(state, "\n").text) {
     const extraIndentation = /[[{]/.test(state.text.charAt(start - 1)) ? "  " : "";
     const lineBreak = `\n${getLineIndentation(state.text, start)}${extraIndentation}`;
-    return applyEdit(state, replaceSelection(state, lineBreak));
+    return {
+      ...applyEdit(state, replaceSelection(state, lineBreak)),
+      obsoleteCursorOffset: start + 1,
+    };
   }
   const lengthChange = text.length - state.text.length;
   const cursorOffset = Math.min(text.length, Math.max(0, end + lengthChange));
@@ -104,17 +111,26 @@ function applyKeystroke(state: EditorState, text: string): EditorState {
   };
 }
 
+function applySelection(state: EditorState, { start, end }: Selection): EditorState {
+  const { selection, obsoleteCursorOffset } = state;
+  const isObsolete = start === end && start === obsoleteCursorOffset;
+  if (isObsolete || (start === selection.start && end === selection.end)) {
+    return obsoleteCursorOffset === null ? state : { ...state, obsoleteCursorOffset: null };
+  }
+  return {
+    ...state,
+    selection: { start, end },
+    isSelectionControlled: false,
+    obsoleteCursorOffset: null,
+  };
+}
+
 export function reduceEditorState(state: EditorState, action: EditorAction): EditorState {
   switch (action.type) {
     case "typed":
       return applyKeystroke(state, action.text);
-    case "selected": {
-      const { start, end } = action.selection;
-      const isUnchanged = start === state.selection.start && end === state.selection.end;
-      return isUnchanged
-        ? state
-        : { ...state, selection: { start, end }, isSelectionControlled: false };
-    }
+    case "selected":
+      return applySelection(state, action.selection);
     case "edited":
       return applyEdit(state, action.edit(state));
     case "undone":

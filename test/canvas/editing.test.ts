@@ -54,6 +54,15 @@ describe("typing", () => {
     expect(typeText(openEditor("{\n  |"), "[\n1,\n2").text).toBe("{\n  [\n    1,\n    2");
   });
 
+  test("the cursor that iOS reports after Return does not move it before the indentation", () => {
+    const state = typeText(openEditor("  1,|"), "\n");
+    const selectedState = reduceEditorState(state, {
+      type: "selected",
+      selection: { start: 5, end: 5 },
+    });
+    expect(replaceSelection(selectedState, '"').text).toBe('  1,\n  "');
+  });
+
   test("undo reverses a run of keystrokes up to a comma, and redo restores it", () => {
     const undoneState = reduceEditorState(typeText(openEditor("[|]"), "12,34"), { type: "undone" });
     expect(undoneState).toMatchObject({ text: "[12,]", selection: { start: 4, end: 4 } });
