@@ -16,7 +16,7 @@ import {
 export class NewerVersionError extends Error {}
 
 /** Resolves to `null` when the record does not exist. */
-export async function readRecord<Kind extends RecordKind>(
+async function readRecord<Kind extends RecordKind>(
   storage: KeyValueStorage,
   kind: Kind,
   id: string,

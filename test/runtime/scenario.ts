@@ -29,7 +29,7 @@ export type Scenario = {
   editAppGroup?: (files: Map<string, string>, designId: string) => void;
 };
 
-export type RuntimeOutput = {
+type RuntimeOutput = {
   timeline: Timeline | null;
   requests: HttpRequest[];
   loadMs: number;

@@ -17,13 +17,7 @@ export const DIRECTORIES = ["published", "refreshed"] as const;
 export const INDEX_PATH = "published/index.json";
 
 export type Directory = (typeof DIRECTORIES)[number];
-export type FileKind =
-  | "designs"
-  | "fallbacks"
-  | "values"
-  | "connections"
-  | "snapshots"
-  | "templates";
+type FileKind = "designs" | "fallbacks" | "values" | "connections" | "snapshots" | "templates";
 export type FileReader = { readFile: (path: string) => Promise<string | null> };
 
 const { id, name, size } = designSchema.shape;
