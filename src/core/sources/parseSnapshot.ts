@@ -21,11 +21,17 @@ export function isHtmlDocument(text: string): boolean {
   return /^\s*<(?:!doctype html|html)[\s>]/i.test(text);
 }
 
+/** A file that mixes both endings is split at LF, and `parseTable` removes the remaining CRs. */
+function findLineEnding(payload: string): "\r\n" | "\n" | "\r" {
+  let index = payload.indexOf("\n");
+  if (index < 0) return "\r";
+  while (payload[index - 1] === "\r") index = payload.indexOf("\n", index + 1);
+  return index < 0 ? "\r\n" : "\n";
+}
+
 function parseTable(payload: string): ParsedTable | null {
   if (payload.includes("\0") || isHtmlDocument(payload)) return null;
-  // Splitting at LF and then removing CR reads a file that mixes both line endings.
-  const hasBareLineFeed = /(?:^|[^\r])\n/.test(payload);
-  const newline = hasBareLineFeed ? "\n" : payload.includes("\n") ? "\r\n" : "\r";
+  const newline = findLineEnding(payload);
   const { data: rows, errors } = Papa.parse<string[]>(payload, { delimiter: ",", newline });
   if (errors.length > 0) return null;
   let columnCount = 0;
