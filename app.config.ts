@@ -34,6 +34,8 @@ const config: ExpoConfig = {
     entitlements: { "com.apple.security.application-groups": [identifiers.appGroup] },
     infoPlist: {
       InlayIdentifiers: identifiers,
+      NSLocalNetworkUsageDescription:
+        "Inlay fetches your widget's data from a server on your network when you connect one.",
       RCTAsyncStorageExcludeFromBackup: false,
     },
     privacyManifests: {

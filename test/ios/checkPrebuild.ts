@@ -90,13 +90,14 @@ test("runtime.js defines InlayRuntime.buildTimeline on the global object", () =>
   assert.equal(typeof globalObject.InlayRuntime.buildTimeline, "function");
 });
 
-test("the app's Info.plist has the scheme, background mode, scene, backups and one permission", () => {
+test("the app's Info.plist has the scheme, background mode, scene, backups and permissions", () => {
   const infoPlist = readPlist(appTarget.getDefaultBuildSetting("INFOPLIST_FILE"));
   assert.ok(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes.includes(identifiers.urlScheme));
   assert.ok(infoPlist.UIBackgroundModes.includes("processing"));
   assert.ok(infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
-  // A build phase of expo-dev-client removes the local network string from a Release build.
+  // A Release build drops the local network string if it is the default of expo-dev-client.
+  assert.match(infoPlist.NSLocalNetworkUsageDescription, /^Inlay /);
   assert.deepEqual(
     new Set(Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"))),
     new Set(["NSLocalNetworkUsageDescription", "NSPhotoLibraryUsageDescription"]),
