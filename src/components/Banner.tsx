@@ -1,12 +1,13 @@
 /** An inline status message, with an optional action that resolves it. */
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { RADIUS_PT, TOUCH_TARGET_PT } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 const ICONS = {
   secondary: "info",
@@ -32,11 +33,7 @@ export function Banner({
   detail,
   action,
 }: BannerProps): ReactNode {
-  // VoiceOver has no live regions, so a failure has to be announced.
-  useEffect(() => {
-    if (tone === "danger") AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
-
+  useAnnouncement(tone === "danger" ? message : null);
   return (
     <View role="alert" style={styles.banner(tone)}>
       <View style={styles.icon}>

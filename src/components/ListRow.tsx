@@ -85,7 +85,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactN
       trailing={
         <Switch
           {...THUMB_COLORS}
-          aria-label={props.title}
+          accessibilityLabel={props.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: theme.border.strong, true: theme.text.success }}

@@ -6,10 +6,15 @@ import { EaseView } from "react-native-ease";
 import { useReducedMotion } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 
-import { RADIUS_PT, TOUCH_TARGET_PT, TRANSITION_DURATION_MS } from "../styles/tokens";
+import {
+  MAX_COMPACT_FONT_SCALE,
+  RADIUS_PT,
+  TOUCH_TARGET_PT,
+  TRANSITION_DURATION_MS,
+} from "../styles/tokens";
 import { AppText } from "./AppText";
 import type { ChoiceProps } from "./choiceProps";
-import { Touchable } from "./Touchable";
+import { TAB_ROLE, Touchable } from "./Touchable";
 
 export function SegmentedControl<Value>({
   label,
@@ -42,7 +47,7 @@ export function SegmentedControl<Value>({
       {options.map((option, index) => (
         <Touchable
           key={option.label}
-          role={isTabList ? "tab" : "radio"}
+          role={isTabList ? TAB_ROLE : "radio"}
           aria-selected={isTabList ? index === selectedIndex : undefined}
           aria-checked={isTabList ? undefined : index === selectedIndex}
           onPress={() => {
@@ -55,7 +60,7 @@ export function SegmentedControl<Value>({
             variant="label"
             tone={index === selectedIndex ? "primary" : "secondary"}
             numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {option.label}
           </AppText>

@@ -42,7 +42,8 @@ export function Sheet({
       onIndexChange={(index) => index === 0 && onClose()}
       scrimColor={theme.scrim}
       settleDuration={SETTLE_DURATION_MS}
-      surface={<View style={styles.surface} />}
+      // Unistyles restyles only mounted views, and the theme can change while the sheet is closed.
+      surface={<View style={[styles.surface, { backgroundColor: theme.surface.sheet }]} />}
       surfaceStyle={SURFACE_SHAPE}
     >
       <View
@@ -69,7 +70,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  surface: { backgroundColor: theme.surface.sheet, inset: 0, position: "absolute" },
+  surface: { inset: 0, position: "absolute" },
   sheet: (maxHeight: number, paddingBottom: number) => ({ maxHeight, paddingBottom }),
   header: {
     alignItems: "center",

@@ -7,5 +7,5 @@ import type { TextTone } from "../styles/themes";
 
 export function Spinner({ tone = "secondary" }: { tone?: TextTone }): ReactNode {
   const { theme } = useUnistyles();
-  return <ActivityIndicator aria-label="Loading" color={theme.text[tone]} />;
+  return <ActivityIndicator accessibilityLabel="Loading" color={theme.text[tone]} />;
 }

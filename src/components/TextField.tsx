@@ -7,6 +7,7 @@ import { INTERFACE_FONTS, MAX_FONT_SCALE, RADIUS_PT, TOUCH_TARGET_PT } from "../
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
+import { useAnnouncement } from "./useAnnouncement";
 
 type InputBoxProps = Omit<TextInputProps, "style"> & {
   ref?: Ref<TextInput>;
@@ -64,6 +65,7 @@ export function TextField({
   ...props
 }: InputBoxProps & { hint?: string; isLabelHidden?: boolean }): ReactNode {
   const note = props.error || hint;
+  useAnnouncement(props.error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -71,7 +73,7 @@ export function TextField({
           {props.label}
         </AppText>
       )}
-      <InputBox {...props} cornerRadius={RADIUS_PT.field} />
+      <InputBox {...props} accessibilityHint={note} cornerRadius={RADIUS_PT.field} />
       {!!note && (
         <AppText
           role={props.error ? "alert" : undefined}

@@ -2,13 +2,13 @@
 import Feather from "@expo/vector-icons/Feather";
 import { BottomSheetProvider } from "@swmansion/react-native-bottom-sheet";
 import { useFonts } from "expo-font";
-import { SplashScreen, Stack } from "expo-router";
+import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { FONT_ASSETS } from "../catalog/fontAssets.generated";
 import { EmptyState } from "../components/EmptyState";
@@ -18,6 +18,21 @@ import { startApp } from "../store/lifecycleThunks";
 import { renderInErrorBoundary } from "./ScreenErrorBoundary";
 
 void SplashScreen.preventAutoHideAsync();
+
+function RootStack(): ReactNode {
+  const { theme } = useUnistyles();
+  return (
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.canvas } }}
+    >
+      <Stack
+        screenLayout={renderInErrorBoundary}
+        // The full-screen back swipe of iOS 26 would take drags from sliders, pickers and the photo.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      />
+    </ThemeProvider>
+  );
+}
 
 export function RootLayout(): ReactNode {
   const dispatch = useAppDispatch();
@@ -48,7 +63,7 @@ export function RootLayout(): ReactNode {
         <GestureHandlerRootView>
           <KeyboardProvider>
             <BottomSheetProvider>
-              <Stack screenLayout={renderInErrorBoundary} screenOptions={{ headerShown: false }} />
+              <RootStack />
             </BottomSheetProvider>
           </KeyboardProvider>
         </GestureHandlerRootView>

@@ -6,8 +6,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "../components/AppText";
 import { Icon, type IconName } from "../components/Icon";
-import { Touchable } from "../components/Touchable";
-import { RADIUS_PT, SCREEN_MARGIN_PT } from "../styles/tokens";
+import { TAB_ROLE, Touchable } from "../components/Touchable";
+import { MAX_COMPACT_FONT_SCALE, RADIUS_PT, SCREEN_MARGIN_PT } from "../styles/tokens";
 import { renderInErrorBoundary } from "./ScreenErrorBoundary";
 
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
@@ -26,7 +26,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
@@ -37,7 +37,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
                 variant="label"
                 tone={tone}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 style={styles.label}
               >
                 {label}

@@ -31,6 +31,7 @@ const lightTheme = {
 export type Theme = typeof lightTheme;
 export type TextTone = keyof Theme["text"];
 
+/** Shares no text color with the light theme: React would skip an update that Unistyles has outdated. */
 const darkTheme: Theme = {
   canvas: "#1A1817",
   surface: {
@@ -45,7 +46,7 @@ const darkTheme: Theme = {
   text: {
     primary: "#F5F1EC",
     secondary: "#B3ABA4",
-    onAction: "#171412",
+    onAction: "#1A1817",
     success: "#6FD397",
     warning: "#F3BD5B",
     danger: "#FF958B",

@@ -5,6 +5,8 @@ export const TOUCH_TARGET_PT = 44;
 export const TRANSITION_DURATION_MS = 180;
 /** Upper bound of Dynamic Type scaling for interface text. */
 export const MAX_FONT_SCALE = 1.6;
+/** The bound for labels that must fit on one line of a fixed width. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 export const RADIUS_PT = { field: 14, card: 20, sheet: 32, pill: 999 } as const;
 

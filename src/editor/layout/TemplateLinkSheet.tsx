@@ -40,7 +40,8 @@ export function TemplateLinkSheet({
         placeholder="https://"
         inputMode="url"
         enterKeyHint="go"
-        value={url}
+        // The portal delivers props one commit late, so a controlled input would revert each keystroke.
+        defaultValue={url}
         error={errorMessage}
         onChangeText={setUrl}
         onSubmitEditing={() => void submitUrl()}
