@@ -69,7 +69,7 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   surface: { inset: 0, position: "absolute" },
   sheet: (maxHeight: number, paddingBottom: number) => ({ maxHeight, paddingBottom }),
   header: {
@@ -81,4 +81,4 @@ const styles = StyleSheet.create((theme) => ({
   },
   title: { flex: 1 },
   content: { gap: 12, padding: SCREEN_MARGIN_PT, paddingTop: 0 },
-}));
+});
