@@ -1,5 +1,6 @@
 /** Draws a Display List with react-native-svg, for previews, thumbnails and tiles. */
-import { createElement, type ElementType, type ReactElement, useId } from "react";
+import isEqual from "lodash/isEqual";
+import { createElement, type ElementType, memo, type ReactElement, useId } from "react";
 import { View } from "react-native";
 import { ClipPath, Defs, G, Image, LinearGradient, Path, Stop, Svg, Text } from "react-native-svg";
 import { StyleSheet } from "react-native-unistyles";
@@ -37,6 +38,13 @@ function renderElement({ tag, attributes, children }: SvgElement, index: number)
   return createElement(SVG_COMPONENTS[tag], { key, ...attributes }, content);
 }
 
+function ElementView({ element }: { element: SvgElement }): ReactElement {
+  return renderElement(element, 0);
+}
+
+/** An edit changes few primitives; comparing by value skips the others. */
+const MemoizedElementView = memo(ElementView, isEqual);
+
 export function WidgetView({
   displayList,
   scale = 1,
@@ -61,7 +69,9 @@ export function WidgetView({
       style={styles.frame(width * scale, height * scale, WIDGET_CORNER_RADIUS * scale)}
     >
       <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
-        {elements.map(renderElement)}
+        {elements.map((element, index) => (
+          <MemoizedElementView key={index} element={element} />
+        ))}
       </Svg>
     </View>
   );

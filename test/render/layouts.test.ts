@@ -126,6 +126,14 @@ describe("donut-chart", () => {
     );
   });
 
+  test("slices and their swatches have distinct opacities on a tinted Home Screen", () => {
+    const opacities = renderLayout("donut-chart", "large", { values: range(1, 9) })
+      .foreground.filter(({ type }) => type === "path")
+      .map((path) => path.tintedOpacity ?? (path.stroke ?? path.fill).opacity);
+    expect(new Set(opacities).size).toBe(6);
+    expect(opacities.slice(6)).toEqual(opacities.slice(0, 6));
+  });
+
   test("counts rows outside the row window in the shares", () => {
     const values = {
       values: [...Array(100).fill(1), 100],

@@ -27,7 +27,7 @@ export type PathPrimitive = {
   fill?: Paint;
   gradient?: LinearGradient;
   stroke?: Paint & { width: number; cap: "butt" | "round" };
-  /** Replaces the opacity on tinted and clear Home Screens, where an opaque panel would hide text. */
+  /** Replaces the opacity on tinted and clear Home Screens, where every color becomes white. */
   tintedOpacity?: number;
 };
 

@@ -13,6 +13,7 @@ export const COORDINATE_COUNTS = [2, 2, 6, 0];
 const MAX_TINTED_PANEL_OPACITY = 0.22;
 
 export type Point = [x: number, y: number];
+export type MarkPaint = Paint & Pick<PathPrimitive, "tintedOpacity">;
 
 /** A hundredth of a point is invisible, and shorter numbers keep a serialized list small. */
 export function roundLength(length: number): number {
@@ -109,21 +110,27 @@ function roundCommands(commands: number[]): number[] {
   return commands;
 }
 
-export function fillPath(commands: number[], fill: Paint): PathPrimitive {
-  return { type: "path", commands: roundCommands(commands), fill };
+function createPath(commands: number[], { tintedOpacity }: MarkPaint): PathPrimitive {
+  const path: PathPrimitive = { type: "path", commands: roundCommands(commands) };
+  if (tintedOpacity !== undefined) path.tintedOpacity = tintedOpacity;
+  return path;
+}
+
+export function fillPath(commands: number[], paint: MarkPaint): PathPrimitive {
+  const path = createPath(commands, paint);
+  path.fill = { color: paint.color, opacity: paint.opacity };
+  return path;
 }
 
 export function strokePath(
   commands: number[],
-  { color, opacity }: Paint,
+  paint: MarkPaint,
   width: number,
   cap: "butt" | "round" = "butt",
 ): PathPrimitive {
-  return {
-    type: "path",
-    commands: roundCommands(commands),
-    stroke: { color, opacity, width, cap },
-  };
+  const path = createPath(commands, paint);
+  path.stroke = { color: paint.color, opacity: paint.opacity, width, cap };
+  return path;
 }
 
 /** Fills a rectangle that lies behind text. */
