@@ -11,7 +11,7 @@ import { memoizeResult } from "../core/slots/memoize";
 import type { EditorState } from "./editorState";
 
 /** Every field is a syntax node, and all are absent while the text cannot be read. */
-export type CursorContext = {
+type CursorContext = {
   tree?: Node;
   /** The innermost canvas node. */
   canvasNode?: Node;
