@@ -205,7 +205,7 @@ const styles = StyleSheet.create((theme) => ({
     verticalAlign: "top",
     _web: {
       caretColor: theme.syntax.key,
-      _selection: { backgroundColor: `${theme.syntax.key}40` },
+      _selection: { backgroundColor: theme.border.hairline },
     },
   },
   plainInput: { color: theme.text.primary },
