@@ -35,7 +35,7 @@ function findRowLabel(row: string[], isFooter: boolean): SummaryCandidate["label
   const firstText = getFirstText(row);
   // The comparison skips dates and numbers without running the pattern.
   if (!isFooter)
-    return firstText >= "A" && isLabel(firstText, TOTAL_LABEL_PATTERN) ? "total" : "none";
+    return firstText.charAt(0) >= "A" && isLabel(firstText, TOTAL_LABEL_PATTERN) ? "total" : "none";
   if (row.some((text) => isLabel(text, TOTAL_LABEL_PATTERN))) return "total";
   return isLabel(firstText, AVERAGE_LABEL_PATTERN) ? "average" : "none";
 }

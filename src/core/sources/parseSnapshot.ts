@@ -32,12 +32,16 @@ function findLineEnding(payload: string): "\r\n" | "\n" | "\r" {
 function parseTable(payload: string): ParsedTable | null {
   if (payload.includes("\0") || isHtmlDocument(payload)) return null;
   const newline = findLineEnding(payload);
-  const { data: rows, errors } = Papa.parse<string[]>(payload, { delimiter: ",", newline });
+  // The fast mode first copies every line, which the widget extension has no memory for.
+  const options = { delimiter: ",", newline, fastMode: false };
+  const { data: rows, errors } = Papa.parse<string[]>(payload, options);
   if (errors.length > 0) return null;
   let columnCount = 0;
   for (const row of rows) {
     const lastIndex = row.length - 1;
-    if (row[lastIndex].endsWith("\r")) row[lastIndex] = row[lastIndex].slice(0, -1);
+    if (newline === "\n" && row[lastIndex].endsWith("\r")) {
+      row[lastIndex] = row[lastIndex].slice(0, -1);
+    }
     if (row.length > columnCount) columnCount = row.length;
   }
   while (rows.at(-1)?.every((cell) => cell.trim() === "")) rows.pop();
