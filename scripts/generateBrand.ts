@@ -1,20 +1,19 @@
 /** Draws the app icon, the launch screen marks and the sample wallpaper into assets/brand. */
-import sharp, { type Sharp } from "sharp";
-
 import { drawBlurred, drawElevated, drawRelief } from "./scenes/drawing/filters";
 import { createProfile, traceArea, traceLine } from "./scenes/drawing/geometry";
-import { mapSteps, mixColors } from "./scenes/drawing/interpolation";
+import { mapSteps, mixColors, setAlpha } from "./scenes/drawing/interpolation";
 import {
-  createDocument,
   defineGradient,
   defineVerticalGradient,
-  drawAtPose,
   drawClipped,
   drawGlow,
+  drawGroup,
+  drawMasked,
   fillPath,
   fillRectangle,
   fillScene,
   type Markup,
+  rasterizeDrawing,
   strokePath,
 } from "./scenes/drawing/svg";
 
@@ -24,43 +23,43 @@ const WALLPAPER_WIDTH_PX = 1170;
 const WALLPAPER_HEIGHT_PX = 2535;
 const WALLPAPER_BOTTOM_Y = 2300;
 
-/** The mark is a lowercase "i" of two tiles. */
-const DOT_TILE =
-  "M470 158Q500 128 530 158L617 245Q647 275 617 305L530 392Q500 422 470 392L383 305Q353 275 383 245Z";
-const STEM_TILE =
-  "M390 420Q390 384 416 410L452 446Q500 494 548 446L584 410Q610 384 610 420V790Q610 850 550 850H450Q390 850 390 790Z";
-const DOT_COLORS = "#ff9a5c #ee5a2c #cc3a1c";
-const DARK_STONE_COLORS = "#3c3835 #262321 #161413";
-const LIGHT_STONE_COLORS = "#fdfbf7 #efeae2 #d9d1c5";
+/** The mark is an inlaid tile in two pieces; the seam between them is a rising chart line. */
+const TILE_OUTLINE =
+  "M370 180H630C770 180 820 230 820 370V630C820 770 770 820 630 820H370C230 820 180 770 180 630V370C180 230 230 180 370 180Z";
+const SEAM_LINE =
+  "M140 690C310 690 310 505 415 505C480 505 490 565 555 565C670 565 660 340 860 340";
+const SEAM_WIDTH_UNITS = 34;
+const GLAZE_COLORS = "#ffa25e #f2622e #cc381c";
+const DARK_STONE_COLORS = "#46413d #2a2725 #171514";
+const LIGHT_STONE_COLORS = "#fdfbf7 #f0ebe3 #dcd4c8";
 
-/** A tile set below the surface: the top edge shades it, and the bottom edge catches the light. */
-function drawInlaidTile(outline: string, fill: string, edgeOpacity: number): Markup {
-  const surface = `M0 0V1000H1000V0Z${outline}`;
-  return [
-    drawAtPose([1.5, 5, 0, 100], fillPath(outline, "#fff", edgeOpacity)),
-    fillPath(outline, fill),
-    drawClipped(
-      outline,
-      drawBlurred(6, drawAtPose([4, 13, 0, 100], fillPath(surface, "#1a0800", 0.5))),
-      strokePath(outline, "#1a0800", 4, 0.3),
-    ),
+/** The pieces lie below the surface: their top edges are shaded, and their bottom edges are lit. */
+function drawMark(upperPieceColors: string, edgeHighlightOpacity: number): Markup {
+  const surface = [
+    fillPath(`M-99-99V1099H1099V-99Z${TILE_OUTLINE}`, "#000"),
+    strokePath(SEAM_LINE, "#000", SEAM_WIDTH_UNITS),
   ];
-}
-
-function drawMark(surfaceTone: "light" | "dark"): Markup {
-  const [stemColors, edgeOpacity] =
-    surfaceTone === "light" ? [DARK_STONE_COLORS, 1] : [LIGHT_STONE_COLORS, 0.2];
+  const mask = [fillScene("#fff"), surface];
   return [
-    drawInlaidTile(STEM_TILE, defineGradient([390, 400], [610, 850], stemColors), edgeOpacity),
-    drawInlaidTile(DOT_TILE, defineGradient([430, 150], [570, 410], DOT_COLORS), edgeOpacity),
+    drawGroup(
+      { transform: "translate(1.5 5)", opacity: edgeHighlightOpacity },
+      drawMasked(mask, fillScene("#fff")),
+    ),
+    drawMasked(
+      mask,
+      fillScene(defineGradient([300, 180], [520, 680], upperPieceColors)),
+      fillPath(`${SEAM_LINE}V900H140Z`, defineGradient([700, 360], [480, 860], GLAZE_COLORS)),
+      drawGroup({ transform: "translate(3 10)", opacity: 0.34 }, drawBlurred(7, surface)),
+      drawGroup({ opacity: 0.4 }, drawBlurred(1.6, surface)),
+    ),
   ];
 }
 
 function drawIcon(): Markup {
   return [
     fillScene(defineGradient([300, 0], [700, 1100], LIGHT_STONE_COLORS)),
-    drawMark("light"),
-    drawRelief(0.12, 0.5, 0.16),
+    drawRelief(0.16, 0.5, 0.08),
+    drawMark(DARK_STONE_COLORS, 1),
   ];
 }
 
@@ -70,9 +69,9 @@ function drawWallpaper(): Markup {
       [0, 0],
       1000,
       WALLPAPER_BOTTOM_Y,
-      defineVerticalGradient(0, 1150, "#141a38 #2c2c58 #5c3c68 #a4544c"),
+      defineVerticalGradient(0, 1150, "#141a38 #2c2c58 #5c3c68 #9a4a48"),
     ),
-    drawGlow([820, 1060], 760, "#c8663c", 0.6, 440),
+    drawGlow([820, 1060], 760, "#c05834", 0.6, 440),
     mapSteps(6, (proximity, index) => {
       const baseY = 1040 + proximity ** 1.3 * 960;
       const crest = createProfile(
@@ -80,11 +79,11 @@ function drawWallpaper(): Markup {
       );
       const layer = traceArea(crest, WALLPAPER_BOTTOM_Y);
       const colors = `${mixColors("#7c4460 #40305c #1c2044", proximity)} ${mixColors("#443058 #1c1c40 #0a0c1e", proximity)}`;
-      const rimLight = defineGradient([0, 0], [1000, 0], "#8c6cb422 #f08c6088");
+      const rimLight = defineGradient([0, 0], [1000, 0], "#8c6cb422 #e0784c80");
       return [
         drawElevated(
           -22,
-          "#0a0c1e33",
+          setAlpha("#0a0c1e", proximity * 0.35),
           fillPath(layer, defineGradient([600, baseY - 100], [480, baseY + 300], colors)),
         ),
         drawClipped(
@@ -97,15 +96,17 @@ function drawWallpaper(): Markup {
   ];
 }
 
-function rasterizeDrawing(drawContent: () => Markup, width = ICON_SIZE_PX, height = width): Sharp {
-  return sharp(createDocument("brand", drawContent, width, height));
-}
-
 void Promise.all([
-  rasterizeDrawing(drawIcon).removeAlpha().toFile(`${OUTPUT_DIRECTORY}/icon.png`),
-  rasterizeDrawing(() => drawMark("light")).toFile(`${OUTPUT_DIRECTORY}/splash.png`),
-  rasterizeDrawing(() => drawMark("dark")).toFile(`${OUTPUT_DIRECTORY}/splash-dark.png`),
-  rasterizeDrawing(drawWallpaper, WALLPAPER_WIDTH_PX, WALLPAPER_HEIGHT_PX)
+  rasterizeDrawing("icon", drawIcon, ICON_SIZE_PX)
+    .removeAlpha()
+    .toFile(`${OUTPUT_DIRECTORY}/icon.png`),
+  rasterizeDrawing("splash", () => drawMark(DARK_STONE_COLORS, 1), ICON_SIZE_PX).toFile(
+    `${OUTPUT_DIRECTORY}/splash.png`,
+  ),
+  rasterizeDrawing("splash", () => drawMark(LIGHT_STONE_COLORS, 0.12), ICON_SIZE_PX).toFile(
+    `${OUTPUT_DIRECTORY}/splash-dark.png`,
+  ),
+  rasterizeDrawing("wallpaper", drawWallpaper, WALLPAPER_WIDTH_PX, WALLPAPER_HEIGHT_PX)
     .jpeg({ quality: 95, mozjpeg: true, chromaSubsampling: "4:4:4" })
     .toFile(`${OUTPUT_DIRECTORY}/wallpaper.jpg`),
 ]);
