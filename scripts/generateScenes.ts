@@ -4,24 +4,22 @@
  */
 import { writeFile } from "node:fs/promises";
 
-import sharp from "sharp";
-
 import { BACKGROUNDS, findBackground } from "../src/core/appearance/backgrounds";
-import { createDocument } from "./scenes/drawing/svg";
+import { rasterizeDrawing } from "./scenes/drawing/svg";
 import { encodeScene, type ImageFormat } from "./scenes/encodeScene";
 import { SCENES } from "./scenes/scenes";
 
 const OUTPUT_DIRECTORY = "assets/scenes";
-const FULL_FORMAT: ImageFormat = { sizePx: 1100, maxBytes: 115_000 };
-const TILE_FORMAT: ImageFormat = { sizePx: 440, maxBytes: 26_000 };
+const FULL_FORMAT: ImageFormat = { sizePx: 1100, maxQuality: 86, targetBytes: 106_000 };
+const TILE_FORMAT: ImageFormat = { sizePx: 440, maxQuality: 80, targetBytes: 20_000 };
 
 async function writeScene(id: string): Promise<void> {
   const background = findBackground(id);
-  if (!background || !SCENES[id]) throw new Error(`No scene has the id "${id}".`);
+  if (!background) throw new Error(`No scene has the id "${id}".`);
   const { asset, colors } = background;
-  const svg = createDocument(id, SCENES[id], FULL_FORMAT.sizePx);
-  // A gradient mesh exceeds the XML parser's default size limit.
-  const png = await sharp(svg, { unlimited: true }).png({ compressionLevel: 0 }).toBuffer();
+  const png = await rasterizeDrawing(id, SCENES[id], FULL_FORMAT.sizePx)
+    .png({ compressionLevel: 0 })
+    .toBuffer();
   const full = await encodeScene(png, colors, FULL_FORMAT);
   const tile = await encodeScene(png, colors, TILE_FORMAT);
   await writeFile(`${OUTPUT_DIRECTORY}/${asset}`, full);

@@ -3,6 +3,8 @@ import { PRINT_SCENES } from "./abstract/print";
 import { BRANCH_SCENES } from "./botanical/branches";
 import { FLOWER_SCENES } from "./botanical/flowers";
 import { FOLIAGE_SCENES } from "./botanical/foliage";
+import { LEAF_SCENES } from "./botanical/leaves";
+import { POND_SCENES } from "./botanical/pond";
 /** The drawing function of each scene, by background id. */
 import type { Markup } from "./drawing/svg";
 import { COUNTRYSIDE_SCENES } from "./landscape/countryside";
@@ -19,6 +21,8 @@ export const SCENES: Record<string, () => Markup> = {
   ...DESERT_SCENES,
   ...COUNTRYSIDE_SCENES,
   ...FOLIAGE_SCENES,
+  ...POND_SCENES,
+  ...LEAF_SCENES,
   ...BRANCH_SCENES,
   ...FLOWER_SCENES,
   ...LIGHT_SCENES,

@@ -1,10 +1,12 @@
 /** Measures text contrast on packed 8-bit sRGB pixels, and limits their luminance. */
 import { colord } from "colord";
 
-export const MIN_TEXT_CONTRAST = 4.5;
-export const MIN_ACCENT_CONTRAST = 3;
+import type { DesignColors } from "../../src/core/schema/design";
+
+const MIN_TEXT_CONTRAST = 4.5;
+const MIN_ACCENT_CONTRAST = 3;
 /** The lowest opacity at which a layout draws text on a scene. */
-export const MIN_TEXT_OPACITY = 0.8;
+const MIN_TEXT_OPACITY = 0.8;
 
 const LINEAR_CHANNELS = Float64Array.from({ length: 256 }, (_, channel) =>
   channel <= 10 ? channel / 255 / 12.92 : ((channel / 255 + 0.055) / 1.055) ** 2.4,
@@ -22,35 +24,48 @@ function getLuminance(red: number, green: number, blue: number): number {
   );
 }
 
-/** The lowest WCAG contrast ratio between a pixel and `color` composited on it at `opacity`. */
-export function measureMinContrast(pixels: Uint8Array, color: string, opacity: number): number {
-  const { r, g, b } = colord(color).toRgb();
-  const [reds, greens, blues] = [r, g, b].map((channel) =>
+function getContrast(luminance: number, otherLuminance: number): number {
+  const ratio = (luminance + 0.05) / (otherLuminance + 0.05);
+  return ratio < 1 ? 1 / ratio : ratio;
+}
+
+/** The indexes of the pixels on which `fg` or `accent` is below its WCAG ratio plus `margin`. */
+export function findUnreadablePixels(
+  pixels: Uint8Array,
+  { fg, accent }: DesignColors,
+  margin = 0,
+): number[] {
+  const [text, graphic] = [colord(fg).toRgb(), colord(accent).toRgb()];
+  const accentLuminance = getLuminance(graphic.r, graphic.g, graphic.b);
+  const [textReds, textGreens, textBlues] = [text.r, text.g, text.b].map((channel) =>
     Uint8ClampedArray.from(
       { length: 256 },
-      (_, backdrop) => channel * opacity + backdrop * (1 - opacity),
+      (_, backdrop) => channel * MIN_TEXT_OPACITY + backdrop * (1 - MIN_TEXT_OPACITY),
     ),
   );
-  let minContrast = Infinity;
+  const pixelIndexes: number[] = [];
   for (let offset = 0; offset < pixels.length; offset += 3) {
     const red = pixels[offset];
     const green = pixels[offset + 1];
     const blue = pixels[offset + 2];
-    const ratio =
-      (getLuminance(reds[red], greens[green], blues[blue]) + 0.05) /
-      (getLuminance(red, green, blue) + 0.05);
-    const contrast = ratio < 1 ? 1 / ratio : ratio;
-    if (contrast < minContrast) minContrast = contrast;
+    const luminance = getLuminance(red, green, blue);
+    const textLuminance = getLuminance(textReds[red], textGreens[green], textBlues[blue]);
+    if (
+      getContrast(textLuminance, luminance) < MIN_TEXT_CONTRAST + margin ||
+      getContrast(accentLuminance, luminance) < MIN_ACCENT_CONTRAST + margin
+    ) {
+      pixelIndexes.push(offset / 3);
+    }
   }
-  return minContrast;
+  return pixelIndexes;
 }
 
 /**
  * A soft-knee limiter: luminance beyond `knee` approaches `limit` and never passes it.
  * `limit` is a maximum when it is above `knee`, and a minimum otherwise. Hue is preserved.
  */
-export function limitLuminance(pixels: Uint8Array, knee: number, limit: number): Uint8Array {
-  const output = new Uint8Array(pixels);
+export function limitLuminance(pixels: Uint8Array, knee: number, limit: number): Uint8ClampedArray {
+  const output = new Uint8ClampedArray(pixels);
   for (let offset = 0; offset < pixels.length; offset += 3) {
     const luminance = getLuminance(pixels[offset], pixels[offset + 1], pixels[offset + 2]) + 1e-9;
     const excess = (luminance - knee) / (limit - knee);

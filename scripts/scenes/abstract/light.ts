@@ -1,14 +1,19 @@
+import clamp from "lodash/clamp";
+import meanBy from "lodash/meanBy";
+
 /** Abstract scenes of light: glows, refraction and luminous lines. */
-import { drawBlurred, drawNoise } from "../drawing/filters";
+import { drawBlurred } from "../drawing/filters";
 import {
   createProfile,
+  createVoronoiCells,
   mixPoints,
   movePoint,
   type Point,
+  scatterPoints,
   traceLine,
   tracePolygon,
 } from "../drawing/geometry";
-import { getFalloff, mapSteps, mixColors, mixNumbers } from "../drawing/interpolation";
+import { mapSteps, mixColors } from "../drawing/interpolation";
 import { sampleColor, sampleNoise, sampleNormal, sampleRange } from "../drawing/random";
 import {
   defineGradient,
@@ -61,32 +66,41 @@ function drawOrbs(): Markup {
 }
 
 function drawEclipse(): Markup {
-  const center: Point = [760, 500];
-  const corona = defineGradient([560, 680], [940, 320], "#2c2cf0 #9410b0 #e01428 #e85400");
+  const center: Point = [740, 500];
+  const corona = defineGradient([560, 680], [940, 320], "#2c2cf0 #9410b0 #e01438 #f02c00");
   const rays = mapSteps(500, (progress) => {
-    const length = 265 + sampleNoise(...movePoint([9, 9], progress * 360, 2), 4) * 60;
-    return traceLine([center, movePoint(center, progress * 360, length)]);
+    const angle = progress * 360;
+    const length = sampleRange(250, 400) + sampleNoise(...movePoint([9, 9], angle, 1.2), 2) * 70;
+    return fillPath(
+      tracePolygon([
+        movePoint(center, angle - 1.4, 180),
+        movePoint(center, angle, length),
+        movePoint(center, angle + 1.4, 180),
+      ]),
+      corona,
+      0.16,
+    );
   });
   return [
     fillScene(defineRadialGradient(center, 900, "#2c0e48 #100a2a #060512")),
     drawStars(130, 1000),
     drawBlurred(70, fillCircle(center, 280, corona, 0.55)),
-    drawBlurred(9, strokePath(rays.join(""), corona, 1.4, 0.5)),
+    drawBlurred(3, rays),
     drawBlurred(14, fillCircle(center, 204, corona)),
     fillCircle(center, 190, corona),
-    fillCircle([757, 502], 186, defineRadialGradient([700, 560], 300, "#0c0820 #04030c")),
+    fillCircle([737, 502], 186, defineRadialGradient([700, 560], 300, "#0c0820 #04030c")),
   ];
 }
 
 function drawRibbon(): Markup {
   const drawStrands = (phase: number, colors: string, opacity: number): Markup =>
-    mapSteps(90, (position) => {
+    mapSteps(56, (position) => {
       const strand = createProfile(
         (x) =>
           850 -
           x * 0.46 +
-          Math.sin(x / 190 + phase + position * 1.7) * (50 + x * 0.09) +
-          (position - 0.5) * Math.cos(x / 300 + phase) * (90 + x * 0.42),
+          Math.sin(x / 190 + phase + position * 2.6) * (50 + x * 0.11) +
+          (position - 0.5) * Math.cos(x / 300 + phase) * (150 + x * 0.72),
       );
       const color = mixColors(colors, position);
       return strokePath(
@@ -99,6 +113,7 @@ function drawRibbon(): Markup {
   const strands = drawStrands(0.4, "#0c50ff #6420f8 #c010a8 #f02040", 0.85);
   return [
     fillScene(defineGradient([0, 0], [1000, 1000], "#1e0e50 #120834 #0a0624")),
+    drawGlow([800, 420], 620, "#4414a0", 0.5),
     drawBlurred(50, strands),
     drawBlurred(3, drawStrands(2.9, "#2418a0 #5c14a8", 0.4)),
     strands,
@@ -106,66 +121,26 @@ function drawRibbon(): Markup {
 }
 
 function drawPrism(): Markup {
-  const spectrum = "#ff8c9c #ffb87c #fff08c #94ecb0 #7cd0fc #a49cfc #dca0f8";
-  const [apex, left, right, rear]: Point[] = [
-    [700, 320],
-    [545, 640],
-    [810, 680],
-    [880, 590],
-  ];
-  const [entry, exit] = [mixPoints(apex, left, 0.5), mixPoints(apex, right, 0.42)];
-  const fan = mapSteps(60, (progress) =>
-    fillPath(
-      tracePolygon([
-        entry,
-        movePoint(entry, -24 + progress * 44, 700),
-        movePoint(entry, -22.5 + progress * 44, 700),
-      ]),
-      mixColors(spectrum, progress),
-    ),
-  );
+  const spectrum = "#a49cfc #84c4fc #9cf0e4 #fffcd8 #ffc4b4 #f8a4dc #b4a4fc";
+  const facets = createVoronoiCells(scatterPoints(200, 290)).map((cell) => {
+    const corners = cell.map((corner) => corner.map((value) => clamp(value, -250, 1250)) as Point);
+    const apex = movePoint([meanBy(corners, 0), meanBy(corners, 1)], sampleRange(0, 360), 50);
+    return cell.map((start, index) => {
+      const end = cell[(index + 1) % cell.length];
+      const [outline, hue] = [tracePolygon([apex, start, end]), sampleRange(0, 0.68)];
+      const colors = mapSteps(4, (progress) =>
+        mixColors(`${mixColors(spectrum, hue + progress * 0.32)} #fff`, 0.55 - progress * 0.6),
+      );
+      return [
+        fillPath(outline, defineGradient(apex, mixPoints(start, end, 0.3), colors.join(" "))),
+        strokePath(outline, "#fff", 1.6, 0.7),
+      ];
+    });
+  });
   return [
-    fillScene(defineGradient([0, 0], [700, 1000], "#d0dcf6 #e2e6f8 #f0eaf8")),
-    drawBlurred(
-      36,
-      mapSteps(7, (progress) =>
-        strokePath(
-          traceEllipse([900, 400], 620 + progress * 170),
-          mixColors(spectrum, 1 - progress),
-          30,
-          0.3,
-        ),
-      ),
-    ),
-    drawBlurred(
-      12,
-      fillPath(
-        tracePolygon([left, rear, [1100, 760], [900, 900]]),
-        defineGradient(left, [1000, 900], "#a0a8e0aa #c8c0f000"),
-      ),
-    ),
-    drawBlurred(
-      4,
-      fan,
-      fillPath(tracePolygon([[-20, 690], entry, [-20, 730]]), "#fff"),
-      strokePath(traceLine([[-20, 710], entry]), "#fff", 7),
-    ),
-    fillPath(tracePolygon([left, rear, right]), "#a8b4f0", 0.6),
-    fillPath(
-      tracePolygon([apex, left, right]),
-      defineGradient(apex, [640, 680], "#ffffffee #ffffff55 #b8d8fcaa"),
-    ),
-    fillPath(
-      tracePolygon([apex, right, rear]),
-      defineGradient(apex, right, "#a4b0f4dd #c8b4f866 #94a8f0cc"),
-    ),
-    strokePath(
-      tracePolygon([apex, left, right]) + tracePolygon([apex, right, rear]),
-      "#fff",
-      2.4,
-      0.9,
-    ),
-    [entry, exit].map((point) => drawGlow(point, 44, "#fff")),
+    fillScene("#e4ebf8"),
+    facets,
+    fillScene(defineGradient([0, 300], [900, 600], "#e8edfaee #e8edfac0 #e8edfa30 #e8edfa00")),
   ];
 }
 
@@ -174,7 +149,7 @@ function drawBokeh(): Markup {
     mapSteps(count, () => {
       const x = 1050 - Math.abs(sampleNormal(0, 340));
       const center: Point = [x, sampleNormal(960 - x * 0.58, 60 + x * 0.17)];
-      const color = sampleColor("#d85000 #c83808 #c86400 #b8142c #98104c");
+      const color = sampleColor("#e04400 #d83008 #d85400 #c8142c #a8104c");
       const [outline, strength] = [
         traceEllipse(center, radius * sampleRange(0.7, 1.2)),
         opacity * sampleRange(0.4, 1),
@@ -183,33 +158,32 @@ function drawBokeh(): Markup {
     });
   return [
     fillScene(defineGradient([0, 0], [1000, 800], "#140812 #240c18 #380e18")),
-    drawBlurred(26, drawDiscs(24, 120, 0.24)),
-    drawBlended("screen", drawBlurred(5, drawDiscs(34, 62, 0.3))),
+    drawBlurred(26, drawDiscs(18, 120, 0.16)),
+    drawBlended("screen", drawBlurred(5, drawDiscs(24, 66, 0.26))),
     drawBlended("screen", drawBlurred(1.4, drawDiscs(24, 46, 0.55), drawDiscs(26, 14, 0.8))),
   ];
 }
 
 function drawSignal(): Markup {
-  const stroke = defineGradient([0, 0], [1000, 0], "#06301e #08482c #008444 #007c68");
-  const traces = mapSteps(44, (progress, index) => {
-    const baseY = mixNumbers(90, 1030, progress);
-    const profile = createProfile((x) => {
-      const amplitude =
-        4 +
-        getFalloff(x - 790 - Math.sin(progress * 7) * 40, 160) *
-          (30 + getFalloff(progress - 0.55, 0.3) * 85);
-      return baseY - amplitude * (0.6 + sampleNoise(x / 120, index * 0.3, 3) * 0.5) ** 2;
-    }, 400);
-    return [
-      fillPath(traceLine(profile), "#03120d", 0.92),
-      strokePath(traceLine(profile), stroke, 2.4),
-    ];
+  const rows = mapSteps(44, (progress) => {
+    const scale = 0.45 * 6.4 ** progress;
+    const dots = mapSteps(130, (column) => {
+      const offset = (column - 0.5) * 2400;
+      const x = 500 + offset * scale;
+      const elevation = sampleNoise(offset / 620, progress * 2.1);
+      const y = 480 + scale * 270 - x * 0.24 - elevation * (30 + x * 0.075) * Math.sqrt(scale);
+      const brightness = (0.2 + x / 1100 + elevation * 0.3) * Math.min(1, 0.2 + progress * 3);
+      return Math.abs(x - 500) < 520
+        ? fillCircle([x, y], 0.8 + scale * 2.4, mixColors("#04241c #005444 #00903c", brightness))
+        : [];
+    });
+    return progress > 0.62 ? drawBlurred((progress - 0.6) * 16, dots) : dots;
   });
   return [
-    fillScene("#03120d"),
-    traces,
-    drawBlended("screen", drawGlow([790, 520], 460, "#00542c", 0.45)),
-    drawNoise("0.001 0.6", "#00000022"),
+    fillScene("#03100d"),
+    drawGlow([860, 440], 640, "#004c34", 0.6, 380),
+    drawBlurred(20, rows),
+    rows,
   ];
 }
 

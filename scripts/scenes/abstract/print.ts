@@ -62,10 +62,10 @@ function drawBauhaus(): Markup {
     [5, 1, disc, 0, cream, green],
     [4, 2, quarter, 270, coral, "none"],
     [5, 2, halves, 0, cream, blue],
-    [3, 3, disc, 0, yellow, "none"],
+
     [4, 3, lens, 0, blue, pink],
     [5, 3, quarter, 90, yellow, "none"],
-    [4, 4, stripes, 0, coral, "none"],
+    [4, 4, halves, 180, yellow, "none"],
     [5, 4, disc, 0, coral, pink],
     [2, 5, quarter, 270, pink, "none"],
     [3, 5, halves, 90, green, "none"],
@@ -83,7 +83,7 @@ function drawBauhaus(): Markup {
         fillPath(shape, fill),
       ),
     ),
-    drawNoise(0.35, "#f8efdc38", 5),
+    drawNoise(0.25, "#f5ead622", 5, 2),
   ];
 }
 
@@ -102,14 +102,13 @@ function drawPaperWaves(): Markup {
       const fill = defineGradient(
         [0, 900],
         [1000, 300],
-        `${mixColors("#141c84 #2424b8 #4420c4", progress)} ${mixColors("#14289c #0c48dc #0064c0 #006c84", progress * 1.3)}`,
+        `${mixColors("#141c84 #2424b8 #4420c4", progress)} ${mixColors("#14289c #0c48ec #0068dc #0078a4", progress * 1.3)}`,
       );
       return [
         drawElevated(-13, "#02043099", fillPath(traceArea(edge, 1500), fill)),
         strokePath(traceLine(edge), "#3c70f8", 1.6, 0.55),
       ];
     }),
-    drawRelief(0.3, 0.5, 0.1),
   ];
 }
 
@@ -125,8 +124,8 @@ function drawWash(center: Point, radius: number, color: string): Markup {
     drawBlurred(
       0.7,
       drawDistorted(
-        0.011,
-        80,
+        0.008,
+        70,
         drawBlurred(30, fillPath(outline, color, 0.2)),
         fillPath(outline, fill),
         strokePath(outline, color, 3, 0.45),
@@ -151,12 +150,13 @@ function drawWatercolor(): Markup {
         0.55,
       ),
     ),
-    drawRelief(0.11, 1, 0.26),
+    drawNoise(0.012, "#fbf5ee66", 3, 6),
+    drawRelief(0.13, 1, 0.08),
   ];
 }
 
 function drawContours(): Markup {
-  const levels = mapSteps(40, (progress, index) => {
+  const levels = mapSteps(30, (progress, index) => {
     const radius = 14 + (1 - progress) ** 1.55 * 1150;
     const ring = mapSteps(240, (turn): Point => {
       // Many small steps along one noise field warp the rings without making them cross.
@@ -171,11 +171,11 @@ function drawContours(): Markup {
     const [outline, isIndexContour] = [traceClosedCurve(ring), index % 5 === 0];
     return [
       drawAtPose([3, 6, 0, 100], fillPath(outline, "#04080c", 0.22)),
-      fillPath(outline, mixColors("#0e1318 #141d24 #1c2c34 #2c3c3c", progress)),
+      fillPath(outline, mixColors("#0c1218 #101e28 #143440 #205458", progress)),
       strokePath(
         outline,
-        isIndexContour ? "#a8601c" : "#4c6068",
-        isIndexContour ? 2.8 : 1.5,
+        isIndexContour ? "#b85810" : "#3c6470",
+        isIndexContour ? 3.6 : 2,
         0.35 + progress * 0.6,
       ),
     ];
@@ -185,19 +185,19 @@ function drawContours(): Markup {
 
 function drawGroove(): Markup {
   const stripes = ["#78b8ac", "#fcdc94", "#fcbc40", "#f89838", "#f07c50"].map((color, index) => {
-    const [outerRadius, innerRadius] = [110 + index * 50, 310 - index * 50];
-    const pathData = `M-20 ${770 + index * 50}H570a${outerRadius} ${outerRadius} 0 0 0 ${outerRadius} ${-outerRadius}V590a${innerRadius} ${innerRadius} 0 0 1 ${innerRadius} ${-innerRadius}h40`;
-    return strokePath(pathData, color, 46);
+    const [outerRadius, innerRadius] = [350 + index * 50, 310 - index * 50];
+    const pathData = `M330 ${1030 + index * 50}a${outerRadius} ${outerRadius} 0 0 0 ${outerRadius} ${-outerRadius}V590a${innerRadius} ${innerRadius} 0 0 1 ${innerRadius} ${-innerRadius}h40`;
+    return [strokePath(pathData, "#fdf0d6", 54), strokePath(pathData, color, 46)];
   });
   return [
     fillScene(defineGradient([0, 0], [1000, 1000], "#fdf0d6 #f9e2bc")),
     mapSteps(18, (_, index) =>
-      drawAtPose([800, 370, index * 20, 100], fillPath("M0 0L1200-105V105Z", "#f8d49c", 0.26)),
+      drawAtPose([700, 420, index * 20, 100], fillPath("M0 0L1200-105V105Z", "#f8d49c", 0.26)),
     ),
-    fillCircle([800, 370], 150, "#fbb49c"),
-    fillPath("M655 590A335 335 0 0 1 990 255H1000V700H655Z", "#fae7c5"),
+    fillCircle([700, 420], 130, "#fbac90"),
+
     stripes,
-    drawNoise(0.3, "#fdf0d640", 5),
+    drawNoise(0.25, "#fdf0d622", 5, 2),
   ];
 }
 
@@ -226,8 +226,11 @@ function drawHalftone(): Markup {
     drawDotScreen(15, "#fff6d0", ([x, y]) => getFalloff(Math.hypot(x - 760, y + 20), 330) * 0.8),
     drawGroup(
       { opacity: 0.95 },
-      drawDotScreen(45, "#ff70a4", ([x, y]) =>
-        getFalloff(Math.max(0, 1420 - x - y * 0.55 + Math.sin(y / 130 - x / 400) * 70), 400),
+      drawDotScreen(
+        45,
+        defineGradient([500, 300], [1000, 1000], "#ff9850 #ff70a4 #ec80e4"),
+        ([x, y]) =>
+          getFalloff(Math.max(0, 1420 - x - y * 0.55 + Math.sin(y / 130 - x / 400) * 70), 400),
       ),
     ),
   ];

@@ -1,25 +1,15 @@
-/** Tree branches with leaves, blossom or fruit. */
-import {
-  drawBlurred,
-  drawDistorted,
-  drawElevated,
-  drawNoise,
-  drawRelief,
-} from "../drawing/filters";
+import { drawBlurred, drawDistorted, drawElevated } from "../drawing/filters";
 import {
   createSpine,
-  getTaper,
   movePoint,
   type Point,
   type Pose,
   samplePoint,
   type SpineNode,
   traceCurve,
-  traceOutline,
-  tracePolygon,
 } from "../drawing/geometry";
-import { getFalloff, mapSteps, mixColors } from "../drawing/interpolation";
-import { sampleColor, sampleNoise, sampleRange } from "../drawing/random";
+import { mapSteps, mixColors } from "../drawing/interpolation";
+import { sampleColor, sampleRange } from "../drawing/random";
 import {
   defineGradient,
   defineRadialGradient,
@@ -32,6 +22,7 @@ import {
   type Markup,
   strokePath,
 } from "../drawing/svg";
+/** Tree branches with leaves, blossom or fruit. */
 import { drawLeaf, drawStem } from "./elements";
 
 const CHERRY_PETAL = "M0 0C25-48 85-52 100-12L89 0L100 12C85 52 25 48 0 0Z";
@@ -59,29 +50,29 @@ function drawFlower(center: Point, radius: number, petal: string, colors: string
 }
 
 function drawCherryBranch(pose: Pose, bend: number): Markup {
-  const bough = createSpine(pose, bend);
-  const twigs = [4, 8, 11, 15, 18].map((nodeIndex, index) => {
+  const bough = createSpine(pose, bend, 14);
+  const twigs = [2, 3, 6, 7, 9].map((nodeIndex, index) => {
     const { point, angle, progress } = bough[nodeIndex];
     return createSpine(
-      [...point, angle + (index % 2 ? 46 : -46), pose[3] * (0.46 - progress * 0.34)],
-      index % 2 ? -26 : 26,
-      9,
+      [...point, angle + (index % 2 ? 46 : -46), pose[3] * (0.52 - progress * 0.42)],
+      index % 2 ? -16 : 16,
+      6,
     );
   });
   const flowers = [bough, ...twigs].flat().map(({ point }) => {
     const [center, maturity] = [
-      movePoint(point, sampleRange(0, 360), sampleRange(8, 30)),
+      movePoint(point, sampleRange(0, 360), sampleRange(20, 38)),
       sampleRange(0, 1),
     ];
-    if (maturity < 0.36) return [];
-    if (maturity < 0.52)
+    if (maturity < 0.22) return [];
+    if (maturity < 0.42)
       return [
         strokePath(traceCurve([point, center]), "#c0989c", 1.6),
         fillCircle(center, 7, "#f890b0"),
       ];
     return drawFlower(
       center,
-      maturity * 26 + 22,
+      maturity * 30 + 24,
       CHERRY_PETAL,
       `#f0709c ${sampleColor("#ffc0d4 #ffdce6")} ${sampleColor("#fff #fff4f6 #ffd8e4")}`,
     );
@@ -99,135 +90,22 @@ function drawCherryBranch(pose: Pose, bend: number): Markup {
 
 function drawBlossom(): Markup {
   return [
-    fillScene(defineGradient([100, 0], [800, 1000], "#e2ecfa #fdecee #fbd4dc")),
+    fillScene(defineGradient([100, 0], [800, 1000], "#d4e4fa #f8e4ec #fbd0da")),
     drawGroup(
       { opacity: 0.55 },
       drawBlurred(
-        11,
+        8,
         drawCherryBranch([1100, 980, -165, 640], 10),
         drawCherryBranch([1000, -60, 150, 640], 30),
       ),
     ),
-    drawElevated(7, "#d0709040", drawCherryBranch([1100, 230, 138, 610], 30)),
+    drawElevated(7, "#d0709040", drawCherryBranch([1110, 170, 134, 720], 28)),
     mapSteps(16, () =>
       drawAtPose(
         [...samplePoint(260, 480), sampleRange(0, 360), sampleRange(13, 26)],
         fillPath(CHERRY_PETAL, defineGradient([0, 0], [100, 0], "#f8a0bc #ffdce6")),
       ),
     ),
-  ];
-}
-
-function drawEucalyptusSprig(pose: Pose, bend: number): Markup {
-  const leaves = createSpine(pose, bend, 14).map(({ point, angle, progress }, index) => {
-    const length = (150 - progress * 78) * sampleRange(0.85, 1.1);
-    const leafAngle = angle + (progress === 1 ? 0 : (index % 2 ? 1 : -1) * sampleRange(38, 72));
-    const spine = createSpine(
-      [...movePoint(point, leafAngle, 14), leafAngle, length],
-      sampleRange(-16, 16),
-      60,
-    );
-    const halfWidth = length * sampleRange(0.32, 0.47);
-    const color = sampleColor("#7cab9c #8cb8a8 #94b8b4 #a4c0a0");
-    const fill = defineGradient(
-      point,
-      movePoint(point, leafAngle + 20, length * 1.2),
-      `${color} ${mixColors(`${color} #e8f2e4`, 0.6)}`,
-    );
-    return [
-      drawStem(createSpine([...point, leafAngle, 20], 0), 4, "#b49c88"),
-      fillPath(
-        traceOutline(spine, (along) => getTaper(along, 0.9) ** 0.56 * halfWidth),
-        fill,
-        0.94,
-      ),
-      drawStem(spine.slice(0, 50), 2.2, "#eaf2e4aa"),
-    ];
-  });
-  return [drawStem(createSpine(pose, bend), 7, "#b49484"), leaves];
-}
-
-function drawEucalyptus(): Markup {
-  return [
-    fillScene(defineGradient([0, 0], [1000, 1000], "#f4f4ea #e4ece0 #d2e0d6")),
-    drawGroup(
-      { opacity: 0.3 },
-      drawBlurred(
-        5,
-        drawEucalyptusSprig([760, -90, 130, 440], 30),
-        drawEucalyptusSprig([900, 1120, -150, 560], -20),
-      ),
-    ),
-    drawElevated(11, "#4c786850", drawEucalyptusSprig([1040, -40, 122, 540], -34)),
-    drawElevated(13, "#4c786860", drawEucalyptusSprig([1010, 1040, -104, 780], -30)),
-    drawNoise(0.03, "#f2f6ec30"),
-    drawRelief(0.2, 0.6, 0.2),
-  ];
-}
-
-function drawGinkgoLeaf(pose: Pose, colors: string): Markup {
-  const noiseY = sampleRange(0, 99);
-  const spread = sampleRange(60, 74);
-  const margin = mapSteps(91, (progress) => {
-    const radius =
-      100 +
-      sampleNoise(progress * 7, noiseY, 2) * 3 -
-      Math.exp(-Math.abs(progress - 0.5) * 44) * 34 -
-      Math.abs(progress * 2 - 1) ** 16 * 10;
-    return movePoint([0, 0], (progress * 2 - 1) * spread, radius);
-  });
-  const [first, last] = [margin[0], margin[90]];
-  const blade = `${tracePolygon(margin).slice(0, -1)}Q${last[0] * 0.7} 6 -16 1.4V-1.4Q${first[0] * 0.7} -6 ${first.join(" ")}Z`;
-  const veins = margin
-    .filter((_, index) => index % 3 === 1)
-    .map(([x, y]) => `M-12 0Q${20 + x * 0.15} ${y * 0.07} ${x} ${y}`);
-  return drawAtPose(
-    pose,
-    strokePath(`M-12 0Q-50 0-88 ${sampleRange(-26, 26)}`, mixColors(colors, 0), 2.6),
-    fillPath(blade, defineRadialGradient([0, -14], 112, colors)),
-    strokePath(veins.join(""), mixColors(colors, 0), 0.5, 0.5),
-  );
-}
-
-function drawGinkgo(): Markup {
-  const poses: Pose[] = [
-    [1010, 130, 160, 170],
-    [760, 10, 110, 140],
-    [1000, 760, -160, 165],
-    [800, 980, -120, 160],
-    [960, 420, -140, 160],
-    [790, 620, -112, 185],
-    [620, 250, 150, 78],
-    [520, 900, -170, 92],
-  ];
-  const palettes = [
-    "#d89418 #f4bc30 #ffdc68",
-    "#b8a838 #e0cc50 #f8e888",
-    "#e08c20 #f8b03c #ffd470",
-  ];
-  return [
-    fillScene(defineGradient([0, 0], [1000, 900], "#fef8e6 #fbeecb #f8dfa4")),
-    drawGroup(
-      { opacity: 0.32 },
-      drawBlurred(
-        8,
-        mapSteps(14, (progress) =>
-          drawGinkgoLeaf(
-            [
-              sampleRange(260 + getFalloff(progress - 0.5, 0.35) * 440, 1000),
-              progress * 1000,
-              sampleRange(0, 360),
-              120,
-            ],
-            palettes[0],
-          ),
-        ),
-      ),
-    ),
-    poses.map((pose, index) =>
-      drawElevated(9, "#a8701c55", drawGinkgoLeaf(pose, palettes[(index + 1) % 3])),
-    ),
-    drawRelief(0.2, 0.6, 0.18),
   ];
 }
 
@@ -291,7 +169,5 @@ function drawLemons(): Markup {
 
 export const BRANCH_SCENES = {
   blossom: drawBlossom,
-  eucalyptus: drawEucalyptus,
-  ginkgo: drawGinkgo,
   lemons: drawLemons,
 };

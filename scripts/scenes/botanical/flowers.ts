@@ -1,17 +1,11 @@
-/** Flowers and seed heads. */
-import { drawBlurred, drawDistorted, drawElevated, drawNoise } from "../drawing/filters";
+import { drawBlurred, drawElevated, drawNoise } from "../drawing/filters";
 import {
   createBlob,
-  createSpine,
-  getTaper,
   movePoint,
   type Point,
   type Pose,
   traceClosedCurve,
-  traceCurve,
   traceLine,
-  traceOutline,
-  tracePolygon,
 } from "../drawing/geometry";
 import { mapSteps, mixColors } from "../drawing/interpolation";
 import { sampleColor, sampleNormal, sampleRange } from "../drawing/random";
@@ -28,8 +22,8 @@ import {
   fillScene,
   type Markup,
   strokePath,
-  traceEllipse,
 } from "../drawing/svg";
+/** Flowers and seed heads. */
 import { drawLeaf, drawRosette, GOLDEN_ANGLE_DEGREES } from "./elements";
 
 function drawDahlia(): Markup {
@@ -43,100 +37,10 @@ function drawDahlia(): Markup {
     drawElevated(
       24,
       "#0c0008",
-      drawRosette([850, 520, 0, 470], 190, "#24021a #640a38 #a80e44 #d42850"),
+      drawRosette([850, 520, 0, 470], 190, "#1c0218 #48083c #900c48 #d81c48"),
     ),
-  ];
-}
-
-function drawLilyPad(pose: Pose): Markup {
-  const outline = tracePolygon([[6, 0], ...createBlob([0, 0], 100, 0.035, 2).slice(2, -3)]);
-  const color = sampleColor("#0e6048 #1c6440 #0a5850");
-  const veins = mapSteps(13, (progress) =>
-    traceCurve([
-      [0, 0],
-      movePoint([0, 0], 24 + progress * 308, 50),
-      movePoint([0, 0], 28 + progress * 308, 92),
-    ]),
-  );
-  return drawAtPose(
-    pose,
-    fillPath(outline, defineRadialGradient([-14, -14], 190, `${color} #04262a`)),
-    strokePath(veins.join(""), "#38784c", 0.8, 0.5),
-    strokePath(outline, "#2c7450", 1.6, 0.8),
-  );
-}
-
-function drawKoi(pose: Pose, bend: number): Markup {
-  const spine = createSpine(pose, bend, 60);
-  const body = traceOutline(spine, (progress) => getTaper(progress, 0.55) ** 0.9 * pose[3] * 0.115);
-  const fins = [
-    [14, 58],
-    [33, 26],
-    [54, 22],
-  ].map(([index, offset]) =>
-    [-1, 1].map((side) =>
-      drawLeaf(
-        [...spine[index].point, spine[index].angle + side * offset, pose[3] * 0.28],
-        0.3,
-        "#9c2c14aa #b0482c66",
-        -side * 26,
-      ),
-    ),
-  );
-  return [
-    fins,
-    fillPath(body, "#c42c08"),
-    drawClipped(
-      body,
-      [8, 24, 40].map((index) =>
-        fillPath(traceClosedCurve(createBlob(spine[index].point, 13, 0.5)), "#d86428"),
-      ),
-    ),
-  ];
-}
-
-function drawLilyPond(): Markup {
-  const pads: Pose[] = [
-    [960, 250, 150, 150],
-    [730, 90, 60, 105],
-    [900, 560, 200, 165],
-    [700, 830, -60, 130],
-    [970, 900, 20, 115],
-    [700, 330, 110, 58],
-    [470, 980, -120, 78],
-    [60, 1000, -40, 100],
-    [540, 50, 10, 44],
-  ];
-  return [
-    fillScene(defineGradient([0, 0], [800, 1000], "#0c3850 #082638 #051824")),
-    drawNoise("0.003 0.008", "#14587066"),
-    drawElevated(14, "#010a12aa", drawKoi([560, 430, 70, 190], 56)),
-    drawDistorted(
-      0.008,
-      18,
-      mapSteps(7, (progress) =>
-        strokePath(
-          traceEllipse([570, 420], 40 + progress ** 1.4 * 300),
-          "#28688c",
-          2.4,
-          0.6 - progress * 0.5,
-        ),
-      ),
-    ),
-    drawElevated(10, "#010a12", pads.map(drawLilyPad)),
-    drawElevated(
-      9,
-      "#010a12",
-      drawRosette([840, 490, 0, 135], 34, "#480c48 #981470 #d0389c"),
-      drawRosette([745, 810, 0, 78], 26, "#480c48 #8c1878 #b838b0"),
-    ),
-    mapSteps(60, (progress, index) =>
-      fillCircle(
-        movePoint([840, 490], index * GOLDEN_ANGLE_DEGREES, Math.sqrt(progress) * 21),
-        2.6,
-        "#d86c00",
-      ),
-    ),
+    drawGlow([850, 520], 170, "#e83008", 0.4),
+    drawGlow([480, 900], 620, "#1c0420", 0.7),
   ];
 }
 
@@ -150,8 +54,8 @@ function drawDandelionSeed(pose: Pose, tilt: number, color: string): Markup {
   return drawAtPose(
     pose,
     strokePath(`M${tilt * 14} 0H${hub[0]}`, color, 0.45, 0.6),
-    strokePath(bristles.join(""), color, 110 / pose[3], 0.8),
-    strokePath(`M${tilt * 12} 0H${tilt * 24}`, color, 2),
+    strokePath(bristles.join(""), color, 105 / pose[3], 0.75),
+    strokePath(`M${tilt * 12} 0H${tilt * 24}`, color, 1.6, 0.7),
     fillCircle(hub, 0.9, color),
   );
 }
@@ -159,12 +63,12 @@ function drawDandelionSeed(pose: Pose, tilt: number, color: string): Markup {
 function drawSeedHead([x, y]: Point, radius: number): Markup {
   return [
     strokePath(`M${x} ${y}Q${x + 50} ${y + 300} ${x + 10} ${y + 700}`, "#1c48a0", radius * 0.036),
-    drawGlow([x, y], radius * 1.5, "#1c48b8", 0.5),
-    mapSteps(130, (progress, index) =>
+    drawGlow([x, y], radius * 1.5, "#1440c0", 0.4),
+    mapSteps(78, (progress, index) =>
       drawDandelionSeed(
         [x, y, index * GOLDEN_ANGLE_DEGREES, radius * sampleRange(0.96, 1.04)],
         Math.sqrt(1 - progress ** 2),
-        mixColors("#3868dc #5c84e8", progress),
+        mixColors("#2c68f8 #3c78f0", progress),
       ),
     ),
   ];
@@ -172,7 +76,7 @@ function drawSeedHead([x, y]: Point, radius: number): Markup {
 
 function drawDandelion(): Markup {
   return [
-    fillScene(defineGradient([0, 0], [900, 1000], "#0c2868 #081a4c #050e30")),
+    fillScene(defineGradient([0, 0], [900, 1000], "#0c2868 #06143e #040a26")),
     drawNoise(0.004, "#2c1c8055"),
     drawGroup(
       { opacity: 0.45 },
@@ -187,10 +91,10 @@ function drawDandelion(): Markup {
             560 - progress * 400,
             sampleNormal(440 - progress * 280, 55),
             sampleRange(-140, -95),
-            125 - progress * 55,
+            150 - progress * 60,
           ],
           0.97,
-          "#4c78e4",
+          "#3c78f8",
         ),
       ),
     ),
@@ -274,7 +178,6 @@ function drawPoppies(): Markup {
 
 export const FLOWER_SCENES = {
   dahlia: drawDahlia,
-  "lily-pond": drawLilyPond,
   dandelion: drawDandelion,
   poppies: drawPoppies,
 };

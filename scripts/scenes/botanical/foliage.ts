@@ -1,4 +1,3 @@
-/** Ferns and tropical foliage. */
 import { drawBlurred, drawElevated, drawRelief } from "../drawing/filters";
 import { createSpine, getTaper, type Pose, traceOutline } from "../drawing/geometry";
 import { mapSteps, mixColors } from "../drawing/interpolation";
@@ -6,30 +5,31 @@ import { sampleRange } from "../drawing/random";
 import {
   defineGradient,
   drawAtPose,
+  drawClipped,
   drawGlow,
   drawGroup,
-  drawMasked,
   fillPath,
   fillScene,
   type Markup,
   strokePath,
 } from "../drawing/svg";
+/** Ferns and tropical foliage. */
 import { drawLeaf, drawStem } from "./elements";
 
 function drawFernFrond(pose: Pose, bend: number, colors: string): Markup {
   const rachis = createSpine(pose, bend, 200);
-  const pinnae = mapSteps(60, (position, index) => {
-    const { point, angle, progress } = rachis[Math.round(199 - 180 * (1 - position) ** 1.35)];
+  const pinnae = mapSteps(46, (position, index) => {
+    const { point, angle, progress } = rachis[Math.round(199 - 180 * (1 - position) ** 1.5)];
     const side = index % 2 ? 1 : -1;
-    const length = pose[3] * (0.2 * getTaper(progress, 0.55) + 0.01) * sampleRange(0.94, 1.04);
+    const length = pose[3] * (0.22 * getTaper(progress, 0.55) + 0.01) * sampleRange(0.94, 1.04);
     const spine = createSpine(
       [...point, angle + side * (80 - progress * 22), length],
       -side * sampleRange(14, 30),
-      5 + length / 10,
+      5 + length / 12,
     );
     const pinnules = spine.flatMap((node) =>
       [-58, 58].map((offset) => {
-        const size = (5 + length * 0.115) * (1.08 - node.progress ** 1.6);
+        const size = (5 + length * 0.1) * (1.08 - node.progress ** 1.6);
         return traceOutline(
           createSpine([...node.point, node.angle + offset, size], -offset / 4, 7),
           (along) => getTaper(along, 0.8) ** 0.6 * (1.2 + size * 0.13),
@@ -37,7 +37,7 @@ function drawFernFrond(pose: Pose, bend: number, colors: string): Markup {
       }),
     );
     const color = mixColors(colors, progress + side * 0.12 + sampleRange(-0.08, 0.08));
-    return [fillPath(pinnules.join(""), color), drawStem(spine, 2.4, color)];
+    return [fillPath(pinnules.join(""), color), drawStem(spine, 2 + length * 0.05, color)];
   });
   return [pinnae, drawStem(rachis, 7, mixColors(colors, 0.6))];
 }
@@ -64,45 +64,40 @@ function drawFerns(): Markup {
     drawElevated(
       14,
       "#010805",
-      drawFernFrond([980, 1060, -96, 930], -62, "#0e4c2c #20692c #4a7418"),
+      drawFernFrond([980, 1060, -96, 930], -62, "#0c5030 #147030 #388018"),
     ),
   ];
 }
 
+/** The right half of a leaf: one lobe and the slit after it per line, then the tip and the holes. */
+const MONSTERA_BLADE = [
+  "M0-22C2-40 16-54 34-49Q44-46 47-41C36-42 24-36 17-27C15-23 19-21 22-24",
+  "C32-35 44-38 52-35C58-30 62-22 63-15C50-22 30-21 18-13C14-10 17-6 21-8",
+  "C34-16 52-15 63-8C66 2 65 12 62 19C52 7 34 1 19 4C14 6 16 10 20 9.5",
+  "C34 8 50 15 57 27C56 36 52 44 46 50C40 35 28 24 16 22C11 22 11 26 15 27.5",
+  "C26 31 37 42 39 55C36 62 30 67 24 70C23 58 18 47 11 42C7 40 5 44 8 47",
+  "C14 54 18 63 16 72C11 77 4 81 0 90Z",
+  "M4-9Q9-8 12-14Q5-15 4-9ZM4 5Q9 8 13 3Q7 0 4 5ZM3 20Q6 24 10 21Q7 17 3 20Z",
+].join("");
+const MONSTERA_VEINS =
+  "M0-18Q14-46 40-45M0-13Q32-38 59-21M0 0Q40-14 61 11M0 14Q36 8 48 42M0 30Q24 32 27 63";
+
 function drawMonsteraLeaf(pose: Pose, colors: string): Markup {
-  const blade = "M0-22C4-52 46-56 58-18C68 18 44 58 0 82Z";
-  const slits = [
-    "M19-26Q34-39 52-39",
-    "M15-13Q40-22 66-10",
-    "M14 2Q42-1 62 20",
-    "M12 19Q34 22 48 46",
-    "M9 37Q22 44 28 68",
-  ];
-  const veins =
-    "M0-20Q14-38 30-44M0-17Q30-32 56-24M0-5Q36-16 60 4M0 9Q34 6 52 31M0 25Q26 29 37 54M0 44Q12 54 14 72";
-  const drawHalves = (drawHalf: (side: number) => Markup): Markup =>
-    [1, -1].map((side) =>
-      drawGroup(
-        { transform: `scale(${side} 1) translate(-0.2 0) skewY(${side * 3})` },
-        drawHalf(side),
-      ),
-    );
-  const mask = drawHalves(() => [
-    fillPath(blade, "#fff"),
-    slits.map((slit) =>
-      [0, 1.6].map((angle) =>
-        drawAtPose([sampleRange(0, 3), 0, angle, 100], strokePath(slit, "#000", 3)),
+  const highlight = mixColors(colors, 1);
+  const halves = [1, -1].map((side) =>
+    drawGroup(
+      { transform: `scale(${side} 1) translate(-0.2 0) skewY(${side * 4})` },
+      fillPath(MONSTERA_BLADE, defineGradient([side * 40 + 20, 80], [30 - side * 40, -90], colors)),
+      drawClipped(
+        MONSTERA_BLADE,
+        mapSteps(10, (progress) => strokePath(MONSTERA_VEINS, highlight, 2 + progress * 10, 0.03)),
+        drawAtPose([0, 0.6, 0, 100], strokePath(MONSTERA_VEINS, mixColors(colors, 0), 0.7, 0.5)),
+        strokePath(MONSTERA_VEINS, highlight, 0.5),
+        fillPath("M0-22h1.3L0 88Z", highlight),
       ),
     ),
-    strokePath("M5.5-12.5l3-1M5 1l3-.4M4.5 17l2.4 .4", "#000", 2.4),
-  ]);
-  const surface = drawHalves((side) => [
-    fillPath(blade, defineGradient([side * 34 + 14, 50], [26 - side * 16, -30], colors)),
-    [7, 4].map((width) => strokePath(veins, mixColors(colors, 1), width, 0.14)),
-    strokePath(veins, mixColors(colors, 1), 0.5),
-    fillPath("M0-22h1.3L0 82Z", mixColors(colors, 1)),
-  ]);
-  return drawElevated(16, "#000c0cdd", drawAtPose(pose, drawMasked(mask, surface)));
+  );
+  return drawElevated(16, "#000c0cdd", drawAtPose(pose, halves));
 }
 
 function drawMonstera(): Markup {
@@ -115,18 +110,18 @@ function drawMonstera(): Markup {
     ),
     drawMonsteraLeaf([930, 130, 50, 360], "#04282a #0a5848"),
     drawMonsteraLeaf([660, 980, 140, 360], "#04282a #0a5644"),
-    drawMonsteraLeaf([830, 510, 58, 400], "#053630 #0a5c42 #1c7a48"),
+    drawMonsteraLeaf([850, 490, 58, 390], "#04302c #0a5c42 #1c7a48"),
   ];
 }
 
 function drawPalmFrond(pose: Pose, bend: number): Markup {
-  const rachis = createSpine(pose, bend, 25);
+  const rachis = createSpine(pose, bend, 21);
   const leaflets = rachis.slice(3).map(({ point, angle, progress }) =>
     [-1, 1].map((side) => {
-      const length = pose[3] * (0.2 + getTaper(progress, 0.7) * 0.2);
+      const length = pose[3] * (0.24 + getTaper(progress, 0.7) * 0.2);
       return drawLeaf(
         [...point, angle + side * (64 - progress ** 2 * 54) + sampleRange(-3, 3), length],
-        0.075,
+        0.065,
         "#cc8070 #cc8070",
         -14 - side * 8,
       );
@@ -141,7 +136,7 @@ function drawPalmShadow(): Markup {
     drawGlow([420, 380], 560, "#fff0d4", 0.7),
     drawGroup({ opacity: 0.34 }, drawBlurred(11, drawPalmFrond([1000, 1240, -128, 740], -44))),
     drawGroup({ opacity: 0.62 }, drawBlurred(3.6, drawPalmFrond([1170, 120, 168, 780], -52))),
-    drawRelief(0.07, 1.1, 0.26),
+    drawRelief(0.09, 1, 0.11),
   ];
 }
 

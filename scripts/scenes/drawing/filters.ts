@@ -37,11 +37,15 @@ export function drawElevated(
   shadowColor: string,
   ...children: Markup[]
 ): Markup {
-  const geometry = { dx: elevation * 0.3, dy: elevation * 0.8, stdDeviation: Math.abs(elevation) };
-  return drawFiltered(
-    createElement("feDropShadow", { ...geometry, "flood-color": shadowColor }),
-    children,
-  );
+  // librsvg's feDropShadow posterizes dark gradients; the equivalent primitives do not.
+  const primitives = [
+    createElement("feFlood", { "flood-color": shadowColor }),
+    createElement("feComposite", { in2: "SourceGraphic", operator: "in" }),
+    createElement("feGaussianBlur", { stdDeviation: Math.abs(elevation) }),
+    createElement("feOffset", { dx: elevation * 0.3, dy: elevation * 0.8 }),
+    createElement("feComposite", { in: "SourceGraphic" }),
+  ];
+  return drawFiltered(primitives, children);
 }
 
 /** Displaces `children` by noise of up to `scale` / 2 units. */
@@ -77,20 +81,25 @@ export function drawNoise(
   return drawFiltered(primitives, fillScene(fill));
 }
 
-/** Shades the scene as a rough surface that is lit from the top left. */
+/** Shades the scene as a rough surface that is lit from the top left; `strength` is 0..1. */
 export function drawRelief(
   frequency: number | string,
   surfaceScale: number,
-  opacity: number,
+  strength: number,
 ): Markup {
   // At an elevation of 30 degrees a flat surface is 50% gray, which hard-light leaves unchanged.
   const light = createElement("feDistantLight", { azimuth: 235, elevation: 30 });
+  const attenuation = ["R", "G", "B"].map((channel) =>
+    createElement(`feFunc${channel}`, {
+      type: "linear",
+      slope: strength,
+      intercept: (1 - strength) / 2,
+    }),
+  );
   const primitives = [
     createTurbulence(frequency, 5),
     createElement("feDiffuseLighting", { surfaceScale }, light),
+    createElement("feComponentTransfer", {}, attenuation),
   ];
-  return drawBlended(
-    "hard-light",
-    drawGroup({ opacity }, drawFiltered(primitives, fillScene("#000"))),
-  );
+  return drawBlended("hard-light", drawFiltered(primitives, fillScene("#000")));
 }

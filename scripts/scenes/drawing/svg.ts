@@ -1,4 +1,6 @@
 /** SVG markup: elements, definitions, basic shapes and gradients. */
+import sharp, { type Sharp } from "sharp";
+
 import { type Point, type Pose, SCENE_UNITS } from "./geometry";
 import { getFalloff, mapSteps, setAlpha } from "./interpolation";
 import { setSeed } from "./random";
@@ -25,22 +27,36 @@ export function defineElement(tag: string, attributes: Attributes, ...children: 
   return `url(#${definitionIds.get(markup)})`;
 }
 
-/** A document of `width` by `height` pixels whose view box is `SCENE_UNITS` wide. */
-export function createDocument(
+/** An image of `width` by `height` pixels that shows `SCENE_UNITS` of the drawing's width. */
+export function rasterizeDrawing(
   seed: string,
   drawContent: () => Markup,
   width: number,
   height = width,
-): Buffer {
+): Sharp {
   setSeed(seed);
   definitionIds.clear();
   const content = drawContent();
   const definitions = [...definitionIds].map(([markup, id]) => markup.replace(" ", ` id="${id}" `));
-  const viewBox = `0 0 ${SCENE_UNITS} ${(SCENE_UNITS * height) / width}`;
-  const attributes = { xmlns: "http://www.w3.org/2000/svg", width, height, viewBox };
-  return Buffer.from(
-    createElement("svg", attributes, createElement("defs", {}, definitions), content),
+  // Filters read nothing outside the viewport, so it includes a margin that is then cropped.
+  const margin = Math.round(width * 0.05);
+  const viewport = { width: width + margin * 2, height: height + margin * 2 };
+  const viewBox = [-margin, -margin, viewport.width, viewport.height]
+    .map((pixelCount) => (pixelCount * SCENE_UNITS) / width)
+    .join(" ");
+  const svg = createElement(
+    "svg",
+    { xmlns: "http://www.w3.org/2000/svg", ...viewport, viewBox },
+    createElement("defs", {}, definitions),
+    content,
   );
+  // A gradient mesh exceeds the XML parser's default size limit.
+  return sharp(Buffer.from(svg), { unlimited: true }).extract({
+    left: margin,
+    top: margin,
+    width,
+    height,
+  });
 }
 
 export function drawGroup(attributes: Attributes, ...children: Markup[]): Markup {

@@ -29,7 +29,7 @@ import { drawBirds, drawRidge, drawSky } from "./elements";
 
 function drawCypress([x, y]: Point, height: number): Markup {
   const outline = traceOutline(
-    createSpine([x, y + 4, -90, height], 0, 40),
+    createSpine([x, y + 11, -90, height], 0, 40),
     (progress) => getTaper(progress, 0.55) * height * sampleRange(0.1, 0.125),
   );
   return [
@@ -96,7 +96,6 @@ function drawRollingHills(): Markup {
           : [],
       ];
     }),
-    drawNoise(0.4, "#fffbe022"),
   ];
 }
 
@@ -161,11 +160,16 @@ function drawLavenderBush([x, y]: Point, radius: number, haze: number): Markup {
 }
 
 function drawLavender(): Markup {
-  const foliage = mapSteps(900, () => {
-    const [x, y] = movePoint([0, 0], sampleRange(-200, 20), Math.sqrt(sampleRange(0, 1)) * 72);
+  const foliage = mapSteps(1300, () => {
+    const angle = sampleRange(-195, 15);
+    const [x, y] = movePoint(
+      [0, 0],
+      angle,
+      Math.sqrt(sampleRange(0, 1)) * (70 + sampleNoise(angle / 36, 0) * 13),
+    );
     return fillCircle(
-      [850 + x, 440 + y],
-      sampleRange(2, 7),
+      [850 + x, 456 + y],
+      sampleRange(1.5, 4.5),
       mixColors(
         "#e0dca0 #94b08c #7c9c94",
         0.65 + (x + y) / 170 + sampleNoise(x / 26, y / 20) * 0.25,
@@ -178,7 +182,7 @@ function drawLavender(): Markup {
     drawGlow([620, 430], 340, "#fff6dc"),
     fillCircle([620, 410], 36, "#fffef6"),
     drawRidge(480, 52, 700, "#d4bce4 #f6dce4"),
-    fillRectangle([0, 488], 1000, 512, defineVerticalGradient(488, 800, "#e8d0ec #b4b4ac #98ac94")),
+    fillRectangle([0, 488], 1000, 512, defineVerticalGradient(488, 800, "#e8d0ec #c8bcc4 #acb8a0")),
     fillPath("M843 494l4-60h7l4 60Z", "#a4949c"),
     foliage,
     mapSteps(46, (progress) => {

@@ -26,8 +26,8 @@ export function drawStars(count: number, maxY: number): Markup {
     fillCircle(
       samplePoint(0, 0, 1000, maxY),
       0.9 + progress ** 6 * 1.9,
-      "#b4c0ff",
-      0.25 + progress * 0.5,
+      "#5c70d0",
+      0.35 + progress * 0.65,
     ),
   );
 }
@@ -89,7 +89,7 @@ function tracePine([x, y]: Point, height: number): string {
 export function drawForest(getY: (x: number) => number, treeHeight: number, fill: string): Markup {
   return [
     fillPath(traceArea(createProfile((x) => getY(x) - treeHeight * 0.08)), fill),
-    mapSteps(5200 / treeHeight, (progress) => {
+    mapSteps(7500 / treeHeight, (progress) => {
       const x = sampleNormal(progress * 1000, treeHeight * 0.06);
       return fillPath(tracePine([x, getY(x)], treeHeight * sampleRange(0.5, 1)), fill);
     }),

@@ -24,7 +24,7 @@ function drawMistyRidges(): Markup {
       return drawRidge(
         480 + proximity ** 1.35 * 520,
         85 + proximity * 80,
-        520 + proximity * 480,
+        800 + proximity * 900,
         `${peakColor} ${hazeColor}`,
       );
     }),
@@ -52,23 +52,24 @@ function drawAurora(): Markup {
   return [
     drawSky(760, "#040720 #06122e #06283c #07505a"),
     drawStars(320, 700),
-    drawBlurred("2 5", drawCurtain(400, 330, 0.14), drawCurtain(660, 400, 0.34)),
-    drawRidge(720, 120, 560, "#0a1f3c #0a3c4c"),
-    drawRidge(800, 100, 700, "#05142a #082c3c"),
-    drawForest((x) => 900 - x * 0.06, 90, defineVerticalGradient(780, 980, "#03101c #06202c")),
-    drawForest((x) => 1090 - (x / 1000) ** 3 * 220, 250, "#01070e"),
+    drawBlurred("2 5", drawCurtain(400, 330, 0.14), drawCurtain(690, 400, 0.44)),
+    drawRidge(670, 110, 900, "#0a1f3c #0a3c4c"),
+    drawRidge(740, 90, 1100, "#05142a #082c3c"),
+    drawForest((x) => 880 - x * 0.13, 100, defineVerticalGradient(700, 980, "#03101c #06202c")),
+    drawForest((x) => 1090 - (x / 1000) ** 3 * 260, 290, "#01070e"),
   ];
 }
 
 function drawPineFog(): Markup {
   return [
-    drawSky(500, "#1d3f47 #3a6462"),
-    drawGlow([720, 200], 460, "#526a58", 0.8),
+    drawSky(500, "#12303c #2c605e"),
+    drawGlow([720, 260], 520, "#38746a", 0.8),
+    drawRidge(250, 110, 1100, "#1c464e #306662"),
     mapSteps(6, (proximity, index) => {
       const baseY = mixNumbers(350, 1080, proximity ** 1.2);
       const treeHeight = 55 + proximity ** 1.6 * 330;
-      const treeColor = mixColors("#2c5553 #153a38 #082420 #02100d", proximity);
-      const fogColor = mixColors("#3b6462 #305b58 #0c2824", proximity);
+      const treeColor = mixColors("#1c484a #0e3434 #06201e #02100d", proximity);
+      const fogColor = mixColors("#306662 #28605a #0a2824", proximity);
       const getY = (x: number): number =>
         baseY + (x - 500) * (index % 2 ? -0.24 : 0.07) + sampleNoise(x / 600, index * 7) * 36;
       return [
@@ -88,34 +89,48 @@ function drawPineFog(): Markup {
         ),
       ];
     }),
-    drawNoise("0.002 0.007", defineVerticalGradient(100, 1000, "#41696688 #41696666 #41696600")),
+    drawNoise("0.002 0.007", defineVerticalGradient(100, 1000, "#346c6666 #346c6677 #346c6600")),
   ];
 }
 
 function drawAlpineDawn(): Markup {
   return [
-    drawSky(600, "#a9bdf2 #cfd2f6 #f7d9e6 #ffe6d6"),
-    drawNoise("0.0018 0.012", defineVerticalGradient(0, 560, "#ffeef000 #ffeef0bb #ffeef000")),
+    drawSky(600, "#98b0f0 #b0bcf4 #d0c4f0 #fcd4dc"),
+    drawNoise("0.0018 0.012", defineVerticalGradient(0, 560, "#ffe4ec00 #ffe4ec88 #ffe4ec00")),
     drawTerrain({
       horizonY: 630,
-      sunSlope: 0.5,
+      sunSlope: 0.3,
       getHeight: (x, z) => {
         const summit = Math.exp(-Math.hypot(x - 330, z + 420) / 300);
-        return sampleRidgedNoise(x / 620, z / 620, 7) * (105 + summit * 60) + summit * 370;
+        return (
+          sampleRidgedNoise(x / 760, z / 900, 6) *
+            (100 + summit * 70) *
+            getFalloff(Math.max(0, z - 150), 330) +
+          summit * 390
+        );
       },
       getColor: ({ slope, shadowDepth, height, proximity }) => {
         const exposure = getFalloff(shadowDepth, 5);
         const surfaceColor = mixColors(
           "#7f93da #a3b1ec #dcc6e8 #ffd9d2 #fff8ee",
-          0.22 + Math.tanh(slope) * 0.26 + exposure * 0.5,
+          0.24 + Math.tanh(slope) * (0.2 + exposure * 0.26) + exposure * 0.34,
         );
         const fogDensity = Math.max(
-          getFalloff(Math.max(0, height - 70), 65),
+          getFalloff(Math.max(0, height - 65 - proximity ** 2 * 110), 70),
           getFalloff(proximity, 0.07) * 0.8,
         );
-        return mixColors(`${surfaceColor} #ebe2f5`, fogDensity);
+        return mixColors(
+          `${surfaceColor} ${mixColors("#f4e0ea #dcdaf6 #c4ccf4", proximity)}`,
+          fogDensity,
+        );
       },
     }),
+    drawNoise(
+      "0.003 0.011",
+      defineVerticalGradient(700, 1000, "#fff0f400 #fff0f4aa #f4ecfc88"),
+      3,
+      6,
+    ),
   ];
 }
 

@@ -11,6 +11,7 @@ import {
   createVoronoiCells,
   movePoint,
   type Point,
+  type Pose,
   scatterPoints,
   traceArea,
   traceClosedCurve,
@@ -22,6 +23,7 @@ import { sampleColor, sampleNoise, sampleRange } from "../drawing/random";
 import {
   defineGradient,
   defineVerticalGradient,
+  drawAtPose,
   drawClipped,
   drawGlow,
   drawGroup,
@@ -32,7 +34,6 @@ import {
   fillScene,
   type Markup,
   strokePath,
-  traceEllipse,
 } from "../drawing/svg";
 import { drawBirds, drawForest, drawRidge, drawRipples, drawSky, drawStars } from "./elements";
 
@@ -54,7 +55,7 @@ function drawEmberSea(): Markup {
   return [
     drawSky(560, "#120a34 #260c44 #4c0e48 #7c1038"),
     drawGlow([720, 520], 520, "#9c1428", 0.7, 280),
-    fillCircle([720, 470], 128, defineVerticalGradient(340, 580, "#d24a00 #e02410 #c00a30")),
+    fillCircle([720, 470], 128, defineVerticalGradient(340, 580, "#e03000 #e01810 #c00a38")),
     drawNoise(
       "0.0016 0.022",
       defineVerticalGradient(0, 560, "#3a125c66 #7a165099 #3c0c4288 #3c0c4200"),
@@ -73,18 +74,30 @@ function drawEmberSea(): Markup {
   ];
 }
 
-function drawParasol(center: Point, color: string): Markup {
-  const panels = mapSteps(10, (_, index) =>
-    fillPath(
-      tracePolygon([
-        center,
-        movePoint(center, index * 36, 34),
-        movePoint(center, index * 36 + 36, 34),
-      ]),
-      index % 2 ? color : "#fffdf8",
-    ),
-  );
-  return drawElevated(9, "#b08c62aa", panels);
+function drawParasol(pose: Pose, color: string): Markup {
+  const center: Point = [0, 0];
+  const panels = mapSteps(10, (_, index) => {
+    const panel = tracePolygon([
+      center,
+      movePoint(center, index * 36, 100),
+      movePoint(center, index * 36 + 36, 100),
+    ]);
+    return fillPath(
+      panel,
+      mixColors(
+        `${color} #fff`,
+        (index % 2 ? 0.15 : 0.85) - Math.cos((index / 5) * Math.PI) * 0.15,
+      ),
+    );
+  });
+  const towel = [
+    fillRectangle([-210, 10], 170, 76, "#fffdf8"),
+    strokePath("M-190 14V82M-170 14V82", color, 8),
+  ];
+  return [
+    drawAtPose(pose, towel),
+    drawElevated(9, "#b08c62cc", drawAtPose(pose, panels, fillCircle(center, 7, "#fff"))),
+  ];
 }
 
 function drawShoreline(): Markup {
@@ -105,12 +118,12 @@ function drawShoreline(): Markup {
     0.016,
     60,
     fillPath(foamCells.join(""), "#fff"),
-    strokePath(foamCells.join(""), "#fff", 1.6),
+    strokePath(foamCells.join(""), "#fff", 2.2),
   );
   const fronts = [createWaveFront(730), createWaveFront(520)];
   return [
     fillScene("#f9e8c9"),
-    drawRelief(0.02, 3, 0.2),
+    drawRelief(0.02, 3, 0.1),
     drawBlurred(7, fillPath(traceSea(createWaveFront(785)), "#e6cba2", 0.8)),
     drawClipped(
       traceSea(fronts[0]),
@@ -118,15 +131,24 @@ function drawShoreline(): Markup {
       drawNoise(0.005, "#12a8c455"),
       drawMasked(
         [
-          fillScene("#1c1c1c"),
+          fillScene("#2c2c2c"),
           drawBlurred(
             30,
             fronts.map((front) =>
-              strokePath(traceLine(front.map(([x, y]) => [x - 36, y])), "#fff", 80),
+              strokePath(traceLine(front.map(([x, y]) => [x - 44, y])), "#fff", 120),
             ),
           ),
         ],
         foam,
+      ),
+    ),
+    drawClipped(
+      traceSea(fronts[0]),
+      fronts.map((front) =>
+        drawClipped(
+          traceSea(front),
+          drawBlurred(20, strokePath(traceLine(front), "#fff", 60, 0.55)),
+        ),
       ),
     ),
     fronts.map((front, index) =>
@@ -136,27 +158,30 @@ function drawShoreline(): Markup {
         drawDistorted(0.05, 26, strokePath(traceLine(front), "#fff", 17 - index * 8, 0.95)),
       ),
     ),
-    drawParasol([905, 500], "#ff8a70"),
-    drawParasol([868, 640], "#ffc23d"),
+    drawParasol([925, 500, 18, 33], "#ff8a70"),
+    drawParasol([885, 640, 4, 33], "#ffc23d"),
   ];
 }
 
 function drawMoonLake(): Markup {
-  const moon: Point = [760, 368];
+  const moon: Point = [760, 352];
   return [
     drawReflected(
       610,
       "#1c3a9a44 #0a1648cc #050a26",
-      drawSky(600, "#050926 #0a1648 #14297a #2444a8"),
+      drawSky(600, "#050926 #08123e #102270 #3050c8"),
       drawStars(260, 480),
-      drawGlow(moon, 260, "#2444b0", 0.6),
-      fillCircle(moon, 70, "#6c7cc0"),
-      drawClipped(traceEllipse(moon, 70), drawNoise(0.02, "#2c4098bb", 4)),
-      drawRidge(545, 115, 620, "#12226a #2240a0"),
-      drawRidge(595, 80, 520, "#0a1650 #1a348c"),
+      drawGlow(moon, 260, "#2444b0", 0.35),
+      fillCircle(moon, 62, "#142a7c"),
+      drawMasked(
+        [fillCircle(moon, 63, "#fff"), fillCircle(movePoint(moon, -150, 26), 58, "#000")],
+        fillScene("#3c70ff"),
+      ),
+      drawRidge(550, 105, 900, "#12226a #2240a0"),
+      drawRidge(595, 70, 800, "#0a1650 #1a348c"),
       drawForest((x) => 606 + getFalloff(x - 660, 260) * 105, 84, "#050b2c"),
     ),
-    drawGroup({ opacity: 0.75 }, drawRipples(610, moon[0], 900, "#08123c #162c80 #2c48b4 #5a70c8")),
+    drawGroup({ opacity: 0.75 }, drawRipples(610, moon[0], 900, "#08123c #162c80 #2448c8 #3c70ff")),
     drawGlow([560, 608], 560, "#2c4cb4", 0.55, 26),
   ];
 }

@@ -22,7 +22,7 @@ function drawLinen(): Markup {
     [816, 62],
     [894, 8],
     [916, 8],
-  ].map(([x, width]) => fillRectangle([x, -50], width, 1100, "#7c9cc4"));
+  ].map(([x, width]) => fillRectangle([x, -50], width, 1100, "#94b0d0"));
   const threads = mapSteps(190, (progress) =>
     [`M-20 ${progress * 1000}H1020`, `M${progress * 1000}-20V1020`].map((thread) =>
       strokePath(
@@ -35,26 +35,32 @@ function drawLinen(): Markup {
   );
   const folds = drawSurface(
     (x, y) => sampleNoise((x + y * 0.7) / 420, (y - x * 0.7) / 1500, 2) * 34,
-    (slope) => mixColors("#dcd6cc #f8f6f2 #ffffff", 0.6 + slope),
+    (slope) => mixColors("#dcd6cc #f8f6f2 #ffffff", 0.66 + slope * 0.7),
   );
   return [
     fillScene("#ede3d1"),
     drawDistorted(0.003, 22, stripes, threads),
     drawNoise("0.02 0.35", "#fffaf066", 5, 2),
-    drawNoise("0.35 0.025", "#b8a88c38", 5, 2),
+    drawNoise("0.35 0.025", "#b8a88c2c", 5, 2),
     drawBlended("multiply", folds),
   ];
 }
 
 function drawSilk(): Markup {
+  // The folds fan out from a point beyond the top right corner.
   const getHeight = (x: number, y: number): number => {
-    const across = Math.hypot(x + 150, y + 250) + Math.sin((x - y) / 260) * 62;
-    return sampleNoise(across / 290, (x - y) / 1500) * (12 + getFalloff(across - 1300, 480) * 58);
+    const distance = Math.hypot(1500 - x, y + 350);
+    const angle = Math.atan2(y + 350, 1500 - x) + Math.sin(distance / 210) * 0.075;
+    const phase = angle * 34 + sampleNoise(angle * 4.5, distance / 1300) * 2.3;
+    return Math.sin(phase) * (5 + getFalloff(angle - 0.95, 0.36) * 30) * (distance / 1200);
   };
   return drawSurface(getHeight, (slope) =>
     mixColors(
-      "#12041f #340e50 #5c1a80 #9034a4",
-      0.33 + Math.tanh(slope * 1.3) * 0.3 + getFalloff(slope - 0.5, 0.2) * 0.42,
+      "#12041f #340e50 #5c1a78 #9c3498",
+      0.34 +
+        Math.tanh(slope * 1.2) * 0.36 +
+        getFalloff(slope - 0.6, 0.3) * 0.36 +
+        getFalloff(slope + 1.1, 0.4) * 0.14,
     ),
   );
 }
@@ -63,7 +69,7 @@ function drawDenim(): Markup {
   const seam = createSpine([730, -40, 96, 1200], -36, 56);
   const traceSeam = (offset: number): string =>
     traceLine(seam.map(({ point, angle }) => movePoint(point, angle - 90, offset)));
-  const twill = mapSteps(210, (progress) => `M${progress * 2040}-20l-1040 1040`).join("");
+  const twill = mapSteps(180, (progress) => `M${progress * 2040}-20l-1040 1040`).join("");
   const stitches = [16, 50].flatMap((offset) =>
     seam.map(({ point, angle }) => {
       const start = movePoint(point, angle - 90, offset);
@@ -85,7 +91,7 @@ function drawDenim(): Markup {
     ),
     drawDistorted(0.2, 4, strokePath(twill, "#060e24", 2.8, 0.42)),
     drawNoise("0.4 0.02", "#6488b830", 4, 2),
-    drawNoise(0.35, "#7c9cc428", 5, 1),
+    drawNoise(0.25, "#7c9cc41c", 5, 1),
     strokePath(traceSeam(-2), "#060c1c", 3, 0.8),
     drawElevated(1.6, "#020610", strokePath(stitches.join(""), "#b86414", 4.4)),
   ];

@@ -1,14 +1,8 @@
 /** Polished wood, glass and metal. */
 import { drawNoise } from "../drawing/filters";
-import {
-  createProfile,
-  movePoint,
-  type Point,
-  traceArea,
-  traceLine,
-  tracePolygon,
-} from "../drawing/geometry";
-import { getFalloff, mapSteps, mixColors, mixNumbers } from "../drawing/interpolation";
+import { movePoint, type Point, tracePolygon } from "../drawing/geometry";
+import { mapSteps, mixColors } from "../drawing/interpolation";
+import { drawSurface } from "../drawing/mesh";
 import { sampleColor, sampleNoise, sampleRange } from "../drawing/random";
 import {
   defineGradient,
@@ -25,37 +19,37 @@ import {
 } from "../drawing/svg";
 
 function drawWalnut(): Markup {
-  const [knotX, knotY] = [790, 520];
-  const growthRings = mapSteps(190, (progress) => {
-    const baseY = mixNumbers(-140, 1140, progress) + sampleRange(-2, 2);
-    const profile = createProfile((x) => {
-      const deflection = Math.tanh((baseY - knotY) / 14) * getFalloff(baseY - knotY, 330) * 62;
-      return (
-        baseY +
-        deflection / (1 + ((x - knotX) / (90 + Math.abs(baseY - knotY) * 0.8)) ** 2) +
-        sampleNoise(x / 900, baseY / 330, 3) * 24
+  // A flat-sawn board cuts the trunk's conical growth rings at a shallow angle.
+  const getRingPhase = ([x, y]: Point): number => {
+    const offset = y - 540 + sampleNoise(x / 800, y / 420, 2) * 34;
+    return (Math.hypot(offset, 90) + x * 0.13 + sampleNoise(x / 260, y / 22, 2) * 2.2) / 21;
+  };
+  const grain = drawSurface(
+    () => 0,
+    (_, point) => {
+      const phase = getRingPhase(point);
+      const latewood = ((phase + sampleNoise(phase / 3, 0) * 0.5) % 1) ** 2.5;
+      return mixColors(
+        "#1e0f09 #462818 #74482a",
+        0.62 + sampleNoise(phase / 7, 9, 2) * 0.18 - latewood * 0.34,
       );
-    });
-    const tone = 0.5 + sampleNoise(3, baseY / 150, 4) * 0.3;
-    return [
-      fillPath(traceArea(profile, 1300), mixColors("#2a150c #4a2a18 #6c4022", tone)),
-      strokePath(traceLine(profile), "#1c0c06", sampleRange(0.6, 2.2), sampleRange(0.1, 0.55)),
-    ];
-  });
+    },
+  );
   return [
-    growthRings,
-    drawNoise("0.018 0.5", "#160a0455", 5, 2),
-    drawGlow([700, 300], 700, "#a8602c", 0.2),
-    drawGlow([0, 1000], 800, "#140804", 0.45),
+    grain,
+    drawNoise("0.018 0.4", "#160a0444", 5, 2),
+    drawGlow([760, 300], 700, "#a8602c", 0.16),
+    drawGlow([0, 700], 900, "#1c0e08", 0.5),
   ];
 }
 
 function drawFlutedGlass(): Markup {
   const fluteWidth = 40;
   const backdrop = [
-    drawGlow([360, 960], 560, "#0c40e8", 0.9, 420),
-    drawGlow([820, 480], 520, "#8410a8", 0.9),
-    fillCircle([790, 490], 205, defineVerticalGradient(290, 700, "#e05800 #dc1c28 #a00c78")),
+    drawGlow([300, 900], 760, "#0c40e8", 0.9, 520),
+    drawGlow([800, 460], 640, "#7410c0", 0.9),
+    fillCircle([770, 500], 205, defineVerticalGradient(290, 700, "#f02800 #dc1038 #900c9c88")),
+    drawGlow([800, 420], 330, "#e81830", 0.5),
   ];
   const flutes = mapSteps(1000 / fluteWidth, (_, index) => {
     const x = index * fluteWidth;

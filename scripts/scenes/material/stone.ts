@@ -32,6 +32,8 @@ import {
   drawAtPose,
   drawClipped,
   drawGlow,
+  drawGroup,
+  drawMasked,
   fillPath,
   fillScene,
   type Markup,
@@ -63,26 +65,34 @@ function traceVein(pose: Pose, width: number, branchDepth: number): string {
 }
 
 function drawMarble(): Markup {
-  const veins = traceVein([1010, -60, 116, 1300], 8, 3) + traceVein([1100, 480, 140, 900], 5, 2);
-  const faintVeins = mapSteps(5, (progress) =>
-    traceVein([200 + progress * 900, -80, 125, 1400], 3, 2),
-  ).join("");
-  return [
-    fillScene("#f7f6f3"),
-    drawAtPose([760, -520, 55, 160], drawNoise("0.006 0.002", "#c4c6cc66", 2.6, 7)),
-    drawDistorted(
-      0.014,
-      90,
-      drawBlurred(13, strokePath(veins, "#a8aab4", 16, 0.4)),
-      drawBlurred(1.6, fillPath(faintVeins, "#b4b6c0", 0.4)),
+  const traceVeins = (startXs: number[], width: number): string =>
+    startXs.map((x) => traceVein([x, -150, 122, 1700], width, 0)).join("");
+  const veins = traceVeins([1090, 1190, 1500], 13);
+  const hairlines = createVoronoiCells(scatterPoints(260, 30)).map(tracePolygon).join("");
+  const breccia = drawDistorted(
+    0.012,
+    70,
+    drawGroup(
+      { transform: "translate(500 500) rotate(122) scale(2.2 1.1) translate(-500 -500)" },
+      strokePath(hairlines, "#989ca8", 1.3, 0.7),
     ),
+  );
+  return [
+    fillScene("#f8f7f4"),
+    drawAtPose([760, -520, 55, 160], drawNoise("0.002 0.005", "#c8c8cc55", 2.6, 7)),
+    drawMasked(
+      [fillScene("#222"), drawBlurred(44, strokePath(veins, "#fff", 110))],
+      drawNoise(0.011, "#b0b2bc99", 3.4, 7),
+      breccia,
+    ),
+    drawBlurred(1.6, drawDistorted(0.016, 110, fillPath(veins, "#a0a2ac", 0.45))),
     drawBlurred(
       0.6,
       drawDistorted(
         0.02,
-        26,
-        fillPath(veins, "#9c9ea8", 0.75),
-        fillPath(traceVein([1060, 120, 128, 1150], 4.5, 2), "#cca458", 0.9),
+        30,
+        fillPath(traceVeins([1130, 1460], 4), "#9498a4", 0.8),
+        fillPath(traceVeins([1240], 5), "#cca458", 0.9),
       ),
     ),
   ];
@@ -113,10 +123,10 @@ function drawTerrazzo(): Markup {
       0.04,
       7,
       mapSteps(1100, () => drawChip(samplePoint(), sampleRange(1.5, 6), 0.55)),
-      scatterPoints(1500, 78).map((center) =>
+      scatterPoints(4000, 76).map((center) =>
         drawChip(
           center,
-          (9 + getProminence(center) * 54) * sampleRange(0.55, 1.1),
+          (17 + getProminence(center) * 52) * sampleRange(0.55, 1.1),
           0.45 + getProminence(center) * 0.8,
         ),
       ),
@@ -127,28 +137,28 @@ function drawTerrazzo(): Markup {
 
 function drawGlazedTile(): Markup {
   const outline = "M-100 0A100 100 0 0 1 100 0A100 100 0 0 0 0 100A100 100 0 0 0-100 0Z";
-  const tiles = mapSteps(14, (_, rowIndex) =>
+  const tiles = mapSteps(12, (_, rowIndex) =>
     mapSteps(7, (_progress, columnIndex) => {
-      const [x, y] = [columnIndex * 168 + (rowIndex % 2) * 84, rowIndex * 84 - 30];
+      const [x, y] = [columnIndex * 200 + (rowIndex % 2) * 100, rowIndex * 100 - 30];
       const exposure = getFalloff(Math.hypot(x - 860, y - 420), 620);
       const glaze = mixColors(
         `#052c34 ${sampleColor("#00685c #006468 #08705c #045870")}`,
-        0.25 + exposure * sampleRange(0.5, 0.9),
+        0.12 + exposure * sampleRange(0.5, 0.9),
       );
       return drawAtPose(
-        [x, y, 0, 84],
+        [x, y, 0, 100],
         fillPath(
           outline,
           defineRadialGradient([sampleRange(-30, 30), -50], 230, `${glaze} #021c24`),
         ),
-        strokePath("M-82-28A87 87 0 0 1-10-86", "#3c9488", 4, exposure * 0.7),
+        fillPath("M-100 0A100 100 0 0 1 60-80A118 118 0 0 0-100 0Z", "#3c9488", exposure * 0.45),
         drawGlow([sampleRange(-40, -10), -52], 44, "#38907c", exposure * 0.5, 26),
-        strokePath(outline, "#021418", 8),
-        strokePath(outline, mixColors("#2c3428 #94681c", exposure), 3),
+        strokePath(outline, "#021418", 8, 0.2 + exposure * 0.6),
+        strokePath(outline, mixColors("#143030 #a8681c", exposure), 3),
       );
     }),
   );
-  return [tiles, drawNoise(0.022, "#02202844"), drawRelief(0.016, 2.4, 0.12)];
+  return [tiles, drawNoise(0.022, "#02202833")];
 }
 
 function drawKintsugi(): Markup {
@@ -168,15 +178,20 @@ function drawKintsugi(): Markup {
 }
 
 function drawPebble(center: Point, radius: number): Markup {
-  const outline = traceClosedCurve(createBlob(center, radius, 0.13));
+  const outline = traceClosedCurve(
+    createBlob([0, 0], radius, 0.12).map(([x, y]) => [
+      center[0] + x * 1.15,
+      center[1] + y * 0.8 - x * 0.25,
+    ]),
+  );
   const fill = defineRadialGradient(
     movePoint(center, -125, radius * 0.5),
     radius * 1.6,
-    "#e4e4e2 #b4b6b8 #888c94",
+    "#ccccc8 #c0c0be #a4a6a8 #888c94",
   );
   return [
     drawElevated(radius * 0.18, "#6c6050cc", fillPath(outline, fill)),
-    drawClipped(outline, drawNoise(0.2, "#ffffff44", 5)),
+    drawClipped(outline, drawRelief(0.05, 2, 0.2), drawNoise(0.03, "#84888866")),
   ];
 }
 
@@ -193,7 +208,7 @@ function drawRakedSand(): Markup {
     drawSurface(getHeight, (slope, [x, y]) =>
       mixColors("#bcac94 #e8dfd0 #fffaf0", 0.62 + slope * 0.42 - (x + y) / 11000),
     ),
-    drawRelief(0.4, 0.9, 0.3),
+    drawRelief(0.22, 1, 0.15),
     drawPebble([800, 478], 76),
     drawPebble([610, 878], 42),
   ];
