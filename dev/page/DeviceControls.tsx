@@ -77,6 +77,13 @@ export function DeviceControls(): ReactNode {
           <button disabled={entitlement.active} onClick={approvePurchase}>
             {pendingPlan ? "Approve" : "Grant"}
           </button>
+          <button
+            title="Subscribe on another iPhone, so that only Restore finds it"
+            disabled={entitlement.active || state.restorablePlan !== null}
+            onClick={() => setDeviceState({ restorablePlan: "yearly" })}
+          >
+            Restorable
+          </button>
           <button disabled={!entitlement.active} onClick={expireSubscription}>
             Expire
           </button>

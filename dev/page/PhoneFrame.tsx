@@ -31,7 +31,11 @@ export function PhoneFrame({ label, hasDarkContent, children }: PhoneFrameProps)
       <div style={{ width: FRAME.width * scale, height: FRAME.height * scale }}>
         <div
           className="bezel"
-          style={{ ...FRAME, scale, color: hasDarkContent ? "white" : undefined }}
+          style={{
+            ...FRAME,
+            transform: `scale(${scale})`,
+            color: hasDarkContent ? "white" : undefined,
+          }}
         >
           <div className="screen">{children}</div>
           <div className="status-bar" aria-hidden>

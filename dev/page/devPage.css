@@ -108,6 +108,10 @@
   font-family: Geist-Medium, sans-serif;
 }
 
+.dev-page .row select {
+  width: 62%;
+}
+
 .dev-page .row button[aria-pressed="true"] {
   color: var(--surface);
   background: var(--text);

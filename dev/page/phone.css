@@ -5,6 +5,14 @@
   padding: 59px 0 34px !important;
 }
 
+html:has(.framed-app) {
+  color-scheme: light dark;
+}
+
+.framed-app * {
+  scrollbar-width: none;
+}
+
 .phone h2 {
   text-align: center;
 }

@@ -3,7 +3,7 @@ import type { Plan } from "../services/services";
 
 export const BILLING_PERIODS = { monthly: "month", yearly: "year" } as const;
 
-export function formatTrial({ unit, unitCount }: NonNullable<Plan["trial"]>): string {
+function formatTrial({ unit, unitCount }: NonNullable<Plan["trial"]>): string {
   return `${unitCount}-${unit} free trial`;
 }
 

@@ -4,7 +4,7 @@ import { openTemplate, saveDesign } from "./support/designFlows";
 import { createHomeScreen } from "./support/homeScreen";
 import { expect, test } from "./support/test";
 
-test.use({ viewport: { width: 1440, height: 960 } });
+test.use({ viewport: { width: 1440, height: 800 } });
 
 test("a cell edited on the dev page reaches the Home Screen", async ({ page }) => {
   const app = page.frameLocator("iframe");

@@ -59,6 +59,7 @@ test("Delete all data empties every store, and keeps the count of saved designs"
 
   await page.goto("/");
   await expect(app.getByRole("heading", { name: "Create your first widget" })).toBeVisible();
+  await expect(getTile(app, "Reading goal")).toHaveCount(0);
   await getButton(app, "New").click();
   await getTile(app, "Monthly revenue").click();
   await expect(getButton(app, "Subscribe")).toBeVisible();

@@ -25,7 +25,6 @@ type SeedRecords = {
   designs?: Design[];
   connections?: Connection[];
   snapshots?: Snapshot[];
-  secrets?: Record<string, string>;
   /** Any value also marks the first launch as done, so the app creates no starter designs. */
   nonStarterSavedCount?: number;
 };
@@ -73,7 +72,6 @@ export async function createDevice(page: Page) {
     designs = [],
     connections = [],
     snapshots = [],
-    secrets = {},
     nonStarterSavedCount,
   }: SeedRecords) {
     const entries = [
@@ -85,7 +83,6 @@ export async function createDevice(page: Page) {
       entries.push(createRecordEntry("counters", { nonStarterSavedCount }));
     }
     await writeStore("storage", Object.fromEntries(entries));
-    await writeStore("keychain", secrets);
   }
 
   return {

@@ -10,8 +10,6 @@ export function createHomeScreen(page: Page) {
   const waitForTimelines = () => expect(locator.locator("[aria-busy=true]")).toHaveCount(0);
 
   return {
-    page,
-    locator,
     /** Resolves to the drawn widget; clicking it opens its design in the app. */
     async addWidget(designName: string, size: WidgetSize = "small") {
       await locator.waitFor();

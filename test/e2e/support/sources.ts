@@ -54,7 +54,6 @@ export async function createSources(context: BrowserContext, pageOrigin: string)
     /** Resolves to the endpoint's URL. */
     addEndpoint: (id: string, content: string | object, auth?: SampleAuth) =>
       addSource(createEndpoint(id, id, `/${id}`, content, auth)),
-    setAuth: (id: string, auth: SampleAuth) => changeSource(id, { auth }),
     setBehavior: (id: string, behavior: Behavior) => changeSource(id, { behavior }),
     setBody: (id: string, content: string | object, tabIndex = 0) =>
       editBody(id, tabIndex, () =>
@@ -62,7 +61,6 @@ export async function createSources(context: BrowserContext, pageOrigin: string)
       ),
     setCell: (id: string, address: string, value: string, tabIndex = 0) =>
       editBody(id, tabIndex, (csv) => setCsvCell(csv, parseCellName(address)!, value)),
-    getRequests,
     getRequestCount: async (id: string) => (await getRequests(id)).length,
     getLastRequest: async (id: string) => (await getRequests(id)).at(-1),
   };

@@ -7,8 +7,6 @@ import { createHomeScreen } from "./homeScreen";
 import { createSources } from "./sources";
 
 type Fixtures = {
-  /** Console errors that match this pattern do not fail the test. */
-  allowedConsoleError: RegExp | null;
   consoleErrorCheck: void;
   device: Awaited<ReturnType<typeof createDevice>>;
   sources: Awaited<ReturnType<typeof createSources>>;
@@ -21,17 +19,15 @@ type Fixtures = {
 export { expect };
 
 export const test = baseTest.extend<Fixtures>({
-  allowedConsoleError: [null, { option: true }],
   consoleErrorCheck: [
-    async ({ context, allowedConsoleError }, provide) => {
+    async ({ context }, provide) => {
       const errors: string[] = [];
       context.on("weberror", (webError) => errors.push(String(webError.error())));
       context.on("console", (message) => {
         if (message.type() === "error") errors.push(message.text());
       });
       await provide();
-      const unexpectedErrors = errors.filter((error) => !allowedConsoleError?.test(error));
-      expect(unexpectedErrors, "console errors").toEqual([]);
+      expect(errors, "console errors").toEqual([]);
     },
     { auto: true },
   ],
