@@ -32,3 +32,11 @@ export function replaceSlots(design: Design, slots: Slot[]): Design {
   const slotsByKey = new Map([...design.slots, ...slots].map((slot) => [slot.key, slot]));
   return { ...design, slots: [...slotsByKey.values()] };
 }
+
+/** Returns the samples among the visible `slots` once one of them is bound: they would pass for data. */
+export function findRemainingSamples(slots: Slot[]): Slot[] {
+  if (slots.every(({ source }) => source === "typed")) return [];
+  return slots.filter(
+    ({ isSample, source, typedValue }) => isSample && source === "typed" && typedValue,
+  );
+}

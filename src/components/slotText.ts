@@ -22,8 +22,8 @@ export function describeSelector(
   { source, selector }: Pick<Slot, "source" | "selector">,
   connectionType: Connection["type"],
 ): string {
-  if (source === "fixed") return `“${selector}”`;
   if (connectionType === "json") return selector ?? "";
+  if (source === "fixed") return `Next to “${selector}”`;
   return `${source === "column" ? "Column" : "Cell"} ${selector}`;
 }
 

@@ -68,3 +68,21 @@ test.each([
 test("a proposed name differs from the existing ones", () => {
   expect(createUniqueName("Runs", ["Runs", "Runs 2"])).toBe("Runs 3");
 });
+
+function pasteUrl(values, url) {
+  const editedValues = { ...values, url };
+  return { ...editedValues, ...getPastedValues(editedValues, values.url, analyzePastedUrl(url)) };
+}
+
+test("a plain word in a `token` parameter does not replace header auth", () => {
+  const url = `${saved.url}?token=ETH`;
+  expect(pasteUrl(createFormValues(saved), url)).toMatchObject({ url, authMode: "headers" });
+});
+
+test("the chosen tab survives another link to the same sheet, but not to another sheet", () => {
+  const createUrl = (letter) => `https://docs.google.com/spreadsheets/d/${letter.repeat(44)}/edit`;
+  const values = { ...createFormValues(undefined), url: createUrl("a"), sheetGid: "7" };
+  expect(pasteUrl(values, `${createUrl("a")}?usp=sharing`).sheetGid).toBe("7");
+  expect(pasteUrl(values, `${createUrl("a")}#gid=0`).sheetGid).toBe("0");
+  expect(pasteUrl(values, createUrl("b")).sheetGid).toBeNull();
+});

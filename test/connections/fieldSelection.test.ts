@@ -15,6 +15,10 @@ const JSON_CONTENT = {
     { id: "y", km: 8 },
   ],
   days: [1, 2],
+  prices: [
+    [1000, 5],
+    [2000, 8],
+  ],
 };
 
 function createContext(content, kind, mode) {
@@ -55,6 +59,8 @@ test.each([
   ["series", "cell", ["runs", 0, "km"], "column runs[*].km"],
   ["series", "cell", ["days"], "column days"],
   ["series", "cell", ["runs"], null],
+  ["series", "cell", ["prices", 0], null],
+  ["series", "cell", ["prices", 0, 1], "column prices[*][1]"],
   ["number", "cell", ["runs", 0], null],
   ["progress", "target", ["days"], null],
 ])("for a %s slot in %s mode, a tap on %j selects %s", (kind, mode, nodePath, expectedField) => {

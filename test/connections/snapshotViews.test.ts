@@ -57,6 +57,18 @@ describe("the tree", () => {
     ]);
   });
 
+  test("opens the first element of a list that the user opens", () => {
+    const prices = range(100).map((index) => [index, 5]);
+    const paths = listPaths({ prices }, { overrides: [[getNodeId(["prices"]), true]] });
+    expect(paths.slice(0, 5)).toEqual([
+      "prices",
+      "prices[0]",
+      "prices[0][0]",
+      "prices[0][1]",
+      "prices[1]",
+    ]);
+  });
+
   test.each([
     ["JAM", ["items", "items[1]", "items[1].name", "items[1].price"]],
     ["pri", ["items", "items[0]", "items[0].price", "items[1]", "items[1].price"]],

@@ -5,7 +5,7 @@ import {
   fillAuth,
   getAlert,
   getButton,
-  getPreview,
+  getPreviewImage,
   getTextField,
   openConnection,
   pasteLink,
@@ -38,7 +38,7 @@ test("acceptance 6: a bearer token is sent, and is stored only in the keychain",
   await bindSlot(app, { connection: { url: sources.getUrl("revenue"), auth }, fields: ["amount"] });
   await chooseOption(app, "Scale", "Cents");
   await chooseOption(app, "Format", "Dollars and cents");
-  await expect(getPreview(app)).toHaveAccessibleName("Available, $12,845.50");
+  await expect(getPreviewImage(app)).toHaveAccessibleName("Available, $12,845.50");
   await saveDesign(app);
 
   const request = await sources.getLastRequest("revenue");

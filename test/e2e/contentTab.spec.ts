@@ -9,7 +9,7 @@ import {
   getAlert,
   getButton,
   getField,
-  getPreview,
+  getPreviewImage,
   getSlot,
   getTextField,
   openConnection,
@@ -24,7 +24,7 @@ test.describe("bound slots", () => {
     const url = await sources.addSheet("log", { Runs: RUNNING_LOG_CSV });
     await openTemplate(app);
     await bindSlot(app, { connection: { url }, fields: ["Column B"] });
-    await expect(getPreview(app)).toHaveAccessibleName("Km, 120");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Km, 120");
 
     await chooseOption(app, "Show", "Total");
     await app.getByRole("button", { name: /^Format/ }).click();
@@ -32,7 +32,7 @@ test.describe("bound slots", () => {
     await expect(getAlert(app.getByRole("dialog"), "isn't a format")).toBeVisible();
     await getTextField(app, "Custom pattern").fill("#,##0.0“ km”");
     await getButton(app, "Close").click();
-    await expect(getPreview(app)).toHaveAccessibleName("Km, 7,260.0 km");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Km, 7,260.0 km");
   });
 
   test("a chart's values propose its labels, and both follow the row window", async ({
@@ -45,7 +45,7 @@ test.describe("bound slots", () => {
 
     await expect(getButton(app, "71 · 72 … 120, Column B · 50 of 120 rows")).toBeVisible();
     await expect(getSlot(app, "Labels")).toContainText("Day 71 · Day 72 … Day 120");
-    await expect(getPreview(app)).not.toContainText("$");
+    await expect(getPreviewImage(app)).not.toContainText("$");
     await chooseOption(app, "Rows", "First rows");
     await expect(getSlot(app, "Labels")).toContainText("Day 1 · Day 2 … Day 50");
   });
@@ -60,7 +60,7 @@ test.describe("bound slots", () => {
       fields: ["Column B"],
       choices: ["Total"],
     });
-    await expect(getPreview(app)).toHaveAccessibleName("Ausgaben, 1.961,50 €");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Ausgaben, 1.961,50 €");
     await saveDesign(app);
 
     await openConnection(app, "Haushalt");
@@ -72,7 +72,7 @@ test.describe("bound slots", () => {
     await chooseOption(app, "Totals row", "None");
     await chooseOption(app, "Header row", "Row 4");
     await openDesign(app, "Monthly revenue");
-    await expect(getPreview(app)).toHaveAccessibleName("Ausgaben, 2.773,00 €");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Ausgaben, 2.773,00 €");
   });
 
   test("an ambiguous date is flagged until the user settles the order", async ({
@@ -83,7 +83,7 @@ test.describe("bound slots", () => {
     await openTemplate(app, "Wedding day");
     await bindSlot(app, { slot: "Date", connection: { url }, fields: ["B2"] });
     await expect(getAlert(getSlot(app, "Date"), "03/04/2099")).toBeVisible();
-    await expect(getPreview(app)).toContainText("—");
+    await expect(getPreviewImage(app)).toContainText("—");
 
     await getButton(app, "Day first").click();
     await expect(getButton(app, "Apr 3, 2099, Cell B2")).toBeVisible();
@@ -94,17 +94,17 @@ test.describe("bound slots", () => {
     await openTemplate(app, "Daily steps");
     await bindSlot(app, { connection: { url: sources.getUrl("metrics") }, fields: ["B2"] });
     await expect(getButton(app, "Target 50, Cell C2")).toBeVisible();
-    await expect(getPreview(app)).toContainText("84%");
+    await expect(getPreviewImage(app)).toContainText("84%");
 
     await getButton(app, "Type the target instead").click();
     await getTextField(app, "Target").fill("168");
-    await expect(getPreview(app)).toContainText("25%");
+    await expect(getPreviewImage(app)).toContainText("25%");
 
     await getButton(app, "From data").click();
     await getField(app, "B5").click();
     await expect(app.getByRole("status")).toContainText("42 of 7");
     await applySelection(app);
-    await expect(getPreview(app)).toContainText("600%");
+    await expect(getPreviewImage(app)).toContainText("600%");
   });
 
   test("a new field starts without the scale and format of the previous one", async ({
@@ -115,12 +115,12 @@ test.describe("bound slots", () => {
     await bindSlot(app, { connection: { url: sources.getUrl("metrics") }, fields: ["B2"] });
     await chooseOption(app, "Scale", "Cents");
     await chooseOption(app, "Format", "Euros");
-    await expect(getPreview(app)).toHaveAccessibleName("Customers, €0.42");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Customers, €0.42");
 
     await bindSlot(app, { fields: ["B5"] });
-    await expect(getPreview(app)).toHaveAccessibleName("Open tickets, 7");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Open tickets, 7");
     await getButton(app, "Undo").click();
-    await expect(getPreview(app)).toHaveAccessibleName("Customers, €0.42");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Customers, €0.42");
   });
 
   test("a sample that is left beside bound data is flagged", async ({ app, sources }) => {
@@ -133,10 +133,12 @@ test.describe("bound slots", () => {
     });
     await expect(getTextField(app, "Caption 1")).toHaveValue("Customers");
 
-    const sampleAlert = getAlert(getSlot(app, "Value 2"), "sample");
+    await expect(getSlot(app, "Value 2")).toContainText("This is a sample");
+    const sampleAlert = getAlert(app, "Sample content");
+    await expect(sampleAlert).toContainText("Value 2, Caption 2");
     await getButton(sampleAlert, "Clear").click();
     await expect(sampleAlert).toBeHidden();
-    await expect(getPreview(app)).not.toContainText("7.2");
+    await expect(getPreviewImage(app)).not.toContainText("7.2");
   });
 
   test("adding a connection from the picker keeps the draft and its typed text", async ({
@@ -151,10 +153,29 @@ test.describe("bound slots", () => {
     await getTextField(app, "Caption").fill("and counting");
 
     await bindSlot(app, { connection: { url: sources.getUrl("metrics") }, fields: ["B2"] });
-    await expect(getPreview(app)).toHaveAccessibleName("Our fans, 42, and counting");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Our fans, 42, and counting");
     await chooseRadio(getSlot(app), "Typed");
-    await expect(getPreview(app)).toHaveAccessibleName("Our fans, 9, and counting");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Our fans, 9, and counting");
   });
+});
+
+test("a failing connection is explained from its slot, and the draft survives its deletion", async ({
+  app,
+  sources,
+}) => {
+  await openTemplate(app);
+  await bindSlot(app, { connection: { url: sources.getUrl("metrics") }, fields: ["B2"] });
+  await sources.setBehavior("metrics", "deleted");
+  await getButton(app, "42, Cell B2").click();
+  await getButton(app, "Refresh").click();
+  await expect(getAlert(app, "Showing saved data")).toBeVisible();
+  await getButton(app, "Back").click();
+
+  await getButton(getAlert(getSlot(app), "was deleted"), "Details").click();
+  await getButton(app, "Delete connection").click();
+  await getButton(app, "Delete").click();
+  await expect(getTextField(app, "Value")).toHaveValue("");
+  await expect(getTextField(app, "Title")).toHaveValue("Customers");
 });
 
 test.describe("typed slots", () => {
@@ -166,7 +187,7 @@ test.describe("typed slots", () => {
     await field.clear();
     await field.pressSequentially("plenty");
     await expect(getAlert(getSlot(app), "isn't a number")).toBeVisible();
-    await expect(getPreview(app)).toContainText("—");
+    await expect(getPreviewImage(app)).toContainText("—");
 
     await getButton(app, "Undo").click();
     await expect(field).toHaveValue("24860");
@@ -179,10 +200,10 @@ test.describe("typed slots", () => {
     await getTextField(app, "Value").clear();
     await getTextField(app, "Value").pressSequentially("45%");
     await expect(getTextField(app, "Target")).toHaveAttribute("placeholder", "100%");
-    await expect(getPreview(app)).not.toContainText("$");
+    await expect(getPreviewImage(app)).not.toContainText("$");
 
     await getTextField(app, "Target").fill("60");
-    await expect(getPreview(app)).toContainText("75%");
+    await expect(getPreviewImage(app)).toContainText("75%");
   });
 
   test("a date is picked from the calendar", async ({ app }) => {
@@ -205,7 +226,7 @@ test.describe("typed slots", () => {
 
       await getTextField(app, "Value").fill("1,25");
       await chooseOption(app, "Format", "Percent");
-      await expect(getPreview(app)).toContainText("125%");
+      await expect(getPreviewImage(app)).toContainText("125%");
       await expect(getTextField(app, "Value")).toHaveValue("1,25");
     });
 

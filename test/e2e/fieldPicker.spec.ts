@@ -7,7 +7,7 @@ import {
   getAlert,
   getButton,
   getField,
-  getPreview,
+  getPreviewImage,
   getSlot,
   getTextField,
   openFieldPicker,
@@ -36,7 +36,7 @@ test.describe("a table", () => {
     await getField(app, "B2").click();
     await expect(getSelection(app)).toHaveText("Cell B210");
     await getField(app, "A3").click();
-    await expect(getSelection(app)).toHaveText("“South”32");
+    await expect(getSelection(app)).toHaveText("Next to “South”32");
     await expect(getField(app, "B3")).toHaveAttribute("aria-selected", "true");
     await getField(app, "B1").click();
     await chooseRadio(app, "Total");
@@ -45,7 +45,7 @@ test.describe("a table", () => {
     await applySelection(app);
 
     await expect(getSlot(app).getByRole("radio", { name: "Cell" })).toBeChecked();
-    await expect(getPreview(app)).toHaveAccessibleName("North, 10, Units");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("North, 10, Units");
   });
 
   test("a fixed value follows its name when the sheet is sorted", async ({ app, sources }) => {
@@ -57,11 +57,11 @@ test.describe("a table", () => {
     });
 
     await sources.setBody("metrics", "Metric,Value\nRevenue,9000\nChurn,3\nCustomers,44");
-    await getButton(app, "42, “Customers”").click();
+    await getButton(app, "42, Next to “Customers”").click();
     await getButton(app, "Refresh").click();
     await expect(getField(app, "B4")).toHaveAttribute("aria-selected", "true");
     await getButton(app, "Back").click();
-    await expect(getPreview(app)).toHaveAccessibleName("Customers, 44");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Customers, 44");
   });
 
   test("10,000 rows are virtualized and searchable, under a fixed header", async ({
@@ -80,12 +80,17 @@ test.describe("a table", () => {
 
     await getTextField(app, "Search the data").fill("no such order");
     await expect(app.getByText("Nothing matches “no such order”.")).toBeVisible();
-    await getTextField(app, "Search the data").fill("ORDER 7341");
-    await getField(app, "B7341").click();
+    await getTextField(app, "Search the data").fill("ORDER 73");
+    await getButton(app, "Go to the last row").click();
+    await getField(app, "B7399").click();
+    await expect(getSelection(app)).toContainText("14798");
+    await expect(getField(app, "B7399")).toBeInViewport({ ratio: 0.9 });
+    await getButton(app, "Clear search").click();
+    await expect(getField(app, "B7400")).toBeInViewport();
     await applySelection(app);
 
-    await getButton(app, "14682, Cell B7341").click();
-    await expect(getField(app, "B7341")).toBeInViewport();
+    await getButton(app, "14798, Cell B7399").click();
+    await expect(getField(app, "B7399")).toBeInViewport();
   });
 
   test("a typed address reveals its cell among 100 columns", async ({ app, sources }) => {
@@ -157,7 +162,7 @@ test.describe("a tree", () => {
     await getField(app, "state").click();
     await expect(getSelection(app)).toContainText('[entity_id="sensor.solar_power"].state');
     await applySelection(app);
-    await expect(getPreview(app)).toHaveAccessibleName("Solar power, 3,120");
+    await expect(getPreviewImage(app)).toHaveAccessibleName("Solar power, 3,120");
   });
 
   test("a path can be typed", async ({ app, sources }) => {
@@ -175,6 +180,8 @@ test.describe("a tree", () => {
 
     await getButton(app, "Item 2, 5").click();
     await applySelection(app);
-    await expect(getPreview(app)).toHaveAccessibleName("Prices, Apr 1, 5, Apr 2, 8, Apr 3, 13");
+    await expect(getPreviewImage(app)).toHaveAccessibleName(
+      "Prices, Apr 1, 5, Apr 2, 8, Apr 3, 13",
+    );
   });
 });

@@ -6,7 +6,7 @@ import {
   getAlert,
   getButton,
   getField,
-  getPreview,
+  getPreviewImage,
   getSlot,
   getTextField,
   openConnection,
@@ -64,7 +64,7 @@ test("acceptance 4: a number slot set to cell B2 previews 42", async ({ app, sou
 
   await bindSlot(app, { connection: "Overview", fields: ["B2"] });
 
-  await expect(getPreview(app)).toHaveAccessibleName("Customers, 42");
+  await expect(getPreviewImage(app)).toHaveAccessibleName("Customers, 42");
   await expect(getButton(getSlot(app), "42, Cell B2")).toBeVisible();
 });
 
@@ -87,7 +87,7 @@ test("acceptance 7: a connection lists the designs that use it, and opens them",
   await expect(getTile(app, "Reading goal")).toBeHidden();
   await openDesign(app, "Savings goal");
 
-  await expect(getPreview(app)).toHaveAccessibleName(/\$8,200/);
+  await expect(getPreviewImage(app)).toHaveAccessibleName(/\$8,200/);
 });
 
 test("acceptance 10: a failed refresh keeps the old values and marks them stale", async ({

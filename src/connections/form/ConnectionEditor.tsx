@@ -113,6 +113,7 @@ export function ConnectionEditor({ saved, onSaved }: ConnectionEditorProps): Rea
           {type === "sheet" ? (
             <TabPicker
               tabList={tabList}
+              hasTestFailed={testState.status === "error"}
               onSelect={(tab) => {
                 selectTab(tab);
                 void runTest();
@@ -123,7 +124,6 @@ export function ConnectionEditor({ saved, onSaved }: ConnectionEditorProps): Rea
           )}
           <TestResultView
             testState={testState}
-            type={type}
             onResultLayout={() => scrollRef.current?.scrollToEnd()}
           />
         </ScreenScroll>

@@ -43,6 +43,8 @@ export function SecretField({ isKept, ...props }: SecretFieldProps): ReactNode {
       {...props}
       isCode
       autoComplete="off"
+      // Other keyboards apply Smart Punctuation, which turns two hyphens into a dash.
+      keyboardType="ascii-capable"
       secureTextEntry={!isRevealed}
       placeholder={isKept ? "••••••••••••" : undefined}
       hint={isKept ? "Saved. Leave this empty to keep it." : undefined}

@@ -8,9 +8,13 @@ import { Section } from "../../components/Section";
 import type { ConnectionFormValues } from "./connectionForm";
 import type { LinkEntry } from "./useLinkEntry";
 
-type TabPickerProps = { tabList: LinkEntry["tabList"]; onSelect: LinkEntry["selectTab"] };
+type TabPickerProps = {
+  tabList: LinkEntry["tabList"];
+  onSelect: LinkEntry["selectTab"];
+  hasTestFailed: boolean;
+};
 
-export function TabPicker({ tabList, onSelect }: TabPickerProps): ReactNode {
+export function TabPicker({ tabList, onSelect, hasTestFailed }: TabPickerProps): ReactNode {
   const { control } = useFormContext<ConnectionFormValues>();
   const [url, sheetGid, sheetTabName] = useWatch({
     control,
@@ -19,6 +23,7 @@ export function TabPicker({ tabList, onSelect }: TabPickerProps): ReactNode {
   if (tabList?.url !== url) return null;
 
   if (tabList.tabs.length === 0) {
+    if (hasTestFailed) return null;
     return (
       <Section title="Tab" footer="For another tab, open it in Google Sheets and paste its link.">
         <AppText>

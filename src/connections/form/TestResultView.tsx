@@ -1,13 +1,17 @@
 /** The outcome of Test: a preview of the data, or the error and its remedy. */
 import type { ReactNode } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Banner } from "../../components/Banner";
-import type { Connection, ReadOptions } from "../../core/schema/connection";
+import type { ReadOptions } from "../../core/schema/connection";
 import { getFetchRemedy } from "../../core/sources/fetchRemedies";
 import { describeSnapshot, SnapshotPreview } from "../snapshot/SnapshotPreview";
+import type { ConnectionFormValues } from "./connectionForm";
 import type { TestState } from "./useConnectionTest";
+
+const NO_AUTH_REMEDY = "It needs a token or key. Choose Bearer, Headers or Query key above.";
 
 const INFERRED_READ_OPTIONS: ReadOptions = {
   headerRowIndex: null,
@@ -18,15 +22,12 @@ const INFERRED_READ_OPTIONS: ReadOptions = {
 
 type TestResultViewProps = {
   testState: TestState;
-  type: Connection["type"];
   onResultLayout: () => void;
 };
 
-export function TestResultView({
-  testState,
-  type,
-  onResultLayout,
-}: TestResultViewProps): ReactNode {
+export function TestResultView({ testState, onResultLayout }: TestResultViewProps): ReactNode {
+  const { control } = useFormContext<ConnectionFormValues>();
+  const [type, authMode] = useWatch({ control, name: ["type", "authMode"] });
   if (testState.status === "idle" || testState.status === "running") return null;
   return (
     <View onLayout={onResultLayout} style={styles.result}>
@@ -34,7 +35,11 @@ export function TestResultView({
         <Banner
           tone="danger"
           message={testState.message}
-          detail={getFetchRemedy(testState.code, type)}
+          detail={
+            testState.code === "unauthorized" && authMode === "none"
+              ? NO_AUTH_REMEDY
+              : getFetchRemedy(testState.code, type)
+          }
         />
       ) : (
         <>

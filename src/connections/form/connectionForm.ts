@@ -4,7 +4,8 @@ import * as z from "zod/mini";
 import type { Connection } from "../../core/schema/connection";
 import type { Credential } from "../../core/sources/credentials";
 import { getOrigin } from "../../core/sources/httpUrl";
-import type { PastedUrl } from "../../core/sources/pastedUrl";
+import { isWordPair, type PastedUrl } from "../../core/sources/pastedUrl";
+import { parseSheetLink } from "../../core/sources/sheetLink";
 import {
   validateHeaderName,
   validateHeaderValue,
@@ -116,16 +117,23 @@ export function getPastedValues(
   { type, url, sheetGid, credential }: PastedUrl,
 ): Partial<ConnectionFormValues> {
   const isOriginChanged = previousUrl !== "" && getOrigin(previousUrl) !== getOrigin(url);
+  // Beside a token or headers, a pair such as `token=ETH` is an ordinary parameter.
+  const isParameter =
+    credential.authMode === "query" &&
+    isWordPair(`${credential.name}=${credential.value}`) &&
+    (values.authMode === "bearer" || values.authMode === "headers");
+  const isTabKept =
+    type === "sheet" &&
+    sheetGid === null &&
+    parseSheetLink(url)?.id === parseSheetLink(previousUrl)?.id;
   return {
     type,
-    url,
-    sheetGid,
-    sheetTabName: null,
+    ...(!isTabKept && { sheetGid, sheetTabName: null }),
     ...(isOriginChanged && {
       secret: "",
       headers: values.headers.map(({ name }) => ({ name, value: "" })),
     }),
-    ...getCredentialValues(credential),
+    ...(!isParameter && { url, ...getCredentialValues(credential) }),
   };
 }
 

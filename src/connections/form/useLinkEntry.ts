@@ -59,7 +59,7 @@ export function useLinkEntry(
     form.setValues(getPastedValues(values, appliedUrlRef.current, pastedUrl), {
       shouldDirty: true,
     });
-    appliedUrlRef.current = pastedUrl.url;
+    appliedUrlRef.current = form.getValues("url");
     if (pastedUrl.credential.authMode !== "none") setSanitizedUrl(pastedUrl.url);
     proposeName(pastedUrl.name);
   }

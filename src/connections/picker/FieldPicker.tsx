@@ -1,5 +1,6 @@
 /** The Field Picker: the user taps a value in a connection's table or tree to bind a slot to it. */
 import { selectionAsync } from "expo-haptics";
+import { useNavigation } from "expo-router";
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -45,6 +46,7 @@ type FieldPickerProps = {
 
 export function FieldPicker({ context, mode, slotLabel }: FieldPickerProps): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const { slot } = context;
   const { connection, parsedSnapshot } = context.data;
   const picker = useFieldPicker(context, mode);
@@ -61,12 +63,19 @@ export function FieldPicker({ context, mode, slotLabel }: FieldPickerProps): Rea
     picker.pickLocation(location);
   }
 
+  function changeQuery(text: string): void {
+    setQuery(text);
+    if (text === "") picker.revealSelection();
+  }
+
   function selectTypedField(text: string): boolean {
     setQuery("");
     return picker.pickTypedField(text);
   }
 
   function applySelection(): void {
+    // A second tap during the transition would also close the Editor.
+    if (!navigation.isFocused()) return;
     dispatch(draftEdited({ design: picker.candidate }));
     goBack();
   }
@@ -108,7 +117,7 @@ export function FieldPicker({ context, mode, slotLabel }: FieldPickerProps): Rea
         {connection.lastError !== null && (
           <Banner tone="warning" message={`${connection.lastError}. Showing saved data.`} />
         )}
-        <SearchField label="Search the data" value={query} onChangeText={setQuery} />
+        <SearchField label="Search the data" value={query} onChangeText={changeQuery} />
         <SnapshotView
           parsedSnapshot={parsedSnapshot}
           readOptions={connection}

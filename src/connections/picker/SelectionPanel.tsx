@@ -81,6 +81,7 @@ export function SelectionPanel({
       {issue && <ReadOptionButtons connectionId={connection.id} remedy={issue.remedy} />}
       {selection && selection.choices.length > 1 && (
         <ChipGroup
+          isWrapping
           label="What to use"
           options={selection.choices.map((choice) => ({ value: choice, label: choice.label }))}
           value={selection.choice}

@@ -31,41 +31,46 @@ type TypedFieldButtonProps = {
   onSubmit: (text: string) => boolean;
 };
 
-export function TypedFieldButton({
-  connectionType,
-  selector,
-  onSubmit,
-}: TypedFieldButtonProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const [text, setText] = useState("");
+/** Holds its own text, because props reach a sheet's content one commit late. */
+function SelectorForm({ connectionType, selector, onSubmit }: TypedFieldButtonProps): ReactNode {
+  const [text, setText] = useState(selector);
   const [rejectedText, setRejectedText] = useState<string | null>(null);
-  const { title, error, ...fieldTexts } = TEXTS[connectionType];
+  const { label, placeholder, hint, error } = TEXTS[connectionType];
+  const submitText = (): void => setRejectedText(onSubmit(text) ? null : text);
+  return (
+    <>
+      <TextField
+        isCode
+        label={label}
+        placeholder={placeholder}
+        hint={hint}
+        enterKeyHint="done"
+        value={text}
+        error={text === rejectedText ? error : null}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+      />
+      <Button label="Select" onPress={submitText} />
+    </>
+  );
+}
 
-  function openSheet(): void {
-    setText(selector);
-    setIsOpen(true);
-  }
+export function TypedFieldButton({ onSubmit, ...props }: TypedFieldButtonProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { title } = TEXTS[props.connectionType];
 
-  function submitText(): void {
-    if (!onSubmit(text)) return setRejectedText(text);
+  function submitSelector(text: string): boolean {
+    if (!onSubmit(text)) return false;
     Keyboard.dismiss();
     setIsOpen(false);
+    return true;
   }
 
   return (
     <>
-      <IconButton label={title} icon="edit-3" onPress={openSheet} />
+      <IconButton label={title} icon="edit-3" onPress={() => setIsOpen(true)} />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <TextField
-          {...fieldTexts}
-          isCode
-          enterKeyHint="done"
-          value={text}
-          error={text === rejectedText ? error : null}
-          onChangeText={setText}
-          onSubmitEditing={submitText}
-        />
-        <Button label="Select" onPress={submitText} />
+        <SelectorForm key={props.selector} {...props} onSubmit={submitSelector} />
       </Sheet>
     </>
   );

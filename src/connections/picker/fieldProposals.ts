@@ -1,6 +1,5 @@
 /** Reads a field's surroundings for what the data calls it, and for its target. */
-import lowerCase from "lodash/lowerCase";
-import upperFirst from "lodash/upperFirst";
+import capitalize from "lodash/capitalize";
 
 import type { Connection } from "../../core/schema/connection";
 import { formatCellName } from "../../core/slots/a1Notation";
@@ -11,7 +10,8 @@ import {
   selectNodes,
   isAllSegment,
 } from "../../core/slots/jsonPath";
-import { parseNumberWith, type ParsedNumber } from "../../core/slots/parseNumber";
+import type { ParsedNumber } from "../../core/slots/numberGrammar";
+import { parseNumberWith } from "../../core/slots/parseNumber";
 import { haveSameUnit } from "../../core/slots/readNumbers";
 import { classifyCell } from "../../core/slots/rowSample";
 import { getHeaderRowIndex } from "../../core/slots/table";
@@ -40,7 +40,7 @@ function listJsonNames(root: JsonValue, { source, selector }: Field): string[] {
   );
   return [
     findItemName(item ?? null) ?? "",
-    typeof key === "string" ? upperFirst(lowerCase(key)) : "",
+    typeof key === "string" ? capitalize(key.replace(/[_-]+|([a-z])(?=[A-Z])/g, "$1 ").trim()) : "",
   ];
 }
 

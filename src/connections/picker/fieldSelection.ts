@@ -18,7 +18,6 @@ import {
   selectNodes,
 } from "../../core/slots/jsonPath";
 import { classifyCell } from "../../core/slots/rowSample";
-import { quoteText } from "../../core/slots/slotIssues";
 import { findFixedCell, getHeaderRowIndex } from "../../core/slots/table";
 import type { JsonValue, ParsedSnapshot, ParsedTable } from "../../core/sources/parseSnapshot";
 import type { NodePath, SnapshotLocation, TableLocation } from "../snapshot/snapshotLocation";
@@ -62,9 +61,7 @@ function listTableCandidates(
   // A target has no source type, so a name such as `Q1` would be read as a cell.
   const isUsableName =
     name !== null && classifyCell(name) !== "number" && !(mode === "target" && parseCellName(name));
-  const fixed =
-    isUsableName &&
-    ({ label: `Next to ${quoteText(name)}`, source: "fixed", selector: name } as const);
+  const fixed = isUsableName && ({ label: "By name", source: "fixed", selector: name } as const);
 
   const text = getCellText(table.rows[rowIndex]?.[columnIndex]);
   const isText = classifyCell(text) === "text";
@@ -85,9 +82,9 @@ function listJsonCandidates(
 ): Candidates {
   const [node] = selectNodes(root, nodePath);
   const isNumeric = kind === "number" || kind === "progress";
-  const isSelectable = Array.isArray(node)
-    ? isNumeric || !node.some(isContainer)
-    : !isContainer(node);
+  // An array inside an array, such as `[time, price]`, is a record: a tap only opens it.
+  const isList = Array.isArray(node) && typeof nodePath.at(-1) !== "number";
+  const isSelectable = isList ? isNumeric || !node.some(isContainer) : !isContainer(node);
   if (!isSelectable) return { choices: [], preferred: [] };
 
   const [key] = nodePath;

@@ -32,6 +32,7 @@ export type FieldPickerState = {
   pickLocation: (location: SnapshotLocation) => void;
   pickChoice: (choice: FieldChoice) => void;
   pickAggregate: (aggregate: Aggregate) => void;
+  revealSelection: () => void;
   /** Returns false when `text` names nothing in the data. */
   pickTypedField: (text: string) => boolean;
 };
@@ -104,6 +105,7 @@ export function useFieldPicker(
     pickLocation,
     pickChoice: (nextChoice) => setSelection(selection && { ...selection, choice: nextChoice }),
     pickAggregate,
+    revealSelection: () => setScrollTarget(selection?.location ?? null),
     pickTypedField,
   };
 }

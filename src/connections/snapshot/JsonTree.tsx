@@ -1,19 +1,13 @@
 /** JSON as a collapsible, virtualized tree that shows each node's value. */
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 
 import { isContainer } from "../../core/slots/jsonPath";
 import type { JsonValue } from "../../core/sources/parseSnapshot";
 import { JsonTreeRow } from "./JsonTreeRow";
+import { RowList } from "./RowList";
 import type { JsonLocation } from "./snapshotLocation";
-import {
-  findExpandedIds,
-  flattenTree,
-  getNodeId,
-  getNodePath,
-  isNodeMatch,
-  type TreeRow,
-} from "./treeRows";
+import { findExpandedIds, flattenTree, getNodeId, getNodePath, type TreeRow } from "./treeRows";
 
 type JsonTreeProps = {
   root: JsonValue;
@@ -53,19 +47,16 @@ export function JsonTree(props: JsonTreeProps): ReactNode {
 
   if (rows.length === 0) return emptyState;
   return (
-    <FlashList
-      ref={listRef}
+    <RowList
+      listRef={listRef}
+      selectedIndex={rows.findIndex((row) => row.id === selectedId)}
       data={rows}
       keyExtractor={(row) => row.id}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => setIsLoaded(true)}
       renderItem={({ item: row }) => (
         <JsonTreeRow
           row={row}
           isSelected={row.id === selectedId}
-          isMatch={searchPattern !== null && isNodeMatch(row.key, row.value, searchPattern)}
           onPress={onSelect || isContainer(row.value) ? () => pressRow(row) : undefined}
         />
       )}

@@ -18,7 +18,6 @@ const MAX_INDENT_DEPTH = 8;
 type JsonTreeRowProps = {
   row: TreeRow;
   isSelected: boolean;
-  isMatch: boolean;
   onPress?: () => void;
 };
 
@@ -27,7 +26,7 @@ function describeKey({ parent, key, value }: TreeRow): string {
   return typeof key === "number" ? `Item ${key + 1}` : truncateText(key);
 }
 
-export function JsonTreeRow({ row, isSelected, isMatch, onPress }: JsonTreeRowProps): ReactNode {
+export function JsonTreeRow({ row, isSelected, onPress }: JsonTreeRowProps): ReactNode {
   const isExpandable = row.parent !== null && isContainer(row.value);
   const keyText = describeKey(row);
   const itemName = typeof row.key === "number" ? findItemName(row.value) : null;
@@ -36,11 +35,7 @@ export function JsonTreeRow({ row, isSelected, isMatch, onPress }: JsonTreeRowPr
   const secondaryTone = isSelected ? "onAction" : "secondary";
   const props = {
     "aria-label": `${keyText}, ${valueText}`,
-    style: [
-      styles.row(Math.min(row.depth, MAX_INDENT_DEPTH)),
-      isMatch && styles.match,
-      isSelected && styles.selected,
-    ],
+    style: [styles.row(Math.min(row.depth, MAX_INDENT_DEPTH)), isSelected && styles.selected],
   };
   const content = (
     <>
@@ -98,7 +93,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: 8 + depth * INDENT_PT,
     paddingRight: 16,
   }),
-  match: { backgroundColor: theme.statusFill.warning },
   selected: { backgroundColor: theme.surface.action },
   chevron: { width: 20 },
   key: { maxWidth: "68%" },

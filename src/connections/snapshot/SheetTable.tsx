@@ -1,5 +1,5 @@
 /** A sheet as a table with pinned column letters and row numbers, virtualized in both directions. */
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
@@ -10,6 +10,7 @@ import { IconButton } from "../../components/Button";
 import { formatCellName, formatColumnName } from "../../core/slots/a1Notation";
 import type { ParsedTable } from "../../core/sources/parseSnapshot";
 import { MAX_FONT_SCALE, TOUCH_TARGET_PT } from "../../styles/tokens";
+import { RowList } from "./RowList";
 import { truncateText, type TableLocation } from "./snapshotLocation";
 import { findVisibleColumns, layOutColumns } from "./tableLayout";
 import { TableCell, TableRow, type CellFill } from "./TableRow";
@@ -150,13 +151,11 @@ export function SheetTable(props: SheetTableProps): ReactNode {
             );
           })}
         </TableRow>
-        <FlashList
-          ref={listRef}
+        <RowList
+          listRef={listRef}
+          selectedIndex={rowIndexes.indexOf(selection?.rowIndex ?? -1)}
           data={rowIndexes}
           renderItem={renderRow}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           onLoad={() => setIsLoaded(true)}
           onScroll={({ nativeEvent }) =>
             setIsPastHeaderRow(

@@ -8,6 +8,7 @@ import sumBy from "lodash/sumBy";
 
 import { getFontFace } from "../../core/appearance/fonts";
 import { measureGraphemes } from "../../core/render/graphemes";
+import { formatColumnName } from "../../core/slots/a1Notation";
 import type { ParsedTable } from "../../core/sources/parseSnapshot";
 import { TYPE_STYLES } from "../../styles/tokens";
 
@@ -30,6 +31,15 @@ type LayoutOptions = {
   fontScale: number;
 };
 
+function measureText(text: string): number {
+  const graphemes = measureGraphemes(
+    text.slice(0, MAX_MEASURED_LENGTH),
+    getFontFace("geist", "medium"),
+    0,
+  );
+  return sumBy(graphemes, "width") * TYPE_STYLES.label.fontSize;
+}
+
 export function layOutColumns(
   { rows, columnCount }: ParsedTable,
   { headerRowIndex, minTotalWidth, fontScale }: LayoutOptions,
@@ -40,11 +50,11 @@ export function layOutColumns(
     ...rows.slice(startIndex, endIndex),
     ...rows.slice(Math.max(endIndex, rows.length - SAMPLE_ROW_COUNT)),
   ];
-  const fontFace = getFontFace("geist", "medium");
   const widths = range(columnCount).map((index) => {
     const longestText = maxBy(sampleRows, (row) => row[index]?.length)?.[index] ?? "";
-    const graphemes = measureGraphemes(longestText.slice(0, MAX_MEASURED_LENGTH), fontFace, 0);
-    const width = sumBy(graphemes, "width") * TYPE_STYLES.label.fontSize + 2 * CELL_PADDING_PT;
+    // The fixed header shows the column's letter and name side by side.
+    const headerText = `${formatColumnName(index)} ${rows[headerRowIndex]?.[index] ?? ""}`;
+    const width = Math.max(measureText(longestText), measureText(headerText)) + 2 * CELL_PADDING_PT;
     return clamp(width, MIN_COLUMN_WIDTH_PT, MAX_COLUMN_WIDTH_PT) * fontScale;
   });
   const stretchFactor = Math.max(1, minTotalWidth / sum(widths));

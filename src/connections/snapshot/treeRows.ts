@@ -75,11 +75,7 @@ function isValueMatch(value: JsonValue, searchPattern: RegExp): boolean {
   return !isContainer(value) && searchPattern.test(String(value));
 }
 
-export function isNodeMatch(
-  key: string | number,
-  value: JsonValue,
-  searchPattern: RegExp,
-): boolean {
+function isNodeMatch(key: string | number, value: JsonValue, searchPattern: RegExp): boolean {
   return (typeof key === "string" && searchPattern.test(key)) || isValueMatch(value, searchPattern);
 }
 
@@ -125,7 +121,10 @@ export function flattenTree(root: JsonValue, options: TreeOptions): TreeRow[] {
 
   function addRow(parent: TreeRow | null, key: string | number, value: JsonValue): void {
     const id = parent ? getChildId(parent.id, key) : "";
-    const isExpandedByDefault = matchAncestors ? matchAncestors.has(value) : expandedIds.has(id);
+    // Opening a list also opens its first element, which shows what the elements hold.
+    const isFirstOfOpenedList = key === 0 && expansionOverrides.get(parent?.id ?? "") === true;
+    const isExpandedByDefault =
+      matchAncestors?.has(value) ?? (expandedIds.has(id) || isFirstOfOpenedList);
     const isExpanded = !parent || (expansionOverrides.get(id) ?? isExpandedByDefault);
     // A root object cannot be selected, so it has no row.
     const isHidden = !parent && isContainer(value) && !Array.isArray(value);

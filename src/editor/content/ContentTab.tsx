@@ -9,6 +9,7 @@ import {
   getNewConnectionHref,
   type BindingRequest,
 } from "../../components/bindingRoutes";
+import { SampleBanner } from "../../components/SampleBanner";
 import { TextField } from "../../components/TextField";
 import { getSlotDefinitions, getVisibleSlots } from "../../core/design/slotDefinitions";
 import type { Design } from "../../core/schema/design";
@@ -56,6 +57,7 @@ function ContentForm({ draft }: { draft: Design }): ReactNode {
 
   return (
     <View style={styles.tab}>
+      <SampleBanner design={design} />
       <View style={styles.names}>
         {NAME_FIELDS.map(({ name, ...texts }) => (
           <View key={name} style={styles.name}>

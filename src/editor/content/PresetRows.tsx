@@ -1,13 +1,12 @@
 /** The Format and Scale rows. Each opens a sheet of presets with a field for any other value. */
 import { useState, type ReactNode } from "react";
 
+import { ChipGroup } from "../../components/ChipGroup";
 import type { ChoiceProps } from "../../components/choiceProps";
 import { ListRow } from "../../components/ListRow";
-import { OptionSheet } from "../../components/OptionSheet";
+import { Sheet } from "../../components/Sheet";
 import { describeResolvedSlot } from "../../components/slotText";
-import { useStartOfToday } from "../../components/useStartOfToday";
-import { formatDate } from "../../core/slots/dates";
-import { DEFAULT_NUMBER_FORMAT, formatNumber } from "../../core/slots/formatNumber";
+import { DEFAULT_NUMBER_FORMAT } from "../../core/slots/formatNumber";
 import {
   DATE_FORMAT_PRESETS,
   NUMBER_FORMAT_PRESETS,
@@ -20,13 +19,20 @@ import { createNumberCodec, PATTERN_CODEC } from "./typedText";
 import { useRegion } from "./useRegion";
 import { NUMBER_INPUT_PROPS, ValueField } from "./ValueField";
 
-const EXAMPLE_NUMBER = 1234.5;
+const FORMAT_PRESETS = {
+  number: NUMBER_FORMAT_PRESETS,
+  date: DATE_FORMAT_PRESETS,
+  any: [...DATE_FORMAT_PRESETS, ...NUMBER_FORMAT_PRESETS.filter(({ format }) => format !== null)],
+};
 
-/** `customLabel` stands in the row for a value that is not a preset. */
-function PresetRow<Value>({
-  customLabel,
-  ...props
-}: ChoiceProps<Value> & { customLabel: string; children: ReactNode }): ReactNode {
+type PresetRowProps<Value> = ChoiceProps<Value> & {
+  /** Stands in the row for a value that is not a preset. */
+  customLabel: string;
+  children: ReactNode;
+};
+
+/** The sheet stays open, so that the user can try presets against the result. */
+function PresetRow<Value>({ customLabel, children, ...props }: PresetRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const preset = props.options.find((option) => option.value === props.value);
   return (
@@ -36,36 +42,20 @@ function PresetRow<Value>({
         value={preset?.label ?? customLabel}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet {...props} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <Sheet title={props.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        {children}
+        <ChipGroup {...props} isWrapping />
+      </Sheet>
     </>
   );
 }
 
 export function FormatRow(props: SlotControlProps & { formatType: FormatType }): ReactNode {
   const { slot, resolvedSlot, formatType, onChange, onType, onBlur } = props;
-  const today = useStartOfToday();
-  const exampleNumber =
-    [resolvedSlot.value].flat().findLast((value) => typeof value === "number") ?? EXAMPLE_NUMBER;
-  const numberOptions = NUMBER_FORMAT_PRESETS.map(({ label, format }) => ({
-    value: format,
-    label,
-    detail: format ? formatNumber(exampleNumber, { pattern: format }) : "As it's written",
-  }));
-  const dateOptions = DATE_FORMAT_PRESETS.map(({ label, format }) => ({
-    value: format,
-    label,
-    detail: format ? formatDate(today, format) : undefined,
-  }));
-  const options = {
-    number: numberOptions,
-    date: dateOptions,
-    any: [...dateOptions, ...numberOptions.slice(1)],
-  }[formatType];
-
   return (
     <PresetRow
       label="Format"
-      options={options}
+      options={FORMAT_PRESETS[formatType].map(({ label, format }) => ({ value: format, label }))}
       value={slot.format}
       customLabel={slot.format ?? ""}
       onChange={(format) => onChange({ format })}
@@ -74,11 +64,11 @@ export function FormatRow(props: SlotControlProps & { formatType: FormatType }):
         isCode
         label="Custom pattern"
         enterKeyHint="done"
-        placeholder={formatType === "number" ? '0.0" km"' : "d mmmm yyyy"}
+        placeholder={`Such as ${formatType === "number" ? '0.0" km"' : "d mmmm yyyy"}`}
         value={slot.format}
         codec={PATTERN_CODEC}
         error={findFormatIssue(slot)?.message}
-        hint={`As in a spreadsheet. Shows ${describeResolvedSlot(resolvedSlot)}`}
+        hint={`Shows ${describeResolvedSlot(resolvedSlot)}`}
         onChange={(format) => onType({ format })}
         onBlur={onBlur}
       />

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { AppText } from "../../components/AppText";
 import { Banner } from "../../components/Banner";
 import { ListCard } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
@@ -11,6 +12,7 @@ import { OptionRow } from "../../components/OptionSheet";
 import { ReadOptionButtons } from "../../components/ReadOptionButtons";
 import { Section } from "../../components/Section";
 import { SegmentedControl } from "../../components/SegmentedControl";
+import { findRemainingSamples } from "../../components/slotBindings";
 import { describeResolvedSlot, describeSelector } from "../../components/slotText";
 import type { Connection } from "../../core/schema/connection";
 import type { Slot, SlotSource } from "../../core/schema/slot";
@@ -18,7 +20,7 @@ import { AGGREGATE_LABELS } from "../../core/slots/formatPresets";
 import { BoundValueButton } from "./BoundValueButton";
 import { FormatRow, ScaleRow } from "./PresetRows";
 import type { SlotControlProps } from "./slotControlProps";
-import { describeRowCount, getSlotOptions } from "./slotOptions";
+import { describeRows, getSlotOptions } from "./slotOptions";
 import { TargetField } from "./TargetField";
 import { TypedValueField } from "./TypedValueField";
 
@@ -48,7 +50,7 @@ function BoundValue(props: SlotControlProps & { connection: Connection }): React
     <>
       <BoundValueButton
         value={describeResolvedSlot(resolvedSlot)}
-        detail={describeSelector(slot, connection.type) + describeRowCount(resolvedSlot)}
+        detail={describeSelector(slot, connection.type) + describeRows(slot, resolvedSlot)}
         onPress={() => onPickField(mode)}
       />
       {connection.lastError !== null && (
@@ -83,7 +85,6 @@ export function SlotCard({ slots, ...props }: SlotControlProps & { slots: Slot[]
     resolvedSlot,
     slots,
   );
-  const isBesideBoundSlot = slots.some(({ source }) => source !== "typed");
 
   function changeSource(source: SlotSource): void {
     if (source !== "typed") onPickField(source);
@@ -102,15 +103,10 @@ export function SlotCard({ slots, ...props }: SlotControlProps & { slots: Slot[]
           />
           {connection && <BoundValue {...props} connection={connection} />}
           {slot.source === "typed" && <TypedValueField {...props} />}
-          {isBesideBoundSlot && slot.isSample && !!slot.typedValue && (
-            <Banner
-              tone="warning"
-              message="This is a sample, not your data"
-              action={{
-                label: "Clear",
-                onPress: () => onChange({ typedValue: null, format: null, target: null }),
-              }}
-            />
+          {findRemainingSamples(slots).includes(slot) && (
+            <AppText variant="detail" tone="warning">
+              This is a sample, not your data.
+            </AppText>
           )}
           {resolvedSlot.kind === "progress" && (
             <TargetField {...props} resolvedSlot={resolvedSlot} />

@@ -31,8 +31,13 @@ export function ValueField<Value>({
   onBlur,
   ...props
 }: ValueFieldProps<Value>): ReactNode {
-  const [lastEntry, setLastEntry] = useState<Entry<Value> | null>(null);
-  const entry = lastEntry?.value === value ? lastEntry : null;
+  const [entry, setEntry] = useState<Entry<Value> | null>(null);
+  // Inside a sheet, `value` arrives one commit after the keystroke, so only a change drops the entry.
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (entry?.value !== value) setEntry(null);
+  }
   return (
     <TextField
       {...props}
@@ -40,12 +45,12 @@ export function ValueField<Value>({
       error={entry?.error ?? error}
       onChangeText={(text) => {
         const result = codec.parseText(text);
-        setLastEntry({ text, ...result });
+        setEntry({ text, ...result });
         onChange(result.value);
       }}
       onBlur={() => {
         // The stored value replaces the entry, which shows the user how it was read.
-        if (!entry?.error) setLastEntry(null);
+        if (!entry?.error) setEntry(null);
         onBlur();
       }}
     />

@@ -1,7 +1,7 @@
 /** Decides which options apply to a slot, given its kind, its source and its current value. */
 import { formatCount } from "../../components/formatCount";
 import type { Aggregate, Slot } from "../../core/schema/slot";
-import { getAggregates } from "../../core/slots/formatPresets";
+import { AGGREGATE_LABELS, getAggregates } from "../../core/slots/formatPresets";
 import { parseEpochTime } from "../../core/slots/parseDate";
 import type { ResolvedSlot } from "../../core/slots/resolvedSlot";
 import { classifyCell } from "../../core/slots/rowSample";
@@ -43,9 +43,11 @@ export function getSlotOptions(slot: Slot, resolvedSlot: ResolvedSlot, slots: Sl
   };
 }
 
-/** Returns a suffix such as ` · 50 of 300 rows` for a list or series, and nothing for other kinds. */
-export function describeRowCount(resolvedSlot: ResolvedSlot): string {
-  if (!("totalRowCount" in resolvedSlot) || !resolvedSlot.value) return "";
+/** Returns a suffix for a column's selector, such as ` · Total` or ` · 50 of 300 rows`. */
+export function describeRows({ source, aggregate }: Slot, resolvedSlot: ResolvedSlot): string {
+  if (source !== "column") return "";
+  if (!("totalRowCount" in resolvedSlot)) return ` · ${AGGREGATE_LABELS[aggregate ?? "last"]}`;
+  if (!resolvedSlot.value) return "";
   const { value, totalRowCount } = resolvedSlot;
   return ` · ${value.length < totalRowCount ? `${value.length} of ` : ""}${formatCount(totalRowCount, "row")}`;
 }

@@ -3,6 +3,7 @@ import { expect } from "@playwright/test";
 import escapeRegExp from "lodash/escapeRegExp";
 
 import { type App, openTab } from "./designFlows";
+import { getPreview } from "./editorSteps";
 
 type Auth = { mode: "bearer" | "headers" | "query"; name: string; secret: string };
 type NewConnection = { url: string; name?: string; auth?: Auth };
@@ -39,6 +40,7 @@ export async function chooseOption(app: App, label: string, option: string | Reg
   const sheet = app.getByRole("dialog", { name: label });
   const name = typeof option === "string" ? new RegExp(`^${escapeRegExp(option)}`) : option;
   await sheet.getByRole("radio", { name }).first().click();
+  if (label === "Format" || label === "Scale") await getButton(sheet, "Close").click();
   await sheet.waitFor({ state: "hidden" });
 }
 
@@ -131,6 +133,6 @@ export function getAlert(app: App, text: string | RegExp) {
 }
 
 /** The Editor's live preview. Its accessible name is the widget's texts, joined by commas. */
-export function getPreview(app: App) {
-  return app.getByTestId("editor-preview").getByRole("img").first();
+export function getPreviewImage(app: App) {
+  return getPreview(app).getByRole("img").first();
 }
