@@ -26,7 +26,7 @@ export function createDesign(fields: Partial<Design> = {}): Design {
     templateUrl: null,
     isStarter: false,
     status: "draft",
-    createdAt: new Date(0).toISOString(),
+    createdAt: "1970-01-01T00:00:00.000Z",
     savedAt: null,
     ...fields,
   };

@@ -2,7 +2,7 @@
 import { measureText } from "../render/measureText";
 import type { LayoutNode, TextNode } from "../render/nodes";
 import { createPlot, type PlotType } from "./chartAxes";
-import { drawCellGrid, getDomain, normalizeValue } from "./chartMarks";
+import { drawCellGrid, getDomain, getMutedPaint, normalizeValue } from "./chartMarks";
 import {
   COLUMN_GAP_PT,
   createCaption,
@@ -26,7 +26,7 @@ import { createSeriesStatistics } from "./statistics";
 
 export const NO_VALUES_MESSAGE = "No values yet";
 
-const HEATMAP_OPACITIES = [0.13, 0.32, 0.54, 0.77];
+const HEATMAP_INTENSITIES = [0.42, 0.61, 0.8];
 
 /** Stacks a summary above a plot; a large widget adds the statistics of the series. */
 function createChartColumn(context: LayoutContext, children: LayoutNode[]): LayoutNode {
@@ -96,7 +96,8 @@ export function buildHeatmap(context: LayoutContext): LayoutNode {
   if (values.length === 0) return createEmptyState(context, NO_VALUES_MESSAGE);
   const domain = getDomain(values);
   const levels = [
-    ...HEATMAP_OPACITIES.map((opacity) => ({ color: theme.tintColor, opacity })),
+    { ...theme.track, opacity: 0.12 },
+    ...HEATMAP_INTENSITIES.map((intensity) => getMutedPaint(theme, intensity)),
     theme.accent,
   ];
   const maxLevel = values.some(Boolean) ? levels.length - 1 : 0;

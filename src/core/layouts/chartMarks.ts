@@ -1,6 +1,7 @@
 /** Draws the lines, columns and cell grids of charts in the design's style. */
 import range from "lodash/range";
 
+import { blendColors } from "../appearance/colorMath";
 import type { Theme } from "../appearance/theme";
 import {
   type Frame,
@@ -13,6 +14,7 @@ import {
   centerFrame,
   fillFade,
   fillPath,
+  type MarkPaint,
   type Point,
   strokePath,
   traceCircle,
@@ -70,6 +72,15 @@ function traceCurve({ style: { markShape } }: Theme, points: Point[]): number[] 
   });
 }
 
+/** The blend is opaque, so the detail of a scene or a photo does not show through a mark. */
+export function getMutedPaint({ colors, tintColor }: Theme, intensity: number): MarkPaint {
+  return {
+    color: blendColors(colors.bg, tintColor, intensity),
+    opacity: 1,
+    tintedOpacity: intensity,
+  };
+}
+
 export function drawGridLine({ rule }: Theme, frame: Frame, y: number): PathPrimitive {
   return fillPath(traceRectangle({ ...frame, y: y - 0.3, height: 0.6 }), rule);
 }
@@ -123,7 +134,7 @@ export function drawColumns(
   values: number[],
   domain: Domain,
 ): Primitive[] {
-  const { style, accent, tintColor } = theme;
+  const { style, accent } = theme;
   const pitch = frame.width / values.length;
   const width = Math.min(pitch, frame.width / 2) * (0.3 + 0.37 * style.thicknessScale);
   const zeroY = getY(frame, 0, domain);
@@ -140,7 +151,7 @@ export function drawColumns(
   const hasZeroLine = values.some((value) => value <= 0);
   return [
     ...(hasZeroLine ? [drawGridLine(theme, frame, zeroY)] : []),
-    fillPath(columns.slice(0, -1).flat(), { color: tintColor, opacity: 0.5 }),
+    fillPath(columns.slice(0, -1).flat(), getMutedPaint(theme, 0.58)),
     fillPath(columns[columns.length - 1], accent),
   ].filter(({ commands }) => commands.length > 0);
 }

@@ -154,14 +154,15 @@ function drawWithEffects(node: LayoutNode, box: LayoutBox, frame: Frame, output:
 
 /** Returns a new box that does not exceed `available`. */
 export function measureNode(node: LayoutNode, available: Dimensions): LayoutBox {
-  const width = Math.min(node.width ?? Infinity, available.width);
-  const height = Math.min(node.height ?? Infinity, available.height);
+  const { width: fixedWidth, height: fixedHeight, opacity, accessibilityLabel } = node;
+  const width = Math.min(fixedWidth ?? Infinity, available.width);
+  const height = Math.min(fixedHeight ?? Infinity, available.height);
   const box = measureContent(node, { width, height });
-  const isPlain = node.opacity === undefined && node.accessibilityLabel === undefined;
+  const hasEffects = opacity !== undefined || accessibilityLabel !== undefined;
   return {
-    width: node.width === undefined ? box.width : width,
-    height: node.height === undefined ? box.height : height,
+    width: fixedWidth === undefined ? box.width : width,
+    height: fixedHeight === undefined ? box.height : height,
     baseline: box.baseline,
-    draw: isPlain ? box.draw : (frame, output) => drawWithEffects(node, box, frame, output),
+    draw: hasEffects ? (frame, output) => drawWithEffects(node, box, frame, output) : box.draw,
   };
 }

@@ -21,8 +21,13 @@ function getInsets({ padding = 0 }: StackNode): Insets {
   return { top: padding, right: padding, bottom: padding, left: padding };
 }
 
+/** Named access is faster than `dimensions[axis]` with a varying key. */
+function getLength(dimensions: Dimensions, axis: Axis): number {
+  return axis === "width" ? dimensions.width : dimensions.height;
+}
+
 function sumLengths(items: Item[], axis: Axis): number {
-  return items.reduce((sum, { box }) => sum + box[axis], 0);
+  return items.reduce((sum, { box }) => sum + getLength(box, axis), 0);
 }
 
 /** Omits optional items until the rest fit. Any other item that fills the axis can shrink. */
@@ -30,7 +35,9 @@ function omitOverflowingItems(stack: StackNode, items: Item[], axis: Axis, lengt
   const { gap = 0, omitsFromStart, minOptionalScale = 1 } = stack;
   if (sumLengths(items, axis) + gap * (items.length - 1) <= length) return items;
   const getRequiredLength = ({ node, box }: Item): number =>
-    gap + box[axis] * (node.isOptional ? minOptionalScale : Number(box[axis] < length));
+    gap +
+    getLength(box, axis) *
+      (node.isOptional ? minOptionalScale : Number(getLength(box, axis) < length));
   let overflow = items.reduce((sum, item) => sum + getRequiredLength(item), -gap - length);
   const keepItem = (item: Item): boolean => {
     if (!item.node.isOptional || overflow <= FIT_TOLERANCE) return true;
@@ -54,25 +61,25 @@ function measureItems(
     const flex = node.flex ?? (node.type === "spacer" && node[axis] === undefined ? 1 : 0);
     return { node, flex, box: flex > 0 ? EMPTY_BOX : measureNode(node, inner) };
   });
-  const items = omitOverflowingItems(stack, allItems, axis, inner[axis]);
+  const items = omitOverflowingItems(stack, allItems, axis, getLength(inner, axis));
   const gapCount = Math.max(0, items.length - 1);
-  const gap = gapCount && Math.min(stack.gap ?? 0, inner[axis] / gapCount);
+  const gap = gapCount && Math.min(stack.gap ?? 0, getLength(inner, axis) / gapCount);
 
   function measureItem(item: Item, length: number): void {
-    const available = { width: inner.width, height: inner.height };
-    available[axis] = Math.max(0, length);
-    item.box = measureNode(item.node, available);
+    const width = axis === "width" ? Math.max(0, length) : inner.width;
+    const height = axis === "height" ? Math.max(0, length) : inner.height;
+    item.box = measureNode(item.node, { width, height });
   }
 
-  const contentLength = inner[axis] - gap * gapCount;
+  const contentLength = getLength(inner, axis) - gap * gapCount;
   if (sumLengths(items, axis) > contentLength + FIT_TOLERANCE) {
     const rigidItems = items.filter(({ flex }) => flex === 0);
-    rigidItems.sort((first, second) => first.box[axis] - second.box[axis]);
+    rigidItems.sort((first, second) => getLength(first.box, axis) - getLength(second.box, axis));
     let remainingLength = contentLength;
     rigidItems.forEach((item, index) => {
       const share = remainingLength / (rigidItems.length - index);
-      if (item.box[axis] > share) measureItem(item, share);
-      remainingLength -= item.box[axis];
+      if (getLength(item.box, axis) > share) measureItem(item, share);
+      remainingLength -= getLength(item.box, axis);
     });
   }
   const freeLength = contentLength - sumLengths(items, axis);
@@ -109,6 +116,10 @@ export function measureStack(
   available: Dimensions,
   measureNode: MeasureNode,
 ): LayoutBox {
+  if (stack.children.length === 0 && !stack.padding) {
+    // A rule or a color block has nothing to arrange.
+    return { width: 0, height: 0, draw: (frame, output) => drawDecoration(stack, frame, output) };
+  }
   const isRow = stack.type === "hstack";
   const mainAxis = isRow ? "width" : "height";
   const crossAxis = isRow ? "height" : "width";
@@ -125,14 +136,14 @@ export function measureStack(
     isRow && alignment === "baseline" ? (box.baseline ?? box.height) : 0;
   const maxAscent = items.reduce((max, { box }) => Math.max(max, getAscent(box)), 0);
   const contentLength = sumLengths(items, mainAxis) + gap * (items.length - 1);
-  const mainLength = stack.distribution ? inner[mainAxis] : contentLength;
+  const mainLength = stack.distribution ? getLength(inner, mainAxis) : contentLength;
   const crossLength = items.reduce(
-    (max, { box }) => Math.max(max, maxAscent - getAscent(box) + box[crossAxis]),
+    (max, { box }) => Math.max(max, maxAscent - getAscent(box) + getLength(box, crossAxis)),
     0,
   );
 
   function getCrossOffset(box: LayoutBox, length: number): number {
-    const freeLength = length - box[crossAxis];
+    const freeLength = length - getLength(box, crossAxis);
     if (alignment === "baseline") return Math.min(freeLength, maxAscent - getAscent(box));
     return alignment === "stretch" ? 0 : freeLength * ALIGNMENT_FRACTIONS[alignment];
   }
@@ -147,11 +158,11 @@ export function measureStack(
     draw(frame, output) {
       drawDecoration(stack, frame, output);
       const content = removeInsets(frame);
-      const freeLength = content[mainAxis] - contentLength;
+      const freeLength = getLength(content, mainAxis) - contentLength;
       const [startOffset, extraGap] = distributeSpace(stack, freeLength, items.length);
       let mainOffset = startOffset;
       for (const { node, box } of items) {
-        const crossOffset = getCrossOffset(box, content[crossAxis]);
+        const crossOffset = getCrossOffset(box, getLength(content, crossAxis));
         const childFrame = {
           x: frame.x + left + (isRow ? mainOffset : crossOffset),
           y: frame.y + top + (isRow ? crossOffset : mainOffset),
@@ -159,9 +170,9 @@ export function measureStack(
           height: box.height,
         };
         const isStretched = alignment === "stretch" && node[crossAxis] === undefined;
-        if (isStretched) childFrame[crossAxis] = content[crossAxis];
+        if (isStretched) childFrame[crossAxis] = getLength(content, crossAxis);
         box.draw(childFrame, output);
-        mainOffset += box[mainAxis] + gap + extraGap;
+        mainOffset += getLength(box, mainAxis) + gap + extraGap;
       }
     },
   };

@@ -40,10 +40,9 @@ function strokeProgress(
     progress = segments.slice(0, filledCount).flat();
   }
   const cap = shape === "round" ? "round" : "butt";
-  return [
-    strokePath(track, node.trackPaint, thickness, cap),
-    strokePath(progress, node.paint, thickness, cap),
-  ].filter(({ commands }) => commands.length > 0);
+  const primitives = track.length > 0 ? [strokePath(track, node.trackPaint, thickness, cap)] : [];
+  if (progress.length > 0) primitives.push(strokePath(progress, node.paint, thickness, cap));
+  return primitives;
 }
 
 export function drawBar(node: BarNode, frame: Frame): Primitive[] {

@@ -59,11 +59,11 @@ function convertPath(
   const path: SvgElement = { tag: "path", attributes };
   if (fill) {
     attributes.fill = fill.color;
-    attributes.fillOpacity = fill.opacity;
+    if (fill.opacity < 1) attributes.fillOpacity = fill.opacity;
   }
   if (stroke) {
     attributes.stroke = stroke.color;
-    attributes.strokeOpacity = stroke.opacity;
+    if (stroke.opacity < 1) attributes.strokeOpacity = stroke.opacity;
     attributes.strokeWidth = roundLength(stroke.width);
     attributes.strokeLinecap = stroke.cap;
     attributes.strokeLinejoin = "round";
@@ -85,16 +85,11 @@ function convertPath(
 }
 
 function convertText(text: TextPrimitive): SvgElement {
-  const attributes = {
-    x: text.x,
-    y: text.y,
-    textAnchor: text.anchor,
-    fontFamily: text.font,
-    fontSize: text.fontSize,
-    letterSpacing: text.letterSpacing,
-    fill: text.color,
-    fillOpacity: text.opacity,
-  };
+  const { x, y, font, fontSize, color, opacity, anchor, letterSpacing } = text;
+  const attributes: SvgElement["attributes"] = { x, y, fontFamily: font, fontSize, fill: color };
+  if (opacity < 1) attributes.fillOpacity = opacity;
+  if (anchor !== "start") attributes.textAnchor = anchor;
+  if (letterSpacing !== 0) attributes.letterSpacing = letterSpacing;
   return { tag: "text", attributes, children: text.text };
 }
 
