@@ -72,13 +72,17 @@ function traceCurve({ style: { markShape } }: Theme, points: Point[]): number[] 
   });
 }
 
-/** The blend is opaque, so the detail of a scene or a photo does not show through a mark. */
-export function getMutedPaint({ colors, tintColor }: Theme, intensity: number): MarkPaint {
-  return {
-    color: blendColors(colors.bg, tintColor, intensity),
-    opacity: 1,
-    tintedOpacity: intensity,
-  };
+/**
+ * Returns an opaque blend, so that a scene's detail does not show through a mark. Over a photo the
+ * paint is translucent instead, because part of the photo could have the color of any blend.
+ */
+export function getMutedPaint(
+  { backdrop, colors, tintColor }: Theme,
+  intensity: number,
+): MarkPaint {
+  if (backdrop.image?.file.kind === "photo") return { color: tintColor, opacity: intensity };
+  const color = blendColors(colors.bg, tintColor, intensity);
+  return { color, opacity: 1, tintedOpacity: intensity };
 }
 
 export function drawGridLine({ rule }: Theme, frame: Frame, y: number): PathPrimitive {
