@@ -8,6 +8,7 @@ import { Banner } from "../components/Banner";
 import { Button } from "../components/Button";
 import { DraftRoute } from "../components/DraftRoute";
 import { goBack } from "../components/goBack";
+import { SampleBanner } from "../components/SampleBanner";
 import { Screen } from "../components/Screen";
 import { useSubscriptionGate } from "../components/useSubscriptionGate";
 import type { Design } from "../core/schema/design";
@@ -68,6 +69,7 @@ function Review({ draft }: { draft: Design }): ReactNode {
               action={{ label: "Edit", onPress: goBack }}
             />
           )}
+          <SampleBanner design={content.design} />
           <ContrastBanner design={content.design} />
           <Button label="Save" isBusy={isSaving} onPress={() => void saveDesign()} />
         </>
