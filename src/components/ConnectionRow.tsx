@@ -13,7 +13,7 @@ import { StatusDot } from "./StatusDot";
 
 const MINUTE_MS = 60_000;
 
-export const CONNECTION_TYPES = {
+const CONNECTION_TYPES = {
   sheet: { label: "Sheet", icon: "grid" },
   json: { label: "JSON", icon: "code" },
 } as const;

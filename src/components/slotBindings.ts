@@ -1,5 +1,5 @@
-import type { Connection } from "../core/schema/connection";
 /** Operations on slots that the Content tab and the Field Picker share. */
+import type { Connection } from "../core/schema/connection";
 import type { Design } from "../core/schema/design";
 import type { Slot } from "../core/schema/slot";
 import { isDurationFormat, isPercentFormat } from "../core/slots/formatNumber";

@@ -1,3 +1,4 @@
+/** Stores a change to how a connection's data is read, and keeps the error if that fails. */
 import { useState } from "react";
 
 import type { ReadOptions } from "../core/schema/connection";

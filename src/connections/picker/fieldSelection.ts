@@ -33,7 +33,7 @@ export type FieldSelection = {
   choice: FieldChoice;
 };
 
-export type PickerContext = {
+type PickerContext = {
   parsedSnapshot: ParsedSnapshot;
   readOptions: ReadOptions;
   kind: SlotKind;

@@ -69,11 +69,12 @@ export function SheetTable(props: SheetTableProps): ReactNode {
   const targetBottom = (targetIndex + 2) * TOUCH_TARGET_PT;
   const [initialHeight] = useState(height);
   const targetY = targetBottom > initialHeight ? targetBottom - initialHeight / 2 : 0;
+  const targetKey = scrollTarget && JSON.stringify([scrollTarget, searchPattern?.source]);
   useEffect(() => {
-    if (!isLoaded || !scrollTarget) return;
+    if (!isLoaded || targetKey === null) return;
     horizontalScrollRef.current?.scrollTo({ x: targetX, animated: false });
     listRef.current?.scrollToOffset({ offset: targetY, animated: false });
-  }, [isLoaded, scrollTarget, targetX, targetY]);
+  }, [isLoaded, targetKey, targetX, targetY]);
 
   const selectedColumnIndex = selection?.rowIndex === null ? selection.columnIndex : null;
 

@@ -1,5 +1,5 @@
 /** Fills its parent with a Snapshot's table or tree, filtered by a search query. */
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { View, type LayoutRectangle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -32,11 +32,12 @@ function EmptyMessage({ query = "" }: Pick<SnapshotViewProps, "query">): ReactNo
   );
 }
 
-function FilteredTable({ table, ...props }: SnapshotViewProps & { table: ParsedTable }): ReactNode {
-  const { readOptions, query = "", selection, scrollTarget, onSelect } = props;
+function FilteredTable(props: SnapshotViewProps & { table: ParsedTable }): ReactNode {
+  const { table, readOptions, query = "", selection, scrollTarget, onSelect } = props;
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  const searchPattern = createSearchPattern(query);
-  const rowIndexes = findRowIndexes(table, searchPattern);
+  // The React Compiler would share one cache entry with `selection`, and search again on each tap.
+  const searchPattern = useMemo(() => createSearchPattern(query), [query]);
+  const rowIndexes = useMemo(() => findRowIndexes(table, searchPattern), [table, searchPattern]);
   if (rowIndexes.length === 0) return <EmptyMessage query={query} />;
 
   const firstMatch: TableLocation | null = searchPattern && {

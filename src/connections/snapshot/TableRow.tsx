@@ -8,7 +8,7 @@ import { AppText } from "../../components/AppText";
 import { Touchable } from "../../components/Touchable";
 import { CELL_PADDING_PT, type TableColumn } from "./tableLayout";
 
-export type RowGeometry = { height: number; gutterWidth: number; scrollX: SharedValue<number> };
+type RowGeometry = { height: number; gutterWidth: number; scrollX: SharedValue<number> };
 
 type TableRowProps = {
   geometry: RowGeometry;

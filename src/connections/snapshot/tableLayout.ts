@@ -1,5 +1,5 @@
-import clamp from "lodash/clamp";
 /** Sizes a table's columns, finds the visible ones and filters its rows. */
+import clamp from "lodash/clamp";
 import escapeRegExp from "lodash/escapeRegExp";
 import maxBy from "lodash/maxBy";
 import range from "lodash/range";

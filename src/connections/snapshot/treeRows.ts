@@ -19,7 +19,7 @@ export type TreeRow = {
   isExpanded: boolean;
 };
 
-export type TreeOptions = {
+type TreeOptions = {
   /** The containers that are expanded unless `expansionOverrides` or a search says otherwise. */
   expandedIds: ReadonlySet<string>;
   /** The user's own expanding and collapsing, by row id. */

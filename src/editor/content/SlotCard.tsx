@@ -31,6 +31,8 @@ const SOURCE_OPTIONS = [
   { value: "fixed", label: "Fixed" },
 ] as const;
 
+const LIVE_DATA_HINT = "Column, Cell and Fixed show live data from a Google Sheet or a JSON link.";
+
 const ROW_WINDOW_OPTIONS = [
   {
     value: null,
@@ -103,6 +105,11 @@ export function SlotCard({ slots, ...props }: SlotControlProps & { slots: Slot[]
           />
           {connection && <BoundValue {...props} connection={connection} />}
           {slot.source === "typed" && <TypedValueField {...props} />}
+          {slot === slots[0] && slots.every(({ source }) => source === "typed") && (
+            <AppText variant="detail" tone="secondary">
+              {LIVE_DATA_HINT}
+            </AppText>
+          )}
           {findRemainingSamples(slots).includes(slot) && (
             <AppText variant="detail" tone="warning">
               This is a sample, not your data.
