@@ -26,9 +26,15 @@ function loadSnapshot(connectionId: string): AsyncThunk {
     );
     if (record && "reason" in record) {
       dispatch(unreadableRecordFound({ kind: "snapshot", id: connectionId, ...record }));
-      dispatch(snapshotLoaded(connection, null));
-    } else {
-      dispatch(snapshotLoaded(connection, record && parseStoredSnapshot(connection, record.data)));
+    }
+    const snapshot = record && "data" in record ? record.data : null;
+    dispatch(snapshotLoaded(connection, snapshot && parseStoredSnapshot(connection, snapshot)));
+
+    // A Snapshot is written before its connection, so a failure in between leaves the time behind.
+    if (snapshot && snapshot.fetchedAt !== connection.snapshotFetchedAt) {
+      const repairedConnection = { ...connection, snapshotFetchedAt: snapshot.fetchedAt };
+      dispatch(connectionSaved(repairedConnection));
+      await writeRecord(keyValueStorage, "connection", repairedConnection);
     }
   });
 }

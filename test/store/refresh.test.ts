@@ -10,6 +10,7 @@ import { openDraft } from "../../src/store/draftThunks";
 import { deleteAllData, runBackgroundRefresh, startApp } from "../../src/store/lifecycleThunks";
 import { publishDesigns } from "../../src/store/publicationThunks";
 import { refreshAllSources, refreshConnection } from "../../src/store/refreshThunks";
+import { loadSnapshots } from "../../src/store/valueThunks";
 import {
   createCsvResponse,
   createFailure,
@@ -111,6 +112,21 @@ describe("a slow response", () => {
       expect(device.writeLog).toEqual([]);
     },
   );
+});
+
+test("a Snapshot whose connection write failed is never replaced by older values", async () => {
+  const { app, device, network, connectionId, designId, setValue } = await launchBoundApp();
+  setValue(43);
+  device.shouldFailWrite = (operation) => operation.includes("inlay/connection/");
+  await app.dispatch(refreshConnection(connectionId));
+  device.shouldFailWrite = () => false;
+  network.setResponse(ENDPOINT_URL, createFailure("offline"));
+
+  const restarted = await launchApp(device);
+  await restarted.dispatch(loadSnapshots([selectConnection(restarted.getState(), connectionId)]));
+  expect(getValue(restarted, designId)).toBe(43);
+  expect(getValue(await launchApp(device), designId)).toBe(43);
+  expect((await loadWidget(device, designId)).texts).toEqual(["43"]);
 });
 
 test("setting the clock back does not block later results", async () => {
