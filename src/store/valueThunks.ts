@@ -7,7 +7,7 @@ import type { PreparedDesign } from "../publication/publicationInput";
 import type { DesignValues } from "../storage/records";
 import { readSnapshotRecord, writeRecord } from "../storage/recordStorage";
 import { unreadableRecordFound } from "./appSlice";
-import { selectConnection } from "./connectionsSlice";
+import { connectionSaved, selectConnection } from "./connectionsSlice";
 import { selectContent, selectUsedConnections } from "./contentSelectors";
 import { selectDesign } from "./designsSlice";
 import type { RootState } from "./rootReducer";
