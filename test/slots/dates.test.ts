@@ -4,6 +4,7 @@ import { format } from "date-fns/format";
 import fc from "fast-check";
 
 import { getDaysUntil } from "../../src/core/slots/dates";
+import { isDateText } from "../../src/core/slots/parseDate";
 import { parseTypedDate } from "../../src/core/slots/typedInput";
 import { createColumn, createJson, createSheet, PROPERTY_OPTIONS, readSlot } from "./readSlots";
 
@@ -78,6 +79,7 @@ describe("spellings", () => {
     "before 2027-04-25",
   ])("%s is not a date", (text) => {
     expect(readDate(text)).toMatchObject({ value: null, text: "—", code: "not-a-date" });
+    expect(isDateText(text)).toBe(false);
   });
 
   test("null is not today", () => {
@@ -105,6 +107,7 @@ describe("spellings", () => {
     fc.assert(
       fc.property(dates, spellings, (date, [pattern, dateOrder]) => {
         expect(parseTypedDate(format(date, pattern), dateOrder)).toBe(format(date, "yyyy-MM-dd"));
+        expect(isDateText(format(date, pattern))).toBe(true);
       }),
       PROPERTY_OPTIONS,
     );

@@ -131,6 +131,19 @@ describe("a sheet cell", () => {
   });
 });
 
+describe("cells of one shape", () => {
+  test("keep their own values", () => {
+    const numbers = ["$12.50", "$34.75", " $56.25 "].map((text) => parseNumberWith(text, "."));
+    expect(numbers.map((number) => number.value)).toEqual([12.5, 34.75, 56.25]);
+  });
+
+  test("do not overwrite the example that a later unit is checked against", () => {
+    const sumCells = (cells) => readSlot(createColumn(cells), "A", { aggregate: "sum" });
+    expect(sumCells(["1", "1", "20%"]).value).toBe(2.2);
+    expect(sumCells(["5", "1", "20%"]).code).toBe("mixed-units");
+  });
+});
+
 describe("the decimal separator", () => {
   test.each([
     ["the column", 'Betrag|1.250|"12,5"', 1250],

@@ -135,6 +135,14 @@ describe("responses", () => {
       });
     },
   );
+
+  test.each([3, 20_000])("%i rows parse alike with every line ending", (rowCount) => {
+    const rows = Array.from({ length: rowCount }, (_, index) => [" a", "", String(index)]);
+    for (const endings of [["\r\n"], ["\n"], ["\r"], ["\r\n", "\n"]]) {
+      const csv = rows.map((row, index) => row.join() + endings[index % endings.length]).join("");
+      expect(parseSnapshot("sheet", csv)).toEqual({ type: "table", rows, columnCount: 3 });
+    }
+  });
 });
 
 describe("tabs", () => {

@@ -98,15 +98,15 @@ export function readAllNumbers(selection: Selection): Numbers {
   );
 }
 
-/** Uses Neumaier's compensated summation, so that the error does not grow with the row count. */
+/** Uses compensated summation (2Sum), so that the error does not grow with the row count. */
 function computeStatistics(values: Float64Array): Record<"sum" | "min" | "max", number> {
   let [sum, compensation, min, max] = [0, 0, Infinity, -Infinity];
   for (let index = 0; index < values.length; index++) {
     const value = values[index];
     if (Number.isNaN(value)) continue;
     const nextSum = sum + value;
-    compensation +=
-      Math.abs(sum) >= Math.abs(value) ? sum - nextSum + value : value - nextSum + sum;
+    const roundedValue = nextSum - sum;
+    compensation += sum - (nextSum - roundedValue) + (value - roundedValue);
     sum = nextSum;
     if (value < min) min = value;
     if (value > max) max = value;

@@ -3,7 +3,7 @@ import type { DateOrder, DecimalSeparator, ReadOptions } from "../schema/connect
 import type { ParsedTable } from "../sources/parseSnapshot";
 import { memoizeResult } from "./memoize";
 import { findDateOrderEvidence } from "./parseDate";
-import { parseNumber } from "./parseNumber";
+import { scanNumber } from "./parseNumber";
 
 /** Both are evaluated on first use, because most cells have one reading. `null` is undecided. */
 export type CellLocale = {
@@ -21,9 +21,10 @@ const SEPARATED_DIGITS_PATTERN =
   /^[^\d,]{0,8}?(?![1-9]\d{0,2}[.,]\d{3}(?![\d.,E]))(?:\d[\d\s'’]{0,30})?[.,](?!\d\d?\.\d)\d/;
 
 function findSeparatorEvidence(text: string): DecimalSeparator | null {
-  if (!(text.includes(".") || text.includes(",")) || !SEPARATED_DIGITS_PATTERN.test(text))
-    return null;
-  const number = parseNumber(text.trim(), () => null);
+  // In JavaScriptCore, `includes` allocates for each cell and `indexOf` does not.
+  const hasSeparator = text.indexOf(".") >= 0 || text.indexOf(",") >= 0;
+  if (!hasSeparator || !SEPARATED_DIGITS_PATTERN.test(text)) return null;
+  const number = scanNumber(text, () => null);
   if (!number || number === "ambiguous") return null;
   // A duration has a decimal point in every locale.
   if (number.digits.includes(":")) return null;

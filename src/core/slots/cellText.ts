@@ -20,5 +20,5 @@ export function isFilled(cell: Cell): boolean {
 }
 
 export function isFormulaError(text: string): boolean {
-  return FORMULA_ERROR_PATTERN.test(text);
+  return text !== "" && FORMULA_ERROR_PATTERN.test(text);
 }

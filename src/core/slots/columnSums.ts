@@ -2,9 +2,8 @@
 import type { ReadOptions } from "../schema/connection";
 import type { ParsedTable } from "../sources/parseSnapshot";
 import { getTableLocale } from "./cellLocale";
-import { getCellText } from "./cellText";
 import { isDuration, type ParsedNumber } from "./numberGrammar";
-import { parseNumber } from "./parseNumber";
+import { scanNumber } from "./parseNumber";
 
 export type SummaryCandidate = {
   rowIndex: number;
@@ -49,8 +48,8 @@ export function createSummaryTest(
   readOptions: ReadOptions,
 ): (candidate: SummaryCandidate) => boolean {
   const { getDecimalSeparator } = getTableLocale(table, columnIndex, readOptions);
-  const readCell = (rowIndex: number): ParsedNumber | null => {
-    const number = parseNumber(getCellText(table.rows[rowIndex][columnIndex]), getDecimalSeparator);
+  const scanCell = (rowIndex: number): ParsedNumber | null => {
+    const number = scanNumber(table.rows[rowIndex][columnIndex], getDecimalSeparator);
     return number === "ambiguous" ? null : number;
   };
   const all: RunningSum = { sum: 0, minuteSum: 0, count: 0 };
@@ -58,14 +57,15 @@ export function createSummaryTest(
   let nextRowIndex = firstRowIndex;
 
   return ({ rowIndex, label, endRowIndex, minNumberCount }) => {
-    const total = readCell(rowIndex);
+    const scannedTotal = scanCell(rowIndex);
+    const total = scannedTotal && { ...scannedTotal };
     if (!total || (label === "none" && total.value === 0)) return false;
     for (; nextRowIndex < endRowIndex; nextRowIndex++) {
       if (totalsRowIndexes.has(nextRowIndex)) {
         beforeSection = { ...all };
         continue;
       }
-      const number = readCell(nextRowIndex);
+      const number = scanCell(nextRowIndex);
       if (!number) continue;
       all.sum += number.value;
       all.minuteSum += number.notation === "h:mm" ? number.value / 60 : number.value;

@@ -56,7 +56,7 @@ export function addToProfile(profile: NumberProfile, number: ParsedNumber): void
   const { affixes, digits, decimalCount, decimalSeparator, groupSeparator, notation } = number;
   const { example } = profile;
   if (notation !== example?.notation) profile.notations.add(notation);
-  if (!example || rankExample(number) > rankExample(example)) profile.example = number;
+  if (!example || rankExample(number) > rankExample(example)) profile.example = { ...number };
   if (decimalCount < profile.minDecimalCount) profile.minDecimalCount = decimalCount;
   if (decimalCount > profile.maxDecimalCount) profile.maxDecimalCount = decimalCount;
   profile.decimalSeparator ||= decimalSeparator;

@@ -1,6 +1,4 @@
 /** Parses the date spellings of sheets and APIs to epoch milliseconds. */
-import { isExists } from "date-fns/isExists";
-
 import type { DateOrder } from "../schema/connection";
 
 const MAX_DATE_LENGTH = 80;
@@ -44,6 +42,12 @@ const NAME_THEN_DAY_PATTERN = /^(\p{L}+)\.?[ -](\d\d?)(?:st|nd|rd|th)?(?:, ?|[ -
 /** Year, month (a number or a name) and day, as written. */
 type DateFields = [year: string, month: string, day: string];
 
+/** `offsetMs` is the offset from UTC; `null` means the device's time zone. */
+type DateTime = {
+  parts: [year: number, monthIndex: number, day: number, ...timeOfDay: number[]];
+  offsetMs: number | null;
+};
+
 export function isMonthName(text: string): boolean {
   return MONTHS_BY_NAME.has(text.toLowerCase());
 }
@@ -62,7 +66,7 @@ function splitDate(text: string, dateOrder: DateOrder): DateFields | null {
 }
 
 /** Returns `null` when `text`, which is lowercase, is not a date in `dateOrder`. */
-function parseInOrder(text: string, dateOrder: DateOrder): number | null {
+function parseInOrder(text: string, dateOrder: DateOrder): DateTime | null {
   const timeMatch = TIME_PATTERN.exec(text);
   const dateText = text.slice(0, timeMatch?.index);
   const fields = splitDate(
@@ -74,24 +78,37 @@ function parseInOrder(text: string, dateOrder: DateOrder): number | null {
   if (fields[0].length === 2) year += year < CENTURY_PIVOT_YEAR ? 2000 : 1900;
   const monthIndex = (MONTHS_BY_NAME.get(fields[1]) ?? Number(fields[1])) - 1;
   const day = Number(fields[2]);
-  if (year < 1000 || !isExists(year, monthIndex, day)) return null;
-  if (!timeMatch) return new Date(year, monthIndex, day).getTime();
+  const isInMonth = new Date(Date.UTC(year, monthIndex, day)).getUTCMonth() === monthIndex;
+  if (year < 1000 || !isInMonth) return null;
+  if (!timeMatch) return { parts: [year, monthIndex, day], offsetMs: null };
 
   const [, hourText, minute, second = 0, meridiem, zone, sign, offsetHours, offsetMinutes = 0] =
     timeMatch;
   let hour = Number(hourText);
   if (hour > (meridiem ? 12 : 24)) return null;
   if (meridiem) hour = (hour % 12) + (meridiem === "p" ? 12 : 0);
-  const parts = [year, monthIndex, day, hour, Number(minute), Number(second)] as const;
-  if (!zone && !sign) return new Date(...parts).getTime();
-  const offsetMs = sign ? (Number(offsetHours) * 60 + Number(offsetMinutes)) * MINUTE_MS : 0;
-  return Date.UTC(...parts) + (sign === "-" ? offsetMs : -offsetMs);
+  const parts: DateTime["parts"] = [year, monthIndex, day, hour, Number(minute), Number(second)];
+  if (!sign) return { parts, offsetMs: zone ? 0 : null };
+  const offsetMs = (Number(offsetHours) * 60 + Number(offsetMinutes)) * MINUTE_MS;
+  return { parts, offsetMs: sign === "-" ? -offsetMs : offsetMs };
+}
+
+function getEpochTime(dateTime: DateTime | null): number | null {
+  if (!dateTime) return null;
+  const { parts, offsetMs } = dateTime;
+  return offsetMs === null ? new Date(...parts).getTime() : Date.UTC(...parts) - offsetMs;
 }
 
 function normalizeDateText(text: string): string {
   const trimmedText = text.trim();
   if (trimmedText.length > MAX_DATE_LENGTH) return "";
   return trimmedText.toLowerCase().replace(/\s+/g, " ");
+}
+
+/** Unlike `parseDate`, this does not make JavaScriptCore load its time zone data. */
+export function isDateText(text: string): boolean {
+  const dateText = normalizeDateText(text);
+  return (parseInOrder(dateText, "day-first") ?? parseInOrder(dateText, "month-first")) !== null;
 }
 
 /**
@@ -103,9 +120,9 @@ export function parseDate(
   getDateOrder: () => DateOrder | null,
 ): number | "ambiguous" | null {
   const dateText = normalizeDateText(text);
-  const dayFirstTime = parseInOrder(dateText, "day-first");
+  const dayFirstTime = getEpochTime(parseInOrder(dateText, "day-first"));
   if (!/(?:^| )\d\d?[/-]\d/.test(dateText)) return dayFirstTime;
-  const monthFirstTime = parseInOrder(dateText, "month-first");
+  const monthFirstTime = getEpochTime(parseInOrder(dateText, "month-first"));
   if (dayFirstTime === null || monthFirstTime === null || dayFirstTime === monthFirstTime) {
     return dayFirstTime ?? monthFirstTime;
   }

@@ -3,6 +3,7 @@
  * so the grammar runs once per shape and every later cell only has its digits collected.
  */
 import type { DecimalSeparator } from "../schema/connection";
+import { type Cell, getCellText } from "./cellText";
 import { applyNumberGrammar, type ParsedNumber } from "./numberGrammar";
 
 type GetDecimalSeparator = () => DecimalSeparator | null;
@@ -52,8 +53,10 @@ function parseNewShape(
   text: string,
   getDecimalSeparator: GetDecimalSeparator,
 ): ParsedNumber | "ambiguous" | null {
-  if (FULL_WIDTH_PATTERN.test(text))
-    return parseNumber(text.normalize("NFKC"), getDecimalSeparator);
+  const trimmedText = text.trim();
+  if (trimmedText !== text) return scanNumber(trimmedText, getDecimalSeparator);
+  if (text === "" || text.length > MAX_NUMBER_LENGTH) return null;
+  if (FULL_WIDTH_PATTERN.test(text)) return scanNumber(text.normalize("NFKC"), getDecimalSeparator);
   const withPoint = applyNumberGrammar(text, ".");
   if (!withPoint) return null;
   const otherReading = /[.,]\d{3}$/.test(withPoint.digits) ? applyNumberGrammar(text, ",") : null;
@@ -74,15 +77,17 @@ function chooseReading(
 }
 
 /**
- * Returns `null` when `text`, which is trimmed, is not a number. `getDecimalSeparator` is called
- * only for digits with two readings; if it returns `null`, the result is `ambiguous`.
+ * Returns `null` when `cell` is not a number. `getDecimalSeparator` is called only for digits with
+ * two readings; if it returns `null`, the result is `ambiguous`. All cells of one shape share one
+ * result object, so that a column allocates nothing; copy the result to retain its `value`.
  */
-export function parseNumber(
-  text: string,
+export function scanNumber(
+  cell: Cell,
   getDecimalSeparator: GetDecimalSeparator,
 ): ParsedNumber | "ambiguous" | null {
+  // Only a new shape is trimmed, because `trim` allocates for each cell in JavaScriptCore.
+  const text = typeof cell === "string" ? cell : getCellText(cell);
   const { length } = text;
-  if (length > MAX_NUMBER_LENGTH) return null;
   let node: ShapeNode | undefined = root;
   let mantissa = 0;
   for (let index = 0; node && index < length; index++) {
@@ -92,20 +97,20 @@ export function parseNumber(
   }
   if (!node?.withPoint || !node.withComma) return parseNewShape(text, getDecimalSeparator);
 
-  const shape = chooseReading(node.withPoint, node.withComma, getDecimalSeparator);
-  if (shape === "ambiguous") return shape;
-  const { notation, affixes, digits, decimalCount, decimalSeparator, groupSeparator } = shape;
-  const exponent = affixes.exponent - decimalCount;
+  const number = chooseReading(node.withPoint, node.withComma, getDecimalSeparator);
+  if (number === "ambiguous") return number;
+  const exponent = number.affixes.exponent - number.decimalCount;
   const magnitude =
     exponent < 0 ? mantissa / POWERS_OF_TEN[-exponent] : mantissa * POWERS_OF_TEN[exponent];
-  const value = magnitude && magnitude * affixes.sign;
-  return { value, notation, affixes, digits, decimalCount, decimalSeparator, groupSeparator };
+  number.value = magnitude && magnitude * number.affixes.sign;
+  return number;
 }
 
-/** Parses `text` with a known `decimalSeparator`, so that the result is never ambiguous. */
+/** Parses `text` with a known `decimalSeparator`. The result is never ambiguous or shared. */
 export function parseNumberWith(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): ParsedNumber | null {
-  return parseNumber(text.trim(), () => decimalSeparator) as ParsedNumber | null;
+  const number = scanNumber(text, () => decimalSeparator) as ParsedNumber | null;
+  return number && { ...number };
 }

@@ -1,9 +1,7 @@
 /** Reads the numbers of a selection in one pass, checks that they share a unit and finds their format. */
-import { getCellText } from "./cellText";
-import type { Affixes } from "./numberAffixes";
 import { isDuration, type ParsedNumber } from "./numberGrammar";
 import { addToProfile, createProfile, type NumberProfile } from "./numberProfile";
-import { parseNumber } from "./parseNumber";
+import { scanNumber } from "./parseNumber";
 import { describeCell, readCellText, type Selection } from "./selection";
 import { SlotError } from "./slotIssues";
 
@@ -64,7 +62,7 @@ function checkUnit(
     const message = `The units differ: ${describeCell(selection, example.index)}, but ${describeCell(selection, index)}.`;
     throw new SlotError("mixed-units", message);
   }
-  examples[exampleIndex] = { number, index };
+  examples[exampleIndex] = { number: { ...number }, index };
 }
 
 /** True when `shortDays`, read from two fields as hours, is nearer to `longDays` as minutes. */
@@ -85,17 +83,11 @@ function alignDurations({ values, numberCount, profile }: Numbers, shortOffsets:
   }
 }
 
-function readNumber(selection: Selection, index: number, text: string): ParsedNumber | null {
-  const { getDecimalSeparator } = selection.locale;
-  const number = parseNumber(text, getDecimalSeparator);
-  const isAmbiguous =
-    number === "ambiguous" ||
-    (selection.origin === "json" &&
-      number?.decimalSeparator === "," &&
-      getDecimalSeparator() !== ",");
-  if (!isAmbiguous) return number;
-  const message = `${describeCell(selection, index)}. Choose whether decimals follow a point or a comma.`;
-  throw new SlotError("ambiguous-number", message);
+/** A decimal comma in JSON is ambiguous until the user chooses it. */
+function hasUnconfirmedComma({ origin, locale }: Selection, number: ParsedNumber): boolean {
+  return (
+    origin === "json" && number.decimalSeparator === "," && locale.getDecimalSeparator() !== ","
+  );
 }
 
 /**
@@ -108,7 +100,7 @@ export function readNumbers(selection: Selection, startIndex: number, endIndex: 
   const numbers: Numbers = { values, numberCount: 0, textCount: 0, firstTextIndex: -1, profile };
   const shortDurationOffsets: number[] = [];
   const examples: UnitExample[] = [];
-  const affixesByShape = new Map<string, Affixes>();
+  const checkedShapes = new WeakSet<ParsedNumber>();
 
   for (let index = startIndex; index < endIndex; index++) {
     const cell = selection.cells[index];
@@ -117,24 +109,24 @@ export function readNumbers(selection: Selection, startIndex: number, endIndex: 
       numbers.numberCount++;
       continue;
     }
-    const text = getCellText(cell);
-    if (text === "") continue;
-    const number = readNumber(selection, index, text);
+    const number = scanNumber(cell, selection.locale.getDecimalSeparator);
     if (!number) {
-      readCellText(selection, index);
-      if (numbers.textCount++ === 0) numbers.firstTextIndex = index;
+      const isText = readCellText(selection, index) !== "";
+      if (isText && numbers.textCount++ === 0) numbers.firstTextIndex = index;
       continue;
+    }
+    if (number === "ambiguous" || hasUnconfirmedComma(selection, number)) {
+      const message = `${describeCell(selection, index)}. Choose whether decimals follow a point or a comma.`;
+      throw new SlotError("ambiguous-number", message);
     }
     values[index - startIndex] = number.value;
     numbers.numberCount++;
     if (number.notation === "h:mm") shortDurationOffsets.push(index - startIndex);
-    if (affixesByShape.get(number.digits) === number.affixes) continue;
+    if (checkedShapes.has(number)) continue;
     addToProfile(profile, number);
     if (number.value !== 0) checkUnit(selection, examples, number, index);
     // Up to 1, whether a number fits the column's unit also depends on its value.
-    if (number.notation === "decimal" && Math.abs(number.value) > 1) {
-      affixesByShape.set(number.digits, number.affixes);
-    }
+    if (number.notation === "decimal" && Math.abs(number.value) > 1) checkedShapes.add(number);
   }
   if (shortDurationOffsets.length > 0 && shortDurationOffsets.length < numbers.numberCount) {
     alignDurations(numbers, shortDurationOffsets);

@@ -3,7 +3,7 @@ import type { Slot } from "../schema/slot";
 import { checkNumberCount, createEmptyError, findEndIndexes, readAllNumbers } from "./aggregates";
 import { type Cell, getCellText, isFilled, isFormulaError } from "./cellText";
 import { memoizeResult } from "./memoize";
-import { parseNumber } from "./parseNumber";
+import { scanNumber } from "./parseNumber";
 import { readNumbers } from "./readNumbers";
 import type { ResolvedList, ResolvedSeries } from "./resolvedSlot";
 import { resolveCellText } from "./resolveText";
@@ -49,9 +49,8 @@ export function resolveList(slot: Slot, source: Selection, sharedRows?: SharedRo
 
 /** Returns `NaN` for a cell that occupies a row of a series but cannot be read, `null` for text. */
 function readLeniently(cell: Cell, { locale }: Selection): number | null {
-  const text = getCellText(cell);
-  const number = parseNumber(text, locale.getDecimalSeparator);
-  if (number === null) return isFormulaError(text) ? NaN : null;
+  const number = scanNumber(cell, locale.getDecimalSeparator);
+  if (number === null) return isFormulaError(getCellText(cell)) ? NaN : null;
   return number === "ambiguous" ? NaN : number.value;
 }
 

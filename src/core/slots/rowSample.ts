@@ -1,7 +1,7 @@
 /** Describes the first non-empty rows of a sheet by the type of each cell. */
 import type { ParsedTable } from "../sources/parseSnapshot";
 import { isFilled, isFormulaError } from "./cellText";
-import { parseDate } from "./parseDate";
+import { isDateText } from "./parseDate";
 import { parseNumberWith } from "./parseNumber";
 
 export type CellType = "empty" | "text" | "number" | "date" | "checkbox";
@@ -26,7 +26,7 @@ export function classifyCell(text: string): CellType {
   if (text === "") return "empty";
   if (/^(?:true|false)$/i.test(text)) return "checkbox";
   if (isFormulaError(text) || parseNumberWith(text, ".")) return "number";
-  return /\d/.test(text) && parseDate(text, () => "day-first") !== null ? "date" : "text";
+  return /\d/.test(text) && isDateText(text) ? "date" : "text";
 }
 
 export function isValueType(type: CellType | undefined): boolean {

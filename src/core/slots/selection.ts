@@ -31,8 +31,9 @@ function selectTableColumn(table: ParsedTable, selector: string, options: ReadOp
     throw new SlotError("invalid-selector", `${quoteText(selector)} isn't a column, such as B.`);
   }
   const { firstRowIndex, totalsRows, excludedRowIndexes } = getTableBody(table, options);
-  const cells: Cell[] = table.rows.slice(firstRowIndex).map((row) => row[columnIndex]);
-  for (const rowIndex of excludedRowIndexes) cells[rowIndex - firstRowIndex] = undefined;
+  const cells: Cell[] = table.rows.map((row) => row[columnIndex]);
+  for (const rowIndex of excludedRowIndexes) cells[rowIndex] = undefined;
+  cells.splice(0, firstRowIndex);
   const selection: Selection = {
     origin: "sheet",
     cells,

@@ -27,11 +27,11 @@ function findRepeatedHeaders({ rows }: ParsedTable, headerRowIndex: number): num
   const header = rows[headerRowIndex] ?? [];
   const rowIndexes: number[] = [];
   if (header.filter(isFilled).length < 2) return rowIndexes;
+  // A closure inside the loop would allocate a scope for every row.
+  const isHeader = (row: string[]): boolean => header.every((text, index) => text === row[index]);
   for (let rowIndex = headerRowIndex + 1; rowIndex < rows.length; rowIndex++) {
     const row = rows[rowIndex];
-    if (row[0] === header[0] && header.every((text, index) => text === row[index])) {
-      rowIndexes.push(rowIndex);
-    }
+    if (row[0] === header[0] && isHeader(row)) rowIndexes.push(rowIndex);
   }
   return rowIndexes;
 }

@@ -17,29 +17,34 @@ export type ParsedTable = { type: "table"; rows: string[][]; columnCount: number
 
 export type ParsedSnapshot = ParsedTable | { type: "json"; root: JsonValue };
 
+/** Papa Parse's fast mode costs less per cell, but about 70 bytes more per line. */
+const MAX_FAST_MODE_LINE_COUNT = 16_000;
+
 export function isHtmlDocument(text: string): boolean {
   return /^\s*<(?:!doctype html|html)[\s>]/i.test(text);
 }
 
 /** A file that mixes both endings is split at LF, and `parseTable` removes the remaining CRs. */
-function findLineEnding(payload: string): "\r\n" | "\n" | "\r" {
-  let index = payload.indexOf("\n");
-  if (index < 0) return "\r";
-  while (payload[index - 1] === "\r") index = payload.indexOf("\n", index + 1);
-  return index < 0 ? "\r\n" : "\n";
+function scanLines(payload: string): { newline: "\r\n" | "\n" | "\r"; lineFeedCount: number } {
+  let lineFeedCount = 0;
+  let hasBareLineFeed = false;
+  for (let index = -1; (index = payload.indexOf("\n", index + 1)) >= 0; lineFeedCount++) {
+    hasBareLineFeed ||= payload[index - 1] !== "\r";
+  }
+  return { newline: hasBareLineFeed ? "\n" : lineFeedCount > 0 ? "\r\n" : "\r", lineFeedCount };
 }
 
 function parseTable(payload: string): ParsedTable | null {
   if (payload.includes("\0") || isHtmlDocument(payload)) return null;
-  const newline = findLineEnding(payload);
-  // The fast mode first copies every line, which the widget extension has no memory for.
-  const options = { delimiter: ",", newline, fastMode: false };
+  const { newline, lineFeedCount } = scanLines(payload);
+  const fastMode = lineFeedCount <= MAX_FAST_MODE_LINE_COUNT && !payload.includes('"');
+  const options = { delimiter: ",", newline, fastMode };
   const { data: rows, errors } = Papa.parse<string[]>(payload, options);
   if (errors.length > 0) return null;
   let columnCount = 0;
   for (const row of rows) {
     const lastIndex = row.length - 1;
-    if (newline === "\n" && row[lastIndex].endsWith("\r")) {
+    if (newline === "\n" && row[lastIndex].at(-1) === "\r") {
       row[lastIndex] = row[lastIndex].slice(0, -1);
     }
     if (row.length > columnCount) columnCount = row.length;
