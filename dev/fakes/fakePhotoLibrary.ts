@@ -39,7 +39,7 @@ export async function loadFakePhotoLibrary(): Promise<PhotoLibrary> {
       const dataUrl = await readDataUrl(photo.uri);
       await set(fileName, dataUrl, FAKE_STORES.photos);
       dataUrls.set(fileName, dataUrl);
-      return { status: "imported", fileName, aspectRatio: photo.width / photo.height };
+      return { status: "imported", fileName, ...photo.properties };
     },
     getPhotoUri: (fileName) => dataUrls.get(fileName) ?? "data:,",
     listPhotos: async () => [...dataUrls.keys()],

@@ -1,4 +1,5 @@
 /** The interfaces to everything that touches the device. Each entry point supplies implementations. */
+import type { PhotoProperties } from "../core/schema/design";
 import type { Entitlement, PlanId } from "../core/schema/entitlement";
 import type { ConnectionSource } from "../core/sources/connectionSource";
 
@@ -36,7 +37,7 @@ export type WidgetBridge = {
 };
 
 export type PhotoImportResult =
-  | { status: "imported"; fileName: string; aspectRatio: number }
+  | ({ status: "imported"; fileName: string } & PhotoProperties)
   | { status: "denied" | "cancelled" | "unreadable" };
 
 /** The system photo picker and the app's directory of imported photos. */

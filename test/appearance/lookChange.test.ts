@@ -8,6 +8,7 @@ import { applyLookChange } from "../../src/core/appearance/lookChange";
 import { PALETTES } from "../../src/core/appearance/palettes";
 import { STYLES } from "../../src/core/appearance/styles";
 import { designSchema, STYLE_IDS } from "../../src/core/schema/design";
+import { FULL_TONAL_RANGE } from "../support/photos";
 import { createSampleDesign } from "../support/widgetSamples";
 
 const LOOK_FIELDS = [
@@ -20,7 +21,12 @@ const LOOK_FIELDS = [
   "lookOverrides",
   "hideTitle",
 ];
-const SET_PHOTO = { type: "photo", fileName: "photo.jpg", aspectRatio: 1.5 };
+const SET_PHOTO = {
+  type: "photo",
+  fileName: "photo.jpg",
+  aspectRatio: 1.5,
+  tonalRange: FULL_TONAL_RANGE,
+};
 
 function createChange(type, fields = {}) {
   return fc.record({ type: fc.constant(type), ...fields });

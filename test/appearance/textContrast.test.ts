@@ -2,11 +2,14 @@
 import { colord } from "colord";
 import sharp from "sharp";
 
+import { getBackdrop } from "../../src/core/appearance/backdrop";
 import { getMinContrast } from "../../src/core/appearance/colorMath";
 import { applyLookChange } from "../../src/core/appearance/lookChange";
 import { PALETTES } from "../../src/core/appearance/palettes";
+import { createDesign } from "../../src/core/design/createDesign";
 import { renderSvg } from "../../src/core/render/renderSvg";
 import { STYLE_IDS } from "../../src/core/schema/design";
+import { FULL_TONAL_RANGE } from "../support/photos";
 import {
   createSampleDesign,
   getTextPrimitives,
@@ -19,8 +22,17 @@ jest.setTimeout(60_000);
 /** 4.5, less the rounding of 8-bit compositing. */
 const MIN_MEASURED_CONTRAST = 4.45;
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
-const SET_PHOTO = { type: "photo", fileName: "photo.jpg", aspectRatio: 1 };
+const SET_PHOTO = {
+  type: "photo",
+  fileName: "photo.jpg",
+  aspectRatio: 1,
+  tonalRange: FULL_TONAL_RANGE,
+};
 const PALETTE_CHANGES = PALETTES.map(({ colors }) => ({ type: "palette", colors }));
+
+function createPlainPhoto(background) {
+  return sharp({ create: { width: 400, height: 400, channels: 3, background } });
+}
 
 /** The medium countdown has primary, secondary and accent text, both on and off a panel. */
 async function expectReadableText(styleId, changes, image?) {
@@ -52,6 +64,15 @@ test.each(PALETTES)(
   },
 );
 
+test.each([
+  [{ darkest: "#000000", lightest: "#405070" }, "#ffffff"],
+  [{ darkest: "#a0b0c0", lightest: "#ffffff" }, "#000000"],
+])("a photo with the range %j needs no scrim under %s text", (tonalRange, expectedColor) => {
+  const design = applyLookChange(createDesign(), { ...SET_PHOTO, tonalRange });
+  expect(design.colors.fg).toBe(expectedColor);
+  expect(getBackdrop(design).scrim.opacity).toBe(0);
+});
+
 describe.each(STYLE_IDS)("all text of %s reaches 4.5:1", (styleId) => {
   test("in every palette", async () => {
     for (const change of PALETTE_CHANGES) await expectReadableText(styleId, [change]);
@@ -60,12 +81,28 @@ describe.each(STYLE_IDS)("all text of %s reaches 4.5:1", (styleId) => {
   test.each(["white", "black"])(
     "on an all-%s photo, by default and in every palette",
     async (background) => {
-      const photo = sharp({ create: { width: 400, height: 400, channels: 3, background } });
+      const photo = createPlainPhoto(background);
       await expectReadableText(styleId, [SET_PHOTO], photo);
       for (const change of PALETTE_CHANGES)
         await expectReadableText(styleId, [change, SET_PHOTO], photo);
     },
   );
+
+  test.each([
+    ["#000000", "#000000"],
+    ["#ffffff", "#ffffff"],
+    ["#101830", "#d08a3c"],
+    ["#5a6a60", "#f0f0ff"],
+    ["#777777", "#777777"],
+  ])("on both ends of a photo that ranges from %s to %s", async (darkest, lightest) => {
+    for (const background of [darkest, lightest]) {
+      await expectReadableText(
+        styleId,
+        [{ ...SET_PHOTO, tonalRange: { darkest, lightest } }],
+        createPlainPhoto(background),
+      );
+    }
+  });
 
   test.each(["aurora", "dunes"])(
     "on the scene %s, by default and in a light and a dark palette",

@@ -7,6 +7,7 @@ import { tokenizeLine } from "../../src/canvas/syntaxTokens";
 import { parseCanvas } from "../../src/core/canvas/parseCanvas";
 import { createDesign } from "../../src/core/design/createDesign";
 import { STYLE_IDS, WIDGET_SIZES } from "../../src/core/schema/design";
+import { FULL_TONAL_RANGE } from "../support/photos";
 import { canvasTextArbitrary } from "./canvasArbitrary";
 import { applyText, renderWithData } from "./canvasSamples";
 
@@ -23,7 +24,14 @@ const designArbitrary = fc
     createDesign({
       ...fields,
       title: "Title",
-      photoPlacement: { aspectRatio: 1.5, focusX: 0, focusY: 1, zoom: 2, dim: null },
+      photoPlacement: {
+        aspectRatio: 1.5,
+        tonalRange: FULL_TONAL_RANGE,
+        focusX: 0,
+        focusY: 1,
+        zoom: 2,
+        dim: null,
+      },
     }),
   );
 

@@ -1,5 +1,6 @@
 import { createSlot } from "../../src/core/schema/slot";
 import { bindSlot, createSheet } from "../slots/readSlots";
+import { FULL_TONAL_RANGE } from "../support/photos";
 import { getDrawnTexts, getTextPrimitives } from "../support/widgetSamples";
 import {
   applyText,
@@ -12,7 +13,14 @@ import {
 
 const PHOTO_FIELDS = {
   photoUri: "photo.jpg",
-  photoPlacement: { aspectRatio: 2, focusX: 0.5, focusY: 0.5, zoom: 1, dim: null },
+  photoPlacement: {
+    aspectRatio: 2,
+    tonalRange: FULL_TONAL_RANGE,
+    focusX: 0.5,
+    focusY: 0.5,
+    zoom: 1,
+    dim: null,
+  },
 };
 
 function createTypedFields(key: string, typedValue: string, fields = {}) {

@@ -84,7 +84,7 @@ test("a duplicate keeps its photo when the original is deleted, and a missing fi
 }) => {
   await device.subscribe();
   await choosePhoto(page, await createRotatedPhoto("#ffffff"));
-  await getButton(app, "Remove photo").waitFor();
+  await expect(getPreview(app).getByText("$24,860")).toHaveAttribute("fill", "#000000");
   await saveDesign(app);
   await chooseDesignAction(app, "Monthly revenue", "Duplicate");
   await deleteDesign(app, "Monthly revenue");

@@ -47,8 +47,8 @@ beforeEach(() => {
   }));
   normalizePhoto.mockImplementation(async () => ({
     uri: createFile("cache/normalized.jpg"),
-    width: 1200,
-    height: 1600,
+    sampleUri: createFile("cache/sample.jpg"),
+    properties: { aspectRatio: 0.75 },
   }));
 });
 

@@ -2,6 +2,7 @@
 import { INACTIVE_ENTITLEMENT } from "../../src/core/schema/entitlement";
 import type { Services } from "../../src/services/services";
 import { createFakeConnectionSource } from "./fakeConnectionSource";
+import { FULL_TONAL_RANGE } from "./photos";
 
 export const ACTIVE_ENTITLEMENT = {
   active: true,
@@ -75,7 +76,7 @@ export function createMemoryServices(device: MemoryDevice): Services {
       async importPhoto() {
         const fileName = `${createId()}.jpg`;
         await applyWrite(`importPhoto ${fileName}`, () => photos.set(fileName, "JPEG data"));
-        return { status: "imported", fileName, aspectRatio: 1.5 };
+        return { status: "imported", fileName, aspectRatio: 1.5, tonalRange: FULL_TONAL_RANGE };
       },
       getPhotoUri: (fileName) => fileName,
       listPhotos: async () => [...photos.keys()],

@@ -10,6 +10,7 @@ import { WIDGET_SIZES } from "../../src/core/schema/design";
 import { saveDraft } from "../../src/store/designThunks";
 import { startApp } from "../../src/store/lifecycleThunks";
 import { createMemoryDevice } from "../support/memoryServices";
+import { FULL_TONAL_RANGE } from "../support/photos";
 import { createApp, loadWidget } from "../support/testApp";
 import { createSampleDesign, renderSample, SAMPLE_VALUES } from "../support/widgetSamples";
 
@@ -27,6 +28,7 @@ function* generateDisplayLists() {
           type: "photo",
           fileName: "a.jpg",
           aspectRatio: 1.5,
+          tonalRange: FULL_TONAL_RANGE,
         });
         for (const [name, design] of Object.entries({ scene, photo })) {
           const filePath = `display-lists/${layoutId}.${size}.${styleId}.${name}.json`;

@@ -3,9 +3,9 @@ import memoize from "lodash/memoize";
 
 import type { Paint } from "../render/displayList";
 import type { ImageNode } from "../render/nodes";
-import type { Design } from "../schema/design";
+import type { Design, TonalRange } from "../schema/design";
 import { type Background, findBackground, SCENE_ASPECT_RATIO } from "./backgrounds";
-import { BLACK, blendColors, findLeastFraction, getExtremes, isReadable, WHITE } from "./colorMath";
+import { blendColors, findLeastFraction, getExtremes, isReadable } from "./colorMath";
 
 /** Every scene keeps its own `fg` readable down to this opacity. */
 const SCENE_TEXT_OPACITY = 0.8;
@@ -14,7 +14,6 @@ const SCRIM_DEEPENING = 0.65;
 const MAX_AUTOMATIC_SCRIM_OPACITY = 0.75;
 /** Applies when no automatic opacity makes `fg` readable. */
 const FALLBACK_SCRIM_OPACITY = 0.68;
-const PHOTO_TONES = ["#808080", BLACK, WHITE];
 
 export type Backdrop = {
   /** `null` for a plain color. */
@@ -32,8 +31,13 @@ const getSceneTones = memoize(({ colors: { fg, bg } }: Background): string[] => 
   return [bg, getExtremes(bg)[0], blendColors(bg, fg, unreadableAmount - 0.01)];
 });
 
-function applyScrim(
-  { fg, bg }: Design["colors"],
+export function getPhotoTones({ darkest, lightest }: TonalRange): string[] {
+  return [blendColors(darkest, lightest, 0.5), darkest, lightest];
+}
+
+/** Without `fixedOpacity`, the scrim is the least that makes `fg` readable over all `tones`. */
+export function applyScrim(
+  { fg, bg }: Pick<Design["colors"], "fg" | "bg">,
   tones: string[],
   fixedOpacity: number | null,
 ): Omit<Backdrop, "image"> {
@@ -50,11 +54,11 @@ function applyScrim(
 /** A photo takes precedence over a scene. A scene has a scrim only under a `bg` that is not its own. */
 export function getBackdrop({ photoUri, photoPlacement, backgroundId, colors }: Design): Backdrop {
   if (photoUri !== null && photoPlacement !== null) {
-    const { aspectRatio, dim } = photoPlacement;
+    const { aspectRatio, tonalRange, dim } = photoPlacement;
     const file = { kind: "photo", name: photoUri } as const;
     return {
       image: { type: "image", file, aspectRatio, fit: "cover", placement: photoPlacement },
-      ...applyScrim(colors, PHOTO_TONES, dim),
+      ...applyScrim(colors, getPhotoTones(tonalRange), dim),
     };
   }
   const scene = findBackground(backgroundId);

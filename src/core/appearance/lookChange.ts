@@ -8,6 +8,7 @@ import {
   type DesignColors,
   MAX_PHOTO_ZOOM,
   type PhotoPlacement,
+  type PhotoProperties,
   type StyleId,
 } from "../schema/design";
 import { getBackdrop } from "./backdrop";
@@ -28,8 +29,8 @@ export type LookChange =
   | { type: "palette"; colors: DesignColors }
   | { type: "reset-colors" }
   | { type: "fix-contrast" }
-  | { type: "photo"; fileName: string; aspectRatio: number }
-  | { type: "photo-placement"; placement: Partial<Omit<PhotoPlacement, "aspectRatio">> }
+  | ({ type: "photo"; fileName: string } & PhotoProperties)
+  | { type: "photo-placement"; placement: Partial<Omit<PhotoPlacement, keyof PhotoProperties>> }
   | { type: "remove-photo" }
   | { type: "hide-title"; hideTitle: boolean };
 
@@ -64,7 +65,7 @@ function overrideColors(design: Design, colors: Partial<DesignColors>): Design {
 
 function clampPlacement(placement: PhotoPlacement): PhotoPlacement {
   return {
-    aspectRatio: placement.aspectRatio,
+    ...placement,
     focusX: clamp(placement.focusX, 0, 1),
     focusY: clamp(placement.focusY, 0, 1),
     zoom: clamp(placement.zoom, 1, MAX_PHOTO_ZOOM),
@@ -97,7 +98,8 @@ export function applyLookChange(design: Design, change: LookChange): Design {
     case "fix-contrast":
       return { ...design, ...findContrastProblem(design)?.fix };
     case "photo": {
-      const photoPlacement = { ...CENTERED_PLACEMENT, aspectRatio: change.aspectRatio, dim: null };
+      const { aspectRatio, tonalRange } = change;
+      const photoPlacement = { ...CENTERED_PLACEMENT, aspectRatio, tonalRange, dim: null };
       return applyDefaultColors({ ...design, photoUri: change.fileName, photoPlacement });
     }
     case "photo-placement": {

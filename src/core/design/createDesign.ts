@@ -5,7 +5,7 @@ import type { Design } from "../schema/design";
 
 /** Returns a draft without slots, with `fields` applied. Its look follows its style and background. */
 export function createDesign(fields: Partial<Design> = {}): Design {
-  const { styleId = "minimal", backgroundId = null, photoUri = null } = fields;
+  const { styleId = "minimal", backgroundId = null, photoPlacement = null } = fields;
   return {
     id: "design",
     name: "",
@@ -13,10 +13,10 @@ export function createDesign(fields: Partial<Design> = {}): Design {
     layoutId: "key-number",
     styleId,
     backgroundId,
-    photoUri,
-    photoPlacement: null,
+    photoUri: null,
+    photoPlacement,
     fontId: STYLES[styleId].fontId,
-    colors: getDefaultColors({ styleId, backgroundId, photoUri }),
+    colors: getDefaultColors({ styleId, backgroundId, photoPlacement }),
     lookOverrides: [],
     hideTitle: false,
     title: "",

@@ -8,7 +8,7 @@ export const CENTERED_PLACEMENT = { focusX: 0.5, focusY: 0.5, zoom: 1 };
 
 /** Returns the part of the image, in fractions, that covers `dimensions` without distortion. */
 export function getPhotoCrop(
-  { aspectRatio, focusX, focusY, zoom }: Omit<PhotoPlacement, "dim">,
+  { aspectRatio, focusX, focusY, zoom }: Omit<PhotoPlacement, "dim" | "tonalRange">,
   dimensions: Dimensions,
 ): Frame {
   const relativeAspectRatio = dimensions.width / dimensions.height / aspectRatio;

@@ -34,12 +34,14 @@ const unitIntervalSchema = z.number().check(z.gte(0), z.lte(1));
 const photoPlacementSchema = z.object({
   /** Width divided by height of the imported file. */
   aspectRatio: z.number().check(z.positive()),
+  /** Measured on import. */
+  tonalRange: z.object({ darkest: hexColorSchema, lightest: hexColorSchema }),
   /** The point of the photo that is kept nearest to the widget's center, as fractions. */
   focusX: unitIntervalSchema,
   focusY: unitIntervalSchema,
   /** 1 is the smallest scale that covers the widget. */
   zoom: z.number().check(z.gte(1), z.lte(MAX_PHOTO_ZOOM)),
-  /** Opacity of the scrim; `null` is the least that keeps text readable on any photo. */
+  /** Opacity of the scrim; `null` is the least that keeps text readable. */
   dim: z.nullable(unitIntervalSchema),
 });
 
@@ -74,6 +76,8 @@ export const designSchema = z.object({
 export type Design = z.infer<typeof designSchema>;
 export type DesignColors = Design["colors"];
 export type PhotoPlacement = z.infer<typeof photoPlacementSchema>;
+export type PhotoProperties = Pick<PhotoPlacement, "aspectRatio" | "tonalRange">;
+export type TonalRange = PhotoPlacement["tonalRange"];
 export type WidgetSize = Design["size"];
 export type StyleId = Design["styleId"];
 export type LayoutId = Design["layoutId"];

@@ -10,11 +10,12 @@ const photoDirectory = new Directory(Paths.document, "photos");
 
 async function storePhoto(pickedUri: string): Promise<PhotoImportResult> {
   try {
-    const { uri, width, height } = await normalizePhoto(pickedUri);
+    const { uri, sampleUri, properties } = await normalizePhoto(pickedUri);
+    new File(sampleUri).delete();
     const fileName = `${randomUUID()}.jpg`;
     photoDirectory.create({ idempotent: true });
     await new File(uri).move(new File(photoDirectory, fileName));
-    return { status: "imported", fileName, aspectRatio: width / height };
+    return { status: "imported", fileName, ...properties };
   } finally {
     // The picker's copy in the cache directory still has the location metadata.
     new File(pickedUri).delete();
