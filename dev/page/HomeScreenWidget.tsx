@@ -3,7 +3,10 @@ import Feather from "@expo/vector-icons/Feather";
 import type { ReactNode } from "react";
 
 import type { IndexEntry } from "../../src/core/refresh/appGroupFiles";
-import { getWidgetDimensions, WIDGET_CORNER_RADIUS } from "../../src/core/render/widgetDimensions";
+import {
+  getWidgetDimensions,
+  WIDGET_CORNER_RADIUS_PT,
+} from "../../src/core/render/widgetDimensions";
 import { type PlacedWidget, setDeviceState } from "../fakes/deviceState";
 import type { DrawnTimeline } from "./loadTimeline";
 
@@ -37,7 +40,7 @@ export function HomeScreenWidget({
         className="widget"
         data-testid="widget"
         title="Open in Inlay"
-        style={{ ...getWidgetDimensions(widget.size), borderRadius: WIDGET_CORNER_RADIUS }}
+        style={{ ...getWidgetDimensions(widget.size), borderRadius: WIDGET_CORNER_RADIUS_PT }}
         onClick={() => openApp(timeline?.designId)}
         dangerouslySetInnerHTML={{ __html: entry?.svg ?? "" }}
       />

@@ -15,7 +15,7 @@ import { useWidgetDimensions } from "../components/useWidgetDimensions";
 import { findBackground } from "../core/appearance/backgrounds";
 import { applyLookChange } from "../core/appearance/lookChange";
 import type { WidgetContent } from "../core/design/widgetContent";
-import { WIDGET_CORNER_RADIUS } from "../core/render/widgetDimensions";
+import { WIDGET_CORNER_RADIUS_PT } from "../core/render/widgetDimensions";
 import { RADIUS_PT } from "../styles/tokens";
 
 const FILL_STYLE = { inset: 0, position: "absolute" } as const;
@@ -43,7 +43,7 @@ export function BackgroundTile({
       aria-label={[name, ...moods].join(", ")}
       aria-selected={isSelected}
       onPress={() => onSelect(id)}
-      style={styles.tile(sceneColors?.bg, WIDGET_CORNER_RADIUS * scale)}
+      style={styles.tile(sceneColors?.bg, WIDGET_CORNER_RADIUS_PT * scale)}
     >
       {id !== null && (
         <>

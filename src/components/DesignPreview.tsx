@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { renderDesign } from "../core/design/renderDesign";
 import type { WidgetContent } from "../core/design/widgetContent";
 import type { Dimensions } from "../core/render/displayList";
-import { WIDGET_CORNER_RADIUS } from "../core/render/widgetDimensions";
+import { WIDGET_CORNER_RADIUS_PT } from "../core/render/widgetDimensions";
 import type { Design, WidgetSize } from "../core/schema/design";
 import { useThumbnailContent } from "../store/contentHooks";
 import { AppText } from "./AppText";
@@ -54,7 +54,7 @@ export function WidgetPreview({
     (maxHeight ?? Infinity) / height,
   );
   return (
-    <View style={styles.frame(width * scale, height * scale, WIDGET_CORNER_RADIUS * scale)}>
+    <View style={styles.frame(width * scale, height * scale, WIDGET_CORNER_RADIUS_PT * scale)}>
       <ErrorBoundary
         resetKeys={[content]}
         fallback={

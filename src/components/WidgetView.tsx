@@ -8,7 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { SCENE_ASSETS } from "../catalog/sceneAssets.generated";
 import type { DisplayList } from "../core/render/displayList";
 import { createSvgElements, type SvgElement } from "../core/render/svgElements";
-import { WIDGET_CORNER_RADIUS } from "../core/render/widgetDimensions";
+import { WIDGET_CORNER_RADIUS_PT } from "../core/render/widgetDimensions";
 import { useServices } from "../services/ServicesContext";
 
 const SVG_COMPONENTS: Record<SvgElement["tag"], ElementType> = {
@@ -66,7 +66,7 @@ export function WidgetView({
       role="img"
       aria-label={accessibilityLabel}
       accessibilityIgnoresInvertColors
-      style={styles.frame(width * scale, height * scale, WIDGET_CORNER_RADIUS * scale)}
+      style={styles.frame(width * scale, height * scale, WIDGET_CORNER_RADIUS_PT * scale)}
     >
       <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
         {elements.map((element, index) => (

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { WidgetPreview } from "../components/DesignPreview";
 import { useWidgetDimensions } from "../components/useWidgetDimensions";
 import type { WidgetContent } from "../core/design/widgetContent";
-import { WIDGET_CORNER_RADIUS } from "../core/render/widgetDimensions";
+import { WIDGET_CORNER_RADIUS_PT } from "../core/render/widgetDimensions";
 import { ChoiceTile } from "./ChoiceTile";
 
 type PreviewTileProps = {
@@ -18,7 +18,7 @@ type PreviewTileProps = {
 export function PreviewTile({ content, width, ...props }: PreviewTileProps): ReactNode {
   const scale = width / useWidgetDimensions("small").width;
   return (
-    <ChoiceTile {...props} sampleWidth={width} sampleRadius={WIDGET_CORNER_RADIUS * scale}>
+    <ChoiceTile {...props} sampleWidth={width} sampleRadius={WIDGET_CORNER_RADIUS_PT * scale}>
       <WidgetPreview content={content} size="small" displayWidth={width} imageQuality="tile" />
     </ChoiceTile>
   );

@@ -4,7 +4,7 @@ import type { Theme } from "../appearance/theme";
 import type { Frame, Primitive } from "../render/displayList";
 import type { LayoutNode } from "../render/nodes";
 import { centerFrame, fillFade, fillPath, strokePath, traceRectangle } from "../render/paths";
-import { WIDGET_CORNER_RADIUS } from "../render/widgetDimensions";
+import { WIDGET_CORNER_RADIUS_PT } from "../render/widgetDimensions";
 
 const PANE_INSET_PT = 6;
 const MIN_PANE_OPACITY = 0.3;
@@ -13,7 +13,7 @@ const MIN_PANE_OPACITY = 0.3;
 function drawGlassPane({ backdrop, colors, tintColor, glow }: Theme, frame: Frame): Primitive[] {
   const { width, height } = frame;
   const paneFrame = centerFrame(frame, width - 2 * PANE_INSET_PT, height - 2 * PANE_INSET_PT);
-  const pane = traceRectangle(paneFrame, WIDGET_CORNER_RADIUS - PANE_INSET_PT);
+  const pane = traceRectangle(paneFrame, WIDGET_CORNER_RADIUS_PT - PANE_INSET_PT);
   const [deepColor] = getExtremes(colors.bg);
   const edge = strokePath(pane, { color: WHITE, opacity: deepColor === WHITE ? 0.8 : 0.3 }, 1);
   if (backdrop.image) {

@@ -11,7 +11,7 @@ import {
   type GetImageHref,
   type SvgElement,
 } from "./svgElements";
-import { WIDGET_CORNER_RADIUS } from "./widgetDimensions";
+import { WIDGET_CORNER_RADIUS_PT } from "./widgetDimensions";
 
 const attributePrefixes = new Map<string, string>();
 
@@ -44,7 +44,7 @@ export function renderSvg(
   idPrefix = "widget",
 ): string {
   const { width, height } = displayList;
-  const outline = traceRectangle({ x: 0, y: 0, width, height }, WIDGET_CORNER_RADIUS);
+  const outline = traceRectangle({ x: 0, y: 0, width, height }, WIDGET_CORNER_RADIUS_PT);
   const elements = createSvgElements(displayList, getImageHref, idPrefix);
   return serializeElement({
     tag: "svg",

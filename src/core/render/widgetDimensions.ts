@@ -2,7 +2,7 @@
 import type { WidgetSize } from "../schema/design";
 import type { Dimensions } from "./displayList";
 
-export const WIDGET_CORNER_RADIUS = 22;
+export const WIDGET_CORNER_RADIUS_PT = 22;
 
 /** In points: screen width and height, the small widget's side, medium width and large height. */
 const DEVICE_METRICS = [
