@@ -1,9 +1,23 @@
 /** Fits text into the available space: it wraps, shrinks, turns compact, then is truncated. */
 import { type FontFace, CAP_HEIGHT_EM, MIN_DESCENT_EM } from "../appearance/fonts";
+import { memoizeResult } from "../slots/memoize";
 import type { Dimensions } from "./displayList";
-import { ELLIPSIS, isPlainText, measureGraphemes, measurePlainText } from "./graphemes";
+import {
+  ELLIPSIS,
+  type Grapheme,
+  isPlainText,
+  measureGraphemes,
+  measurePlainText,
+} from "./graphemes";
 import type { TextNode } from "./nodes";
-import { FIT_TOLERANCE, getLineText, getLineWidth, truncateLine, wrapLines } from "./textLines";
+import {
+  exceedsWidth,
+  FIT_TOLERANCE,
+  getLineText,
+  getLineWidth,
+  truncateLine,
+  wrapLines,
+} from "./textLines";
 
 /** Vertical metrics, as fractions of the normalized font size. */
 const TRIMMED_LEADING_EM = 0.09;
@@ -29,9 +43,74 @@ type FittedText = {
   isComplete: boolean;
 };
 
+/** The measurements of a text that do not depend on the available space. */
+type TextMetrics = Pick<FittedText, "sizeScale" | "letterSpacing"> & {
+  graphemes: Grapheme[];
+  ellipsis: Grapheme;
+  width: number;
+  hasTallGlyphs: boolean;
+};
+
 /** Returns the distance from the top of the box to the first baseline, in normalized ems. */
 export function getAscent({ isTrimmed }: TextNode): number {
   return CAP_HEIGHT_EM + (isTrimmed ? TRIMMED_LEADING_EM : MIN_DESCENT_EM);
+}
+
+/** Memoized, because each overflowing ancestor of `node` doubles the number of its measurements. */
+function getTextMetrics(node: TextNode, text: string, face: FontFace): TextMetrics {
+  return memoizeResult(node, text, () => {
+    const letterSpacing =
+      node.letterSpacing && !JOINING_SCRIPT_PATTERN.test(text) ? node.letterSpacing : 0;
+    const graphemes = measureGraphemes(text, face, letterSpacing);
+    const hasFallback = graphemes.some(
+      (grapheme) => grapheme.text > "~" && !face.advances[grapheme.text.charCodeAt(0)],
+    );
+    return {
+      graphemes,
+      ellipsis: measureGraphemes(ELLIPSIS, face, letterSpacing)[0],
+      width: getLineWidth(graphemes) + face.overhang,
+      hasTallGlyphs: TALL_GLYPH_PATTERN.test(getLineText(graphemes)),
+      // Glyphs of a fallback font have a normal cap height already.
+      sizeScale: hasFallback ? Math.min(1, face.sizeScale) : face.sizeScale,
+      letterSpacing,
+    };
+  });
+}
+
+/** Returns `null` unless `text` is plain and fits one line of `availableWidth` points. */
+function fitPlainLine(
+  { letterSpacing = 0 }: TextNode,
+  text: string,
+  fontSize: number,
+  face: FontFace,
+  availableWidth: number,
+): FittedText | null {
+  const { sizeScale } = face;
+  const maxWidth = (availableWidth + FIT_TOLERANCE) / sizeScale / fontSize;
+  const width = measurePlainText(text, face, letterSpacing, maxWidth);
+  const lines = [{ text, width }];
+  return width <= maxWidth && isPlainText(text)
+    ? { lines, fontSize, sizeScale, linePitch: 0, letterSpacing, isComplete: true }
+    : null;
+}
+
+/** Returns `null` when a word would be split or cut and `canTruncate` is false. */
+function fitLines(
+  { graphemes, ellipsis }: TextMetrics,
+  face: FontFace,
+  maxWidth: number,
+  lineLimit: number,
+  canTruncate: boolean,
+): Pick<FittedText, "lines" | "isComplete"> | null {
+  const wrapped = wrapLines(graphemes, maxWidth, lineLimit);
+  const isComplete =
+    !wrapped.hasSplitWord && !wrapped.lines.some((line) => exceedsWidth(line, maxWidth));
+  if (!isComplete && !canTruncate) return null;
+  const lines = wrapped.lines
+    .map((line) => truncateLine(line, maxWidth, ellipsis))
+    .filter((line) => line.length > 0)
+    .map((line) => ({ text: getLineText(line), width: getLineWidth(line) + face.overhang }));
+  return { lines, isComplete };
 }
 
 /** Lays out `text` at the largest font size, down to `minFontSize`, at which all of it fits. */
@@ -44,33 +123,14 @@ function shrinkToFit(
 ): FittedText {
   const { maxLineCount = 1 } = node;
   const lineHeight = getAscent(node) + face.descent;
-  const letterSpacing =
-    node.letterSpacing && !JOINING_SCRIPT_PATTERN.test(text) ? node.letterSpacing : 0;
   let fontSize = Math.min(node.fontSize, available.height / lineHeight);
-  let { sizeScale } = face;
+  const plainLine = fitPlainLine(node, text, fontSize, face, available.width);
+  if (plainLine) return plainLine;
 
-  const plainWidth = isPlainText(text) ? measurePlainText(text, face, letterSpacing) : null;
-  if (plainWidth !== null && plainWidth * sizeScale * fontSize <= available.width + FIT_TOLERANCE) {
-    const lines = [{ text, width: plainWidth }];
-    return {
-      lines,
-      fontSize,
-      sizeScale,
-      linePitch: 0,
-      letterSpacing,
-      isComplete: true,
-    };
-  }
-
-  const graphemes = measureGraphemes(text, face, letterSpacing);
-  // Glyphs of a fallback font have a normal cap height already.
-  const hasFallback = graphemes.some(
-    (grapheme) => grapheme.text > "~" && !face.advances[grapheme.text.charCodeAt(0)],
-  );
-  if (hasFallback) sizeScale = Math.min(1, sizeScale);
-  const hasTallGlyphs = TALL_GLYPH_PATTERN.test(getLineText(graphemes));
+  const metrics = getTextMetrics(node, text, face);
+  const { hasTallGlyphs, sizeScale, letterSpacing } = metrics;
   // The line limit and the available area both bound the size, which skips most iterations.
-  const singleLineSize = available.width / sizeScale / (getLineWidth(graphemes) + face.overhang);
+  const singleLineSize = available.width / sizeScale / metrics.width;
   const maxFontSize = Math.min(
     singleLineSize * maxLineCount,
     Math.sqrt(singleLineSize * available.height),
@@ -82,16 +142,12 @@ function shrinkToFit(
     const maxWidth = available.width / sizeScale / fontSize - face.overhang + FIT_TOLERANCE;
     const extraLineCount = (available.height / fontSize - lineHeight) / linePitch;
     const lineLimit = Math.min(maxLineCount, 1 + Math.floor(extraLineCount + FIT_TOLERANCE));
-    const wrapped = wrapLines(graphemes, maxWidth, lineLimit);
-    const isComplete =
-      !wrapped.hasSplitWord && wrapped.lines.every((line) => getLineWidth(line) <= maxWidth);
-    if (!isComplete && fontSize > minFontSize) continue;
-
-    const [ellipsis] = measureGraphemes(ELLIPSIS, face, letterSpacing);
-    const lines = wrapped.lines
-      .map((line) => truncateLine(line, maxWidth, ellipsis))
-      .filter((line) => line.length > 0)
-      .map((line) => ({ text: getLineText(line), width: getLineWidth(line) + face.overhang }));
+    const canShrink = fontSize > minFontSize;
+    const fitted = memoizeResult(metrics, `${maxWidth} ${lineLimit} ${canShrink}`, () =>
+      fitLines(metrics, face, maxWidth, lineLimit, !canShrink),
+    );
+    if (!fitted) continue;
+    const { lines, isComplete } = fitted;
     return { lines, fontSize, sizeScale, linePitch, letterSpacing, isComplete };
   }
 }

@@ -50,10 +50,15 @@ export function isPlainText(text: string): boolean {
   return text.length <= MAX_TEXT_LENGTH && PRINTABLE_ASCII_PATTERN.test(text);
 }
 
-/** Returns the width of plain `text` in ems. */
-export function measurePlainText(text: string, face: FontFace, letterSpacing: number): number {
+/** Returns the width of plain `text` in ems, or that of its first prefix wider than `maxWidth`. */
+export function measurePlainText(
+  text: string,
+  face: FontFace,
+  letterSpacing: number,
+  maxWidth: number,
+): number {
   let width = face.overhang + letterSpacing * text.length;
-  for (let index = 0; index < text.length; index += 1)
+  for (let index = 0; index < text.length && width <= maxWidth; index += 1)
     width += face.advances[text.charCodeAt(index)];
   return width;
 }
@@ -89,14 +94,16 @@ function measureGrapheme(grapheme: string, face: FontFace): number {
   return codePoints.reduce((width, codePoint) => width + measureCodePoint(codePoint, face), 0);
 }
 
-/** `letterSpacing` is in ems and is included in each width. */
+/** `letterSpacing` is in ems and is included in each width. Equal graphemes share one object. */
 export function measureGraphemes(text: string, face: FontFace, letterSpacing: number): Grapheme[] {
   const sanitized = sanitizeText(text);
   const graphemes = CLUSTERING_PATTERN.test(sanitized)
     ? collectGraphemes(sanitized)
     : sanitized.split("");
-  return graphemes.map((grapheme) => ({
-    text: grapheme,
-    width: measureGrapheme(grapheme, face) + letterSpacing,
-  }));
+  const graphemesByText = new Map<string, Grapheme>();
+  for (const grapheme of new Set(graphemes)) {
+    const width = measureGrapheme(grapheme, face) + letterSpacing;
+    graphemesByText.set(grapheme, { text: grapheme, width });
+  }
+  return graphemes.map((grapheme) => graphemesByText.get(grapheme) as Grapheme);
 }

@@ -14,8 +14,14 @@ export function getLineWidth(line: Grapheme[]): number {
   return line.reduce((sum, { width }) => sum + width, 0);
 }
 
+/** Stops at the first grapheme beyond `maxWidth`, so hidden text costs no time. */
+export function exceedsWidth(line: Grapheme[], maxWidth: number): boolean {
+  let width = 0;
+  return line.some((grapheme) => (width += grapheme.width) > maxWidth);
+}
+
 export function getLineText(line: Grapheme[]): string {
-  return line.reduce((result, { text }) => result + (text === "\n" ? " " : text), "");
+  return line.map(({ text }) => (text === "\n" ? " " : text)).join("");
 }
 
 function isSpace(grapheme: Grapheme | undefined): boolean {
@@ -33,6 +39,7 @@ function isInsideNumber(graphemes: Grapheme[], index: number): boolean {
 
 function canBreakBefore(graphemes: Grapheme[], index: number): boolean {
   const { text } = graphemes[index];
+  if (text === "\n") return true;
   if (text === " ") return !isInsideNumber(graphemes, index);
   return IDEOGRAPH_PATTERN.test(text) || (graphemes[index - 1].text === "-" && /[a-z]/i.test(text));
 }
@@ -49,16 +56,15 @@ export function wrapLines(
   while (lines.length < maxLineCount - 1 && startIndex < graphemes.length) {
     let width = graphemes[startIndex].width;
     let index = startIndex + 1;
-    let breakIndex = 0;
     for (; index < graphemes.length; index += 1) {
-      const isLineFeed = graphemes[index].text === "\n";
-      if (isLineFeed || canBreakBefore(graphemes, index)) breakIndex = index;
       width += graphemes[index].width;
-      if (isLineFeed || width > maxWidth) break;
+      if (graphemes[index].text === "\n" || width > maxWidth) break;
     }
     if (index === graphemes.length) break;
-    hasSplitWord ||= breakIndex === 0;
-    const endIndex = breakIndex || index;
+    let breakIndex = index;
+    while (breakIndex > startIndex && !canBreakBefore(graphemes, breakIndex)) breakIndex -= 1;
+    hasSplitWord ||= breakIndex === startIndex;
+    const endIndex = breakIndex === startIndex ? index : breakIndex;
     lines.push(graphemes.slice(startIndex, endIndex));
     startIndex = isSpace(graphemes[endIndex]) ? endIndex + 1 : endIndex;
   }
@@ -68,7 +74,7 @@ export function wrapLines(
 
 /** Cuts between graphemes and never inside a number, whose first digits would misstate it. */
 export function truncateLine(line: Grapheme[], maxWidth: number, ellipsis: Grapheme): Grapheme[] {
-  if (getLineWidth(line) <= maxWidth) return line;
+  if (!exceedsWidth(line, maxWidth)) return line;
   if (ellipsis.width > maxWidth) return [];
   let count = 0;
   for (let width = ellipsis.width; width + line[count].width <= maxWidth; count += 1) {
