@@ -13,7 +13,10 @@ export const ALL_ELEMENTS: PathSegment = { type: "all" };
 const MAX_PATH_LENGTH = 20_000;
 const QUOTED = String.raw`"(?:[^"\\]|\\.)*"|'[^']*'|[“”][^“”]*[“”]`;
 const OPERAND = String.raw`(${QUOTED}|[^\s\]="'“](?:[^\]="]*[^\s\]="])?)\s*`;
-const SEGMENT_SOURCE = String.raw`\.([^.[\]]+)|\.?\[\s*${OPERAND}(?:=\s*${OPERAND})?\]`;
+const SEGMENT_PATTERN = new RegExp(
+  String.raw`\.([^.[\]]+)|\.?\[\s*${OPERAND}(?:=\s*${OPERAND})?\]`,
+  "y",
+);
 const BARE_KEY_PATTERN = /^[a-z_][\w-]*$/i;
 
 /** Accepts the curly quotes that the iOS keyboard substitutes. Throws on an invalid escape. */
@@ -36,11 +39,11 @@ export function parseJsonPath(text: string): PathSegment[] | null {
   const trimmedText = text.trim();
   if (trimmedText === "" || trimmedText.length > MAX_PATH_LENGTH) return null;
   const path = trimmedText.replace(/^\$(?=$|[.[])/, "").replace(/^(?=[^.[])/, ".");
-  const segmentPattern = new RegExp(SEGMENT_SOURCE, "y");
   const segments: PathSegment[] = [];
+  SEGMENT_PATTERN.lastIndex = 0;
   try {
-    while (segmentPattern.lastIndex < path.length) {
-      const match = segmentPattern.exec(path);
+    while (SEGMENT_PATTERN.lastIndex < path.length) {
+      const match = SEGMENT_PATTERN.exec(path);
       if (!match) return null;
       segments.push(decodeSegment(match));
     }

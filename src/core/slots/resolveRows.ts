@@ -79,6 +79,7 @@ function summarizeOmittedRows(
 
 /** Returns the start index and the exclusive end index of the cells that hold a series' window. */
 function findSeriesRange(selection: Selection, end: "first" | "last"): [number, number] {
+  if (selection.cells.length < MAX_ROW_COUNT) return [0, selection.cells.length];
   return memoizeResult(selection, `range ${end}`, () => {
     const isRow = (cell: Cell): boolean =>
       isFilled(cell) && readLeniently(cell, selection) !== null;
