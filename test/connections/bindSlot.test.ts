@@ -1,6 +1,6 @@
 import { createSampleDesigns } from "../../src/catalog/templates";
 import { bindSlot } from "../../src/connections/picker/bindSlot";
-import { proposeNames } from "../../src/connections/picker/fieldProposals";
+import { proposeAggregate, proposeNames } from "../../src/connections/picker/fieldProposals";
 import { getVisibleSlots } from "../../src/core/design/slotDefinitions";
 import { changeSlot } from "../../src/editor/content/slotEdits";
 import { createConnectionData } from "./connectionData";
@@ -156,4 +156,13 @@ describe("proposeNames", () => {
   ])("%s", (selector, expectedNames) => {
     expect(proposeNames(endpoint, { source: "cell", selector })).toEqual(expectedNames);
   });
+});
+
+test.each([
+  ["B", "number", "sum"],
+  ["C", "number", null],
+  ["B", "text", null],
+])("proposeAggregate for column %s of a budget in a %s slot is %s", (selector, kind, expected) => {
+  const budget = createConnectionData("Item,Cost,Balance\nRent,900,100\nFood,30,70\nTotal,930,");
+  expect(proposeAggregate(budget, { source: "column", selector }, kind)).toBe(expected);
 });

@@ -1,8 +1,9 @@
-/** Reads a field's surroundings for what the data calls it, and for its target. */
+/** Reads a field's surroundings for what the data calls it, its target and its aggregate. */
 import capitalize from "lodash/capitalize";
 
 import type { Connection } from "../../core/schema/connection";
-import { formatCellName } from "../../core/slots/a1Notation";
+import type { Aggregate, SlotKind } from "../../core/schema/slot";
+import { formatCellName, parseColumnName } from "../../core/slots/a1Notation";
 import { getCellText } from "../../core/slots/cellText";
 import {
   formatJsonPath,
@@ -14,7 +15,7 @@ import type { ParsedNumber } from "../../core/slots/numberGrammar";
 import { parseNumberWith } from "../../core/slots/parseNumber";
 import { haveSameUnit } from "../../core/slots/readNumbers";
 import { classifyCell } from "../../core/slots/rowSample";
-import { getHeaderRowIndex } from "../../core/slots/table";
+import { getHeaderRowIndex, getTableBody } from "../../core/slots/table";
 import type { JsonValue, ParsedSnapshot } from "../../core/sources/parseSnapshot";
 import { findItemName } from "../snapshot/itemName";
 import { findFieldLocation, type Field } from "./fieldSelection";
@@ -98,4 +99,21 @@ export function proposeTarget(
     return isTargetColumn && value && target && haveSameUnit(value, target);
   });
   return columnIndex === undefined ? null : formatCellName({ rowIndex, columnIndex });
+}
+
+/** A column that the sheet itself totals holds parts of a whole, so its last value means little. */
+export function proposeAggregate(
+  { connection, parsedSnapshot }: LoadedConnection,
+  field: Field,
+  kind: SlotKind,
+): Aggregate | null {
+  const isNumeric = kind === "number" || kind === "progress";
+  const columnIndex = field.source === "column" ? parseColumnName(field.selector) : null;
+  if (!isNumeric || parsedSnapshot.type !== "table" || columnIndex === null) return null;
+  const totalsRowIndexes = [...getTableBody(parsedSnapshot, connection).totalsRows.rowIndexes];
+  const hasTotal = totalsRowIndexes.some(
+    (rowIndex) =>
+      classifyCell(getCellText(parsedSnapshot.rows[rowIndex]?.[columnIndex])) === "number",
+  );
+  return hasTotal ? "sum" : null;
 }

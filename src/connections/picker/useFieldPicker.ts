@@ -9,6 +9,7 @@ import type { Aggregate } from "../../core/schema/slot";
 import { getAggregates } from "../../core/slots/formatPresets";
 import type { SnapshotLocation } from "../snapshot/snapshotLocation";
 import { bindSlot, type BindingContext } from "./bindSlot";
+import { proposeAggregate } from "./fieldProposals";
 import {
   findFieldLocation,
   isCountOnly,
@@ -65,11 +66,14 @@ export function useFieldPicker(
     };
   });
   const [scrollTarget, setScrollTarget] = useState(selection?.location ?? null);
-  const [pickedAggregate, pickAggregate] = useState(slot.aggregate);
+  const [pickedAggregate, pickAggregate] = useState(
+    selection && slot.source === "column" ? (slot.aggregate ?? "last") : null,
+  );
 
+  const choice = selection?.choice ?? null;
   const isCounted = selection !== null && isCountOnly(parsedSnapshot, selection);
-  const aggregate = isCounted ? "count" : pickedAggregate;
-  const choice = selection?.choice;
+  const proposedAggregate = choice && proposeAggregate(context.data, choice, slot.kind);
+  const aggregate = isCounted ? "count" : (pickedAggregate ?? proposedAggregate);
 
   function createCandidate(): Design {
     if (!choice) return draft;
