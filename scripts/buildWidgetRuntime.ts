@@ -20,7 +20,9 @@ const { text: bundle } = buildSync({
   write: false,
 }).outputFiles[0];
 // esbuild keeps unused prototype-based classes, such as most d3-shape curves; SWC removes them.
-const contents = Buffer.from(minifySync(bundle, { module: false }).code);
+// Inlining is off, because it turns functions into closures that every call allocates.
+const compress = { inline: 0, reduce_funcs: false, reduce_vars: false } as const;
+const contents = Buffer.from(minifySync(bundle, { module: false, compress }).code);
 
 if (contents.length > MAX_RUNTIME_BYTES) {
   console.error(`runtime.js is ${contents.length} bytes; the limit is ${MAX_RUNTIME_BYTES}.`);
