@@ -12,7 +12,7 @@ import type { AppThunk, AsyncThunk, ThunkResult } from "./thunkTypes";
 /** Changes the draft only after `url` has returned a valid template. */
 export function linkTemplate(designId: string, url: string): AsyncThunk<ThunkResult> {
   return async (dispatch, getState, { refreshHost }) => {
-    const urlError = validateUrl(url, "json");
+    const urlError = validateUrl(url, "template");
     if (urlError) return { status: "error", message: urlError };
     const templateUrl = url.trim();
     const previous = selectTemplate(getState(), templateUrl);

@@ -23,6 +23,9 @@ describe("a pasted URL", () => {
     "apiKey",
     "token",
     "access_token",
+    "token_auth",
+    "passwd",
+    "access_code",
     "key",
     "x_cg_demo_api_key",
     "appid",
@@ -90,6 +93,7 @@ describe("validation", () => {
     [API, "sheet", "Google Sheets"],
     [`${API}\nnext`, "json", "line break"],
     [`${API}?api_key=${RANDOM_KEY}`, "json", "api_key"],
+    [`${API}?token=opensesame`, "template", "token"],
     ["https://ana:pass@example.com", "json", "password"],
     [API + "a".repeat(5000), "json", "too long"],
   ] as const)("URL case %# is refused", (url, type, cause) => {
@@ -115,4 +119,13 @@ describe("validation", () => {
     ]).toEqual([null, null, null]);
     expect(validateQueryParamName("api_key=abc")).not.toBeNull();
   });
+});
+
+test("a 16-character key is extracted, and contract addresses stay in the URL", () => {
+  const url = `${API}?sellToken=0x${"1a".repeat(20)}&token=0x${"2b".repeat(20)}`;
+  expect(analyzePastedUrl(`${url}&read_key=XK29DL3PQ8ZM41AB`)).toMatchObject({
+    url,
+    credential: { name: "read_key" },
+  });
+  expect(validateUrl(url, "json")).toBeNull();
 });

@@ -84,6 +84,7 @@ test.each([
   "https://offline.example.com/",
   "http://api.example.com/",
   `${TEMPLATE_URL}?token=t0ken-0123456789`,
+  `${TEMPLATE_URL}?token=opensesame`,
 ])("linking %s fails and leaves the draft unchanged", async (url) => {
   const { app, designId } = await launchLinkedApp();
   expect(await app.dispatch(linkTemplate(designId, url))).toMatchObject({ status: "error" });

@@ -54,7 +54,7 @@ function parseTable(payload: string): ParsedTable | null {
 }
 
 /** An integer that a double cannot hold exactly becomes a string, so that its digits survive. */
-function parseJson(payload: string): JsonValue {
+function parseJsonPayload(payload: string): JsonValue {
   const root: JsonValue = JSON.parse(payload);
   if (!/(?:^|[\s:,[-])\d{16}/.test(payload)) return root;
   return JSON.parse(
@@ -68,7 +68,7 @@ function parseJson(payload: string): JsonValue {
 export function parseSnapshot(type: Connection["type"], payload: string): ParsedSnapshot | null {
   if (type === "sheet") return parseTable(payload);
   try {
-    return { type: "json", root: parseJson(payload) };
+    return { type: "json", root: parseJsonPayload(payload) };
   } catch {
     return null;
   }

@@ -16,10 +16,13 @@ export type PastedUrl = {
 
 /** Both patterns apply to a lowercase parameter name without punctuation. */
 const SECRET_NAME_PATTERN =
-  /^(?:key|token|auth|authorization|jwt|pwd|pass)$|(?:api|access|auth|app|secret|private|client|subscription|license|session|bearer|user)(?:key|token)$|(?:secret|password)$/;
+  /^(?:key|token|auth|authorization|tokenauth|jwt|pwd|pass(?:wd)?)$|(?:api|access|auth|app|secret|private|client|subscription|license|session|bearer|user)(?:key|token)$|(?:secret|password)$/;
 /** These are also names of ordinary parameters (`appid=440`, `code=EUR`, `sort_key=date`). */
-const POSSIBLE_SECRET_NAME_PATTERN = /^(?:appid|code|sig|signature)$|^(?!.*page).*(?:key|token)$/;
-const RANDOM_VALUE_PATTERN = /^(?=.*\d)\S{20,}$/;
+const POSSIBLE_SECRET_NAME_PATTERN =
+  /^(?:appid|(?:access|auth|pass)?code|sig|signature)$|^(?!.*page).*(?:key|token)$/;
+const RANDOM_VALUE_PATTERN = /^(?=.*\d)\S{16,}$/;
+/** Price APIs name a cryptocurrency token by its public contract address. */
+const CONTRACT_ADDRESS_PAIR_PATTERN = /token=0x[\da-f]{40}$/i;
 
 /** `token=ETH` or `key=revenue` can be an ordinary parameter, so it may stay in a URL. */
 export function isWordPair(pair: string): boolean {
@@ -29,6 +32,7 @@ export function isWordPair(pair: string): boolean {
 /** Returns the query pairs that hold a credential, the most certain first. */
 export function findSecretPairs({ queryPairs }: HttpUrl): string[] {
   const secretPairs = queryPairs.filter((pair) => {
+    if (CONTRACT_ADDRESS_PAIR_PATTERN.test(pair)) return false;
     const { name, value } = decodeQueryPair(pair);
     const plainName = name.toLowerCase().replace(/[^a-z]/g, "");
     if (SECRET_NAME_PATTERN.test(plainName)) return value !== "";

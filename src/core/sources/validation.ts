@@ -11,7 +11,7 @@ import { parseSheetLink } from "./sheetLink";
 
 const MAX_URL_LENGTH = 4096;
 
-export function validateUrl(text: string, type: Connection["type"]): string | null {
+export function validateUrl(text: string, type: Connection["type"] | "template"): string | null {
   if (text.trim() === "") return "Paste a link.";
   if (text.length > MAX_URL_LENGTH) return "This link is too long.";
   if (/[\r\n]/.test(text.trim())) return "A link can't contain a line break.";
@@ -24,7 +24,8 @@ export function validateUrl(text: string, type: Connection["type"]): string | nu
   }
   if (!url) return "Enter a full link that starts with https://.";
   if (!url.isHttps) return "The link must start with https://.";
-  const secretPair = findSecretPairs(url).find((pair) => !isWordPair(pair));
+  // A template URL is stored in its design, and has no keychain item to move a secret to.
+  const secretPair = findSecretPairs(url).find((pair) => type === "template" || !isWordPair(pair));
   return secretPair
     ? `Take “${decodeQueryPair(secretPair).name}” out of the link. Links aren't stored as secrets.`
     : null;
