@@ -1,7 +1,7 @@
 /** Reads a Design whose omitted fields take their defaults, a canvas document or a template. */
 import * as z from "zod/mini";
 
-import { adoptDocument } from "../../src/core/canvas/applyCanvas";
+import { adoptDocument, applyCanvas } from "../../src/core/canvas/applyCanvas";
 import { getCanvasDocument } from "../../src/core/canvas/canvasDocument";
 import {
   createCanvasErrors,
@@ -21,7 +21,6 @@ import { InputError } from "./inputError";
 const partialSlotSchema = z.strictObject({
   ...z.partial(slotSchema).shape,
   key: slotSchema.shape.key,
-  kind: slotSchema.shape.kind,
 });
 const partialDesignSchema = z.strictObject({
   ...z.partial(designSchema).shape,
@@ -45,11 +44,16 @@ function findDesignIssues(value: object): PathIssue[] {
 }
 
 function completeDesign({ slots = [], colors, ...fields }: PartialDesign): Design {
-  const design = createDesign({ ...fields, slots: slots.map(createSlot) });
+  // The kind that a layout declares overrides this default.
+  const design = createDesign({
+    ...fields,
+    slots: slots.map((slot) => createSlot({ kind: "text", ...slot })),
+  });
   design.colors = { ...design.colors, ...colors };
   const canvas = (fields.layoutId ?? "custom") === "custom" ? getCanvasDocument(design) : null;
   if (!canvas) return design;
-  return adoptDocument(design, canvas, JSON.stringify(canvas), createDeclaredSlots(canvas));
+  // Applied as a new canvas, its declarations fill the omitted fields of the given slots.
+  return applyCanvas({ ...design, canvas: null }, canvas, JSON.stringify(canvas));
 }
 
 export function readDesign(text: string): Design {

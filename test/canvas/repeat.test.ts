@@ -68,7 +68,8 @@ test("an empty cell never shifts one column against another", () => {
 });
 
 test.each([
-  [undefined, ["Item 1 999", "Item 2 998"]],
+  ["first", ["Item 1 999", "Item 2 998"]],
+  [undefined, ["Item 79 921", "Item 80 920"]],
   ["last", ["Item 79 921", "Item 80 920"]],
 ])("rowWindow %s picks the rows of an 80-row sheet", (rowWindow, expected) => {
   const rows = renderRows(
@@ -129,4 +130,41 @@ test("the texts beside repeated bars line up, so the bars have one scale", () =>
     displayList.foreground[displayList.foreground.indexOf(label) + 1].commands[1];
   expect(texts[3].x).toBeCloseTo(texts[1].x);
   expect(getTrackStart(texts[2])).toBeCloseTo(getTrackStart(texts[0]));
+});
+
+test.each([
+  [11, 50],
+  [12, 46],
+  [59, 10],
+])("a repeated stack of %d children is valid and has %d rows", (childCount, rowCount) => {
+  const root = createStack(Array(childCount).fill(createText("a")), { repeat: "names" });
+  const design = applyText(writeCanvas(root, { names: { kind: "list", default: range(50) } }));
+  const content = resolveContent(design, () => undefined, {});
+  expect(
+    buildCanvasTree(design.canvas, content, { size: "large", now: SAMPLE_TIME }).children,
+  ).toHaveLength(rowCount);
+});
+
+test("each row of a series keeps its own unit", () => {
+  expect(renderRows("Metric,Value|Revenue,$900|Users,42", { names, sales })).toEqual([
+    ["Revenue", "$900"],
+    ["Users", "42"],
+  ]);
+});
+
+test("repeats that share a list each keep the rows of their own series", () => {
+  const root = createStack(
+    ["sales", "costs"].map((key) => createText(`{{names}} {{${key}}}`, { repeat: "names" })),
+  );
+  const slots = {
+    names: { ...names, default: "A\nB\nC" },
+    sales: { ...sales, default: "1\n\n3" },
+    costs: { ...sales, default: "\n5\n6" },
+  };
+  expect(getDrawnTexts(renderWithData(applyText(writeCanvas(root, slots))))).toEqual([
+    "A 1",
+    "C 3",
+    "B 5",
+    "C 6",
+  ]);
 });

@@ -123,14 +123,6 @@ describe("limits", () => {
     ]);
   });
 
-  test("the output of repeat is bounded", () => {
-    const children = Array(12).fill(createText("a"));
-    expect(listMessages(createStack(children, { repeat: "names", maxRowCount: 46 }))).toEqual([]);
-    expect(listMessages(createStack(children, { repeat: "names" }))).toEqual([
-      expect.stringContaining("could draw 650 nodes"),
-    ]);
-  });
-
   test("41 slots are refused", () => {
     const slots = Object.fromEntries(
       Array.from({ length: 41 }, (_, index) => [`a${index}`, { kind: "text" }]),

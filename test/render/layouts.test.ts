@@ -25,15 +25,20 @@ describe("number-change", () => {
     ["$12", 0, "+$12"],
     ["5%", "4%", "+1 pts"],
     [1000001, 1000000, "+1"],
+    [0.1 + 0.2, 0.3, "0%"],
+    [1, 100000, "-99.9%"],
   ])("summarizes %s after %s as %s", (value, previousValue, expectedText) => {
     expect(getLayoutTexts("number-change", "small", { value, previousValue })[1]).toBe(
       expectedText,
     );
   });
 
-  test("shows no change between different units", () => {
-    const values = { value: "5 km", previousValue: "3 mi" };
-    expect(getLayoutTexts("number-change", "large", values)).toEqual(["5 km"]);
+  test.each([
+    ["5 km", "3 mi"],
+    ["1:30:00", "5"],
+    ["45%", "40"],
+  ])("shows no change between %s and %s", (value, previousValue) => {
+    expect(getLayoutTexts("number-change", "large", { value, previousValue })).toEqual([value]);
   });
 
   test("shows no change without a previous value", () => {
@@ -203,4 +208,18 @@ test("a notice wraps its whole message", () => {
   };
   const displayList = renderNotice(notice, { width: 148, height: 148 });
   expect(getDrawnTexts(displayList).join(" ")).toBe(`${notice.title} ${notice.message}`);
+});
+
+test.each([
+  ["number-change", { value: "$12", previousValue: "$10.50" }, "Difference +$1.50"],
+  ["progress-ring", { value: { typedValue: "$5", target: 7.5 } }, "To go $2.50 Target $7.50"],
+  ["line-chart", { values: [0.1, 0.2, -0.3] }, "Average 0 Highest"],
+  ["line-chart", { values: [910, 1040] }, "1,050 1,000 950 900"],
+  ["bar-chart", { values: ["7:30", "8:10"] }, "10:00 5:00 0:00"],
+  ["value-list", { values: ["$1,200", 42, 0], labels: [..."ABC"] }, "A $1,200 B 42 C 0"],
+  ["value-list", { values: ["$1,200", "4%"], labels: [..."AB"] }, "A $1,200 B 4%"],
+  ["bar-chart", { values: ["$1,200", "4%"] }, "No values yet"],
+  ["donut-chart", { values: ["3 mi", ...Array(50).fill("5 km")] }, "No shares to show"],
+])("%s, case %#, draws the right figures", (layoutId, values, expectedText) => {
+  expect(getLayoutTexts(layoutId, "large", values).join(" ")).toContain(expectedText);
 });

@@ -57,6 +57,15 @@ describe("text", () => {
     expect(getLines(text, { maxLineCount: 3 })).toEqual(expectedLines);
   });
 
+  test("truncation never separates a number from its magnitude", () => {
+    const lines = Array.from({ length: 16 }).flatMap((_, index) =>
+      getLines(`${"i".repeat(index + 1)} 1.2M sold today`, { minScale: 1 }),
+    );
+    expect(new Set(lines.map((line) => line.replace(/^i+ ?|(?<=M).*|…/g, "")))).toEqual(
+      new Set(["1.2M", ""]),
+    );
+  });
+
   test("truncation drops a number instead of cutting it", () => {
     expect(getLines("Owed 1,234,567", { minScale: 1 })).toEqual(["Owed…"]);
   });

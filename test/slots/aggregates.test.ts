@@ -69,8 +69,8 @@ describe("aggregates", () => {
       code: "mixed-units",
     });
     expect(readSlot(sheet, "A", { kind: "series" })).toMatchObject({
-      value: null,
-      code: "mixed-units",
+      hasUnitConflict: true,
+      code: "incomparable-rows",
     });
     expect(readSlot(sheet, "A", { aggregate: "last" }).text).toBe(cells.at(-1));
   });
@@ -207,4 +207,10 @@ describe("text", () => {
     const { text } = readSlot(createColumn(["😀".repeat(100_000)]), "A2", { kind: "text" });
     expect(text).toBe(`${"😀".repeat(4999)}…`);
   });
+});
+
+test("a sum of durations that equals its target is 100%", () => {
+  const sheet = createSheet("Day,Time,Goal|Mon,5:00:00,8:00:00|Tue,3:00:00,");
+  const fields = { kind: "progress", aggregate: "sum", targetSelector: "C2" } as const;
+  expect(readSlot(sheet, "B", fields)).toMatchObject({ ratio: 1, percentText: "100%" });
 });

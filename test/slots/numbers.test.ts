@@ -151,6 +151,7 @@ describe("the decimal separator", () => {
     ["the sheet", 'A,B|1.250,"1,5"', 1250],
     ["a repeated group separator", "A|1.250|1.000.000", 1250],
     ["a trailing euro sign", "Miete|1.250 €|900 €", 1250],
+    ["a euro sign in another column", "Schritte,Miete|1.250,1.100 €", 1250],
     ["no evidence, ignoring dates", 'A,B|"2,450",25.04.2027', 2450],
   ])("is inferred from %s", (_, csv, value) => {
     expect(readSlot(createSheet(csv), "A2").value).toBe(value);

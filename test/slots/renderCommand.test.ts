@@ -71,3 +71,18 @@ test.each([
     stderr: expect.stringMatching(messagePattern),
   });
 });
+
+test("a bound slot takes its omitted fields from the declaration in the design's canvas", () => {
+  const canvas = {
+    version: 1,
+    slots: { sales: { kind: "progress", target: 200, format: "$0" } },
+    root: { type: "text", text: "{{sales}} {{sales.percent}}" },
+  };
+  const slots = [{ key: "sales", source: "cell", selector: "A2" }];
+  const { stdout } = runRender(
+    { layoutId: "custom", canvas, slots },
+    "--data",
+    writeInput("data.csv", "Sales\n80"),
+  );
+  expect(JSON.parse(stdout).displayList.foreground).toMatchObject([{ text: "$80 40%" }]);
+});

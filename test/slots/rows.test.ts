@@ -283,3 +283,35 @@ test("resolving again with another format reads no row", () => {
   expect(resolvedSlots.value).toMatchObject({ text: "7.3K" });
   expect(readRows).not.toHaveBeenCalled();
 });
+
+test("a formula error outside the row window leaves no partial sum", () => {
+  const sheet = createSheet(["Km", "#N/A", ...range(60)].join("|"));
+  expect(readSlot(sheet, "A", { kind: "series" })).toMatchObject({
+    value: range(10, 60),
+    omittedPositiveSum: null,
+  });
+});
+
+test("a series keeps the text of cells that no one format writes", () => {
+  const sheet = createSheet('Metric,Value|Views,1.25M|Revenue,"$12,345"|Churn,4%');
+  expect(readSlot(sheet, "B", { kind: "series" })).toMatchObject({
+    itemTexts: [{ text: "1.25M" }, { text: "$12,345", compactText: "$12.3K" }, { text: "4%" }],
+    code: "incomparable-rows",
+  });
+  expect(readSlot(sheet, "B", { kind: "series", format: "0" })).toMatchObject({
+    value: null,
+    code: "mixed-units",
+  });
+});
+
+test.each(["Loading...", "Day,Km|#REF!,"])(
+  "a sheet reduced to %j keeps its last good values",
+  (csv) => {
+    const slots = [bindSlot("B2"), bindSlot("B", { key: "count", aggregate: "count" })];
+    const { lastGoodValues } = resolveSlots(slots, () => createSheet("Day,Km|Mon,5|Tue,8"), {});
+    expect(resolveSlots(slots, () => createSheet(csv), lastGoodValues)).toMatchObject({
+      resolvedSlots: { value: { value: 5 }, count: { value: 2 } },
+      isStale: true,
+    });
+  },
+);

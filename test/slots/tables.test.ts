@@ -131,6 +131,12 @@ describe("totals rows", () => {
     ["a repeated value after a gap", "a,5|,|b,5", 10],
     ["a near sum after a gap", "a,10|b,20|,|c,31", 61],
     ["a sum after a gap that is not last", "Mon,2|Tue,3|,|Thu,5|Fri,|Sat,", 10],
+    ["a shop named Total Wine beside a column of zeros", "a,12,0|b,20,0|Total Wine,55,0", 87],
+    ["a workout named Total body", "a,30,Legs|b,30,Arms|c,60,Total body|d,20,Run", 140],
+    ["a note in a dated row", "1/13/2027,5,|1/14/2027,5,good overall", 10],
+    ["a note beside a formula error", "a,30,5,|b,40,#DIV/0!,good overall", 70],
+    ["a rating named Average", "Great,10|Good,20|Average,15|Poor,3", 48],
+    ["a label phrase after the first cell", "May,10,a|May,20,b|May,30,Total spent", 30],
     ["a shop named Total", "Shell,40|Total,40|Esso,30", 110],
     ["an average day", "a,4,easy|b,6,hard|c,5,average run", 15],
   ])("%s", (_, rows, expectedSum) => {
@@ -214,4 +220,20 @@ test("the read options of a German form sheet are inferred, and explicit ones wi
     dateOrder: "month-first",
   };
   expect(inferOptions(csv, options)).toEqual(options);
+});
+
+test.each([
+  ["Item,Cost,,Summary,|Rent,900,,Fixed,900|Food,300,,Other,350|Bus,50,,Total,1250", 1250, 1250],
+  [
+    "Income,Amount,,Expense,Amount|Pay,70,,Rent,9|Gift,5,,Food,3|Total,75,,Bus,1|,,,Total,13",
+    75,
+    13,
+  ],
+  ["Item,Cost,,Note,Qty|Rent,900,,due,1|Food,300,,,2|Total,1200,,,3", 1200, 3],
+  ["Item,Cost,,Tax,Qty|Rent,900,,9,1|Food,300,,3,2|Total,1200,,12,3", 1200, 3],
+])("tables side by side have their own totals rows: %s", (csv, leftSum, rightSum) => {
+  const sums = ["B", "E"].map(
+    (column) => readSlot(createSheet(csv), column, { aggregate: "sum" }).value,
+  );
+  expect(sums).toEqual([leftSum, rightSum]);
 });

@@ -47,11 +47,7 @@ export function applyCanvas(design: Design, document: CanvasDocument, text: stri
     const { key, kind } = slot;
     const declared = declaredSlots.find((candidate) => candidate.key === key);
     const previous = previousSlots.find((candidate) => candidate.key === key);
-    if (!declared) return slot;
-    // A series shared with a built-in chart keeps its latest rows unless the canvas names a window.
-    const isWindowKept = slot.rowWindow === null && !document.slots?.[key].rowWindow;
-    const mergedSlot = mergeSlot(slot, declared, previous ?? createSlot({ key, kind }));
-    return isWindowKept ? { ...mergedSlot, rowWindow: null } : mergedSlot;
+    return declared ? mergeSlot(slot, declared, previous ?? createSlot({ key, kind })) : slot;
   });
   return adoptDocument({ ...design, slots, templateUrl: null }, document, text, declaredSlots);
 }

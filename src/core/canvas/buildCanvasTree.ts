@@ -3,6 +3,7 @@ import { createTheme } from "../appearance/theme";
 import type { WidgetContent } from "../design/widgetContent";
 import type { LayoutNode, StackNode } from "../render/nodes";
 import type { WidgetSize } from "../schema/design";
+import { MISSING_TARGET_TEXT } from "../slots/formatNumber";
 import { alignBarColumns } from "./alignBarColumns";
 import { resolveColor, resolveContentPaint } from "./canvasColors";
 import type { CanvasDocument, CanvasNode, CanvasStack } from "./canvasSchema";
@@ -10,13 +11,13 @@ import { getRowGroup } from "./canvasSlots";
 import { hasFullBackground } from "./frameDesign";
 import { buildImage, buildText, getProgressFields, type LeafContext } from "./leafNodes";
 import { evaluateCondition } from "./referenceValues";
-import { listRows } from "./repeatRows";
+import { getRowLimit, listRows } from "./repeatRows";
 
 /** A short list shrinks its rows before it leaves one out; a long list keeps their size. */
 const MAX_SHRINKING_ROW_COUNT = 5;
 const MIN_ROW_SCALE = 0.55;
 /** The content of an empty ring whose value or target is missing. */
-const MISSING_RATIO_CONTENT: CanvasNode[] = [{ type: "text", text: "–" }];
+const MISSING_RATIO_CONTENT: CanvasNode[] = [{ type: "text", text: MISSING_TARGET_TEXT }];
 
 type BuildContext = LeafContext & { document: CanvasDocument; size: WidgetSize };
 
@@ -52,7 +53,8 @@ function buildStack(node: CanvasStack, context: BuildContext): StackNode {
       continue;
     }
     const rowGroup = getRowGroup(context.document, child);
-    const { rows, isFromEnd } = listRows(context.content, rowGroup, child.maxRowCount);
+    const maxRowCount = Math.min(child.maxRowCount ?? Infinity, getRowLimit(context.document));
+    const { rows, isFromEnd } = listRows(context.content, rowGroup, maxRowCount);
     const rowNodes = rows.flatMap((row) => buildNode(child, { ...childContext, row, rows }));
     alignBarColumns(rowNodes);
     stack.children.push(...rowNodes.map((rowNode) => ({ ...rowNode, isOptional: true })));

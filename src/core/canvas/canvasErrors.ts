@@ -2,6 +2,8 @@
 import { distance } from "fastest-levenshtein";
 import { findNodeAtLocation, type JSONPath, parseTree } from "jsonc-parser/lib/esm/main.js";
 
+import { limitLength } from "../slots/slotIssues";
+
 const MAX_ERROR_COUNT = 100;
 const MAX_QUOTED_LENGTH = 40;
 /** Bounds the cost of suggestions in a document with far too many slots. */
@@ -17,7 +19,7 @@ export type PathIssue = { path: JSONPath; message: string; isKey?: boolean };
 export type CanvasError = SourceIssue & { line: number };
 
 export function quoteText(text: string): string {
-  return `"${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}"`;
+  return `"${limitLength(text, MAX_QUOTED_LENGTH)}"`;
 }
 
 /** Writes `a, b or c`. */

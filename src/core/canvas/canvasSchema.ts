@@ -12,8 +12,6 @@ import { SLOT_KINDS } from "../schema/slot";
 
 export const MAX_LEVEL_COUNT = 6;
 export const MAX_NODE_COUNT = 60;
-/** The number of nodes after every `repeat` is expanded to its `maxRowCount`. */
-export const MAX_EXPANDED_NODE_COUNT = 600;
 export const MAX_REPEAT_ROW_COUNT = 50;
 export const MAX_SLOT_COUNT = 40;
 export const MAX_SOURCE_LENGTH = 50_000;

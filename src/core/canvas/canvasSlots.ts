@@ -22,8 +22,6 @@ export function getCanvasSlotDefinitions({ slots = {} }: CanvasDocument): SlotDe
 export function createDeclaredSlots(document: TemplateDocument): Slot[] {
   return Object.entries(document.slots ?? {}).map(([key, declaration]) => {
     const { kind, default: defaultValue, target = null, format = null } = declaration;
-    // A `repeat` starts at the top of its source, whereas a built-in chart shows the latest rows.
-    const defaultRowWindow = "root" in document && kind === "series" ? "first" : null;
     return createSlot({
       key,
       kind,
@@ -31,7 +29,7 @@ export function createDeclaredSlots(document: TemplateDocument): Slot[] {
       isSample: defaultValue !== undefined,
       target,
       format,
-      rowWindow: declaration.rowWindow ?? defaultRowWindow,
+      rowWindow: declaration.rowWindow ?? null,
     });
   });
 }

@@ -7,22 +7,14 @@ import {
   canvasSchema,
   childrenSchema,
   layoutTemplateSchema,
-  MAX_EXPANDED_NODE_COUNT,
   MAX_LEVEL_COUNT,
   MAX_NODE_COUNT,
-  MAX_REPEAT_ROW_COUNT,
   MAX_SLOT_COUNT,
 } from "./canvasSchema";
 import { isJsonObject, type JsonObject, listNodes, type NodeEntry } from "./listNodes";
 import { findReferenceIssues } from "./referenceIssues";
 import { BUILT_IN_NAMES } from "./references";
 import { findSchemaIssues } from "./schemaIssues";
-
-function getMaxCopyCount({ repeatedNode }: NodeEntry): number {
-  if (!repeatedNode) return 1;
-  const { maxRowCount } = repeatedNode;
-  return Math.min(typeof maxRowCount === "number" ? maxRowCount : Infinity, MAX_REPEAT_ROW_COUNT);
-}
 
 function findLimitIssues(entries: NodeEntry[]): PathIssue[] {
   const issues = entries
@@ -31,17 +23,10 @@ function findLimitIssues(entries: NodeEntry[]): PathIssue[] {
       path,
       message: `This node is at level ${level}. A canvas can have at most ${MAX_LEVEL_COUNT} levels.`,
     }));
-  const expandedNodeCount = entries.reduce((sum, entry) => sum + getMaxCopyCount(entry), 0);
-  const firstRepeat = entries.find(({ repeatedNode }) => repeatedNode);
   if (entries.length > MAX_NODE_COUNT) {
     issues.push({
       path: entries[MAX_NODE_COUNT].path,
       message: `This canvas has ${entries.length} nodes. It can have at most ${MAX_NODE_COUNT} nodes.`,
-    });
-  } else if (firstRepeat && expandedNodeCount > MAX_EXPANDED_NODE_COUNT) {
-    issues.push({
-      path: [...firstRepeat.path, "repeat"],
-      message: `"repeat" could draw ${expandedNodeCount} nodes, and the limit is ${MAX_EXPANDED_NODE_COUNT}. Set a lower "maxRowCount".`,
     });
   }
   return issues;

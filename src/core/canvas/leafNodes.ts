@@ -5,6 +5,7 @@ import { ICON_VIEW_BOX_SIZE } from "../appearance/icons.generated";
 import type { Theme } from "../appearance/theme";
 import type { Paint } from "../render/displayList";
 import type { Alignment, BarNode, IconNode, LayoutNode, TextNode } from "../render/nodes";
+import { getFillRatio } from "../slots/arithmetic";
 import { resolveColor } from "./canvasColors";
 import type { CanvasImage, CanvasProgress, CanvasText } from "./canvasSchema";
 import { splitPlaceholders } from "./references";
@@ -65,6 +66,7 @@ function getTarget({ slot, target }: CanvasProgress, scope: Scope): number | nul
   if (target !== undefined) return convertToNumber(readOperand(target, scope));
   const resolvedSlot = scope.content.resolvedSlots[slot];
   if (resolvedSlot.kind === "progress") return resolvedSlot.target;
+  if (resolvedSlot.kind === "series" && resolvedSlot.hasUnitConflict) return null;
   return Math.max(0, ...(scope.rows ?? []).map(({ items }) => Number(items.get(slot) ?? 0)));
 }
 
@@ -77,7 +79,7 @@ export function getProgressFields(
   const target = getTarget(node, context);
   const paint = resolveColor(node.color, context) ?? context.inheritedPaint ?? theme.accent;
   return {
-    ratio: value !== null && target ? Math.min(1, Math.max(0, value / target)) : null,
+    ratio: getFillRatio(value, target),
     paint,
     trackPaint: resolveColor(node.trackColor, context, node.trackOpacity) ?? {
       color: paint.color,

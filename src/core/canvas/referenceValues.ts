@@ -1,6 +1,7 @@
 /** Reads the value that a reference names, and evaluates operands and conditions. */
 import type { WidgetContent } from "../design/widgetContent";
-import { formatDate, getDaysUntil } from "../slots/dates";
+import { getShare, subtractNumbers } from "../slots/arithmetic";
+import { formatUpdateTime, getDaysUntil } from "../slots/dates";
 import { formatCompactNumber, formatNumber, MISSING_VALUE_TEXT } from "../slots/formatNumber";
 import type { NumberFormat, ResolvedSlot } from "../slots/resolvedSlot";
 import { COMPARISON_OPERATORS, type Condition } from "./canvasSchema";
@@ -42,7 +43,7 @@ function readSlot(slot: ResolvedSlot, reference: string, { now, row }: Scope): R
       if (field === undefined) return describeNumber(slot.value, slot.numberFormat, slot.text);
       if (field === "target")
         return describeNumber(slot.target, slot.numberFormat, slot.targetText);
-      const value = slot.value !== null && slot.target ? slot.value / slot.target : null;
+      const value = getShare(slot.value, slot.target);
       return { value, text: slot.percentText, compactText: slot.percentText };
     }
     case "date": {
@@ -56,8 +57,11 @@ function readSlot(slot: ResolvedSlot, reference: string, { now, row }: Scope): R
       const text = String(item ?? "");
       return slot.value?.length ? { value: text || null, text } : MISSING_VALUE;
     }
-    case "series":
-      return describeNumber(typeof item === "number" ? item : null, slot.numberFormat);
+    case "series": {
+      if (!row || typeof item !== "number") return MISSING_VALUE;
+      const itemText = slot.itemTexts?.[slot.rowIndexes.indexOf(row.rowIndex)];
+      return itemText ? { value: item, ...itemText } : describeNumber(item, slot.numberFormat);
+    }
   }
 }
 
@@ -68,7 +72,7 @@ export function readReference(reference: string, scope: Scope): ReferenceValue {
     return { value: text || null, text };
   }
   if (reference === "updatedAt") {
-    const text = updatedAt && formatDate(Date.parse(updatedAt), "mmm d, h:mm AM/PM");
+    const text = updatedAt && formatUpdateTime(updatedAt);
     return text ? { value: text, text, compactText: text } : MISSING_VALUE;
   }
   if (reference === "rowNumber") {
@@ -87,10 +91,9 @@ export function readOperand(operand: number | string, scope: Scope): number | st
   return reference === undefined ? operand : readReference(reference, scope).value;
 }
 
-/** Converts `"80%"` to 0.8, and removes the binary rounding error of a sum or a ratio. */
+/** Converts `"80%"` to 0.8. */
 export function convertToNumber(value: number | string | null): number | null {
-  if (typeof value === "string") return parsePercentage(value);
-  return value === null || Number.isInteger(value) ? value : Number(value.toPrecision(15));
+  return typeof value === "string" ? parsePercentage(value) : value;
 }
 
 /** Returns the sign of `left - right`, 1 for unequal text, or `null` when either is missing. */
@@ -99,7 +102,9 @@ function compareValues(left: number | string | null, right: number | string | nu
     return Number(left.trim().toLowerCase() !== String(right).trim().toLowerCase());
   }
   const [leftNumber, rightNumber] = [convertToNumber(left), convertToNumber(right)];
-  return leftNumber === null || rightNumber === null ? null : Math.sign(leftNumber - rightNumber);
+  return leftNumber === null || rightNumber === null
+    ? null
+    : Math.sign(subtractNumbers(leftNumber, rightNumber));
 }
 
 const ACCEPTED_SIGNS = { gt: [1], gte: [0, 1], lt: [-1], lte: [-1, 0], eq: [0], ne: [-1, 1] };

@@ -2,6 +2,7 @@
 import range from "lodash/range";
 
 import type { LayoutNode } from "../render/nodes";
+import { isDurationFormat } from "../slots/formatNumber";
 import {
   drawColumns,
   drawGridLine,
@@ -26,19 +27,27 @@ const CALENDAR_NAME_PATTERN =
 export type PlotType = "line" | "column";
 type Tick = { value: number; text: string };
 
+/** Returns an hour, a minute or a second, in days, so that ticks `stepDays` apart are round times. */
+function getDurationUnit(stepDays: number): number {
+  return [1 / 24, 1 / 1440].find((unit) => stepDays > unit / 3) ?? 1 / 86_400;
+}
+
 /** Returns round values that enclose `domain`, or none when their labels would not be distinct. */
 function getTicks([min, max]: Domain, { values, numberFormat }: Series): Tick[] {
-  const minStep = Math.max((max - min) / 4, values.every(Number.isInteger) ? 1 : 0);
-  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  const unit = isDurationFormat(numberFormat) ? getDurationUnit((max - min) / 4) : 1;
+  const hasWholeUnits = unit < 1 || values.every(Number.isInteger);
+  const minStep = Math.max((max - min) / 4, hasWholeUnits ? unit : 0);
+  const magnitude = unit * 10 ** Math.floor(Math.log10(minStep / unit));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
   const [firstIndex, lastIndex] = [Math.floor(min / step), Math.ceil(max / step)];
   if (!Number.isFinite(lastIndex * step - firstIndex * step) || firstIndex === lastIndex) return [];
   for (const form of ["compactText", "text"] as const) {
-    const ticks = range(lastIndex - firstIndex + 1).map((index) => {
+    // One more tick at each end exposes a rounded label: 1,050 and 1,100 are both `1.1K`.
+    const ticks = range(-1, lastIndex - firstIndex + 2).map((index) => {
       const value = (firstIndex + index) * step;
       return { value, text: createNumberText(value, numberFormat)[form] };
     });
-    if (new Set(ticks.map(({ text }) => text)).size === ticks.length) return ticks;
+    if (new Set(ticks.map(({ text }) => text)).size === ticks.length) return ticks.slice(1, -1);
   }
   return [];
 }

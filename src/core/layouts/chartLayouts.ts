@@ -66,7 +66,9 @@ function buildLabeledChart(context: LayoutContext, plotType: PlotType): LayoutNo
   if (lastIndex < 0) return createEmptyState(context, NO_VALUES_MESSAGE);
   const slotLabels = readLabels(context);
   const labels = series.values.map((_, index) => slotLabels[index] ?? "");
-  const lastValue = createNumberText(series.values[lastIndex], series.numberFormat);
+  const lastValue =
+    series.itemTexts?.[lastIndex] ??
+    createNumberText(series.values[lastIndex], series.numberFormat);
   const value = createValue(context, lastValue, selectBySize(context, 24, 25, 42));
   const maxValueWidth = context.width * (labels[lastIndex] ? 0.66 : 1);
   const summary = createRow(

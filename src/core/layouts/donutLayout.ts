@@ -35,6 +35,7 @@ function sumValues(rows: { value: number }[]): number {
 /** Returns the largest positive rows, then one slice for all other positive rows. */
 function getSlices(context: LayoutContext, maxCount: number): Slice[] {
   const { values, omittedPositiveSum } = readSeries(context);
+  if (omittedPositiveSum === null) return [];
   const labels = readLabels(context);
   const rows = values
     .map((value, index) => ({ value, label: labels[index] || `Item ${index + 1}` }))

@@ -4,26 +4,27 @@ import type { WidgetContent } from "../design/widgetContent";
 import type { Dimensions } from "../render/displayList";
 import type { WidgetSize } from "../schema/design";
 import {
+  allowDecimals,
   DEFAULT_NUMBER_FORMAT,
   formatCompactNumber,
   formatNumber,
   MISSING_VALUE_TEXT,
 } from "../slots/formatNumber";
-import type { NumberFormat, ResolvedNumber } from "../slots/resolvedSlot";
+import type {
+  NumberFormat,
+  NumberText,
+  ResolvedNumber,
+  ResolvedSeries,
+} from "../slots/resolvedSlot";
 
 /** The dimensions are those of the area inside the margins and below the title. */
 export type LayoutContext = WidgetContent &
   Dimensions & { theme: Theme; size: WidgetSize; now: number };
 
-export type NumberText = { text: string; compactText: string };
+export type { NumberText };
 export type NumberValue = NumberText & Pick<ResolvedNumber, "value" | "numberFormat">;
 
-export type Series = {
-  values: number[];
-  totalRowCount: number;
-  omittedPositiveSum: number;
-  numberFormat: NumberFormat;
-};
+export type Series = Omit<ResolvedSeries, "kind" | "value" | "rowIndexes"> & { values: number[] };
 
 export function selectBySize<T>({ size }: LayoutContext, small: T, medium: T, large: T): T {
   return { small, medium, large }[size];
@@ -42,6 +43,12 @@ export function createNumberText(value: number | null, numberFormat: NumberForma
   };
 }
 
+/** A format that was inferred from one operand, and so has a `unit`, lacks the other's decimals. */
+export function createDifferenceText(value: number | null, numberFormat: NumberFormat): NumberText {
+  const needsDecimals = value !== null && numberFormat.unit !== undefined;
+  return createNumberText(value, needsDecimals ? allowDecimals(value, numberFormat) : numberFormat);
+}
+
 export function readNumber({ resolvedSlots }: LayoutContext, key: string): NumberValue {
   const slot = resolvedSlots[key];
   const { value, text, numberFormat } =
@@ -57,7 +64,7 @@ export function readText({ resolvedSlots }: LayoutContext, key: string): string 
   return slot?.kind === "text" ? slot.text : "";
 }
 
-export function readSeries({ resolvedSlots: { values: slot } }: LayoutContext): Series {
+export function readListedSeries({ resolvedSlots: { values: slot } }: LayoutContext): Series {
   if (slot?.kind === "series") return { values: slot.value ?? [], ...slot };
   return {
     values: [],
@@ -65,6 +72,12 @@ export function readSeries({ resolvedSlots: { values: slot } }: LayoutContext): 
     omittedPositiveSum: 0,
     numberFormat: DEFAULT_NUMBER_FORMAT,
   };
+}
+
+/** Returns no values when their units conflict, because a chart would misstate them. */
+export function readSeries(context: LayoutContext): Series {
+  const series = readListedSeries(context);
+  return series.hasUnitConflict ? { ...series, values: [] } : series;
 }
 
 export function readLabels({ resolvedSlots: { labels: slot } }: LayoutContext): string[] {

@@ -5,6 +5,7 @@ import range from "lodash/range";
 
 import type { LayoutNode, StackNode, TextNode } from "../render/nodes";
 import { DEFAULT_NUMBER_FORMAT, formatCompactNumber, formatNumber } from "../slots/formatNumber";
+import { isDrawnFromEnd } from "../slots/rowWindow";
 import { NO_VALUES_MESSAGE } from "./chartLayouts";
 import {
   createBar,
@@ -21,7 +22,7 @@ import {
   createFixedText,
   type LayoutContext,
   readLabels,
-  readSeries,
+  readListedSeries,
   selectBySize,
 } from "./layoutContext";
 import { createRowList } from "./rowList";
@@ -53,12 +54,8 @@ function planRows(context: LayoutContext, key: string, rowCount: number, columnC
     selectBySize(context, 36, 46, 74),
   );
 
-  const rowWindow = context.design.slots.find((slot) => slot.key === key)?.rowWindow;
-  const isTail = rowWindow
-    ? rowWindow === "last"
-    : resolvedSlot?.kind === "series" && totalRowCount > rowCount;
   return {
-    indexes: isTail ? range(rowCount - count, rowCount) : range(count),
+    indexes: isDrawnFromEnd(context, key) ? range(rowCount - count, rowCount) : range(count),
     columnCount,
     hiddenRowCount: totalRowCount - count,
     pitch,
@@ -121,7 +118,7 @@ export function buildList(context: LayoutContext): LayoutNode {
 
 export function buildValueList(context: LayoutContext): LayoutNode {
   const { size, width, theme } = context;
-  const { values, numberFormat } = readSeries(context);
+  const { values, numberFormat, itemTexts, hasUnitConflict } = readListedSeries(context);
   const labels = readLabels(context);
   const rowCount = values.length || labels.length;
   if (rowCount === 0) return createEmptyState(context, NO_VALUES_MESSAGE);
@@ -134,10 +131,15 @@ export function buildValueList(context: LayoutContext): LayoutNode {
   const names = indexes.map((index) =>
     createLabel(context, labels[index] || " ", fontSize, { paint: namePaint }),
   );
-  const figures = amounts.map((amount) =>
-    createFigure(context, createFixedText(formatNumber(amount, numberFormat)), fontSize, {
-      alignment: "end",
-    }),
+  const figures = amounts.map((amount, position) =>
+    createFigure(
+      context,
+      createFixedText(itemTexts?.[indexes[position]].text ?? formatNumber(amount, numberFormat)),
+      fontSize,
+      {
+        alignment: "end",
+      },
+    ),
   );
   const maxFigureWidth = width * 0.55;
   let figureWidth = getNaturalWidth(figures);
@@ -145,7 +147,9 @@ export function buildValueList(context: LayoutContext): LayoutNode {
     // The whole column turns compact, so that its rows stay comparable.
     figures.forEach((figure, position) => {
       figure.accessibilityLabel = figure.text;
-      figure.text = formatCompactNumber(amounts[position], numberFormat);
+      figure.text =
+        itemTexts?.[indexes[position]].compactText ??
+        formatCompactNumber(amounts[position], numberFormat);
     });
     figureWidth = getNaturalWidth(figures);
   }
@@ -155,6 +159,7 @@ export function buildValueList(context: LayoutContext): LayoutNode {
   // A bar from zero cannot show a negative value, and it must not cost a label its letters.
   const hasBars =
     size !== "small" &&
+    !hasUnitConflict &&
     maxValue > 0 &&
     Math.min(...values) >= 0 &&
     nameWidth + figureWidth < width * 0.72;

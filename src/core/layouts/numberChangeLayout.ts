@@ -2,7 +2,10 @@
 import type { Paint } from "../render/displayList";
 import type { LayoutNode } from "../render/nodes";
 import { tracePolyline } from "../render/paths";
+import { subtractNumbers } from "../slots/arithmetic";
 import { formatPercent, isPercentFormat } from "../slots/formatNumber";
+import { parseNumberWith } from "../slots/parseNumber";
+import { haveSameUnit } from "../slots/readNumbers";
 import { drawColumns, getZeroBasedDomain } from "./chartMarks";
 import {
   COLUMN_GAP_PT,
@@ -14,6 +17,7 @@ import {
   createValue,
 } from "./elements";
 import {
+  createDifferenceText,
   createFixedText,
   createNumberText,
   type LayoutContext,
@@ -29,13 +33,20 @@ const PERCENTAGE_POINT_FORMAT = { pattern: null, suffix: " pts" };
 
 type Change = { sign: number; difference: NumberText; percent: NumberText; summary: NumberText };
 
+/** A number with a scale or a format of its own has no known unit, so it compares with any other. */
+function areComparable(numbers: NumberValue[]): boolean {
+  const [first, second] = numbers.map(({ text, numberFormat }) =>
+    numberFormat.unit === undefined ? null : parseNumberWith(text, "."),
+  );
+  return !first || !second || haveSameUnit(first, second);
+}
+
 /** A change between percentages is summarized in points, and one from zero as a difference. */
 function getChange(current: NumberValue, previous: NumberValue): Change | null {
   if (current.value === null || previous.value === null) return null;
-  const [unit, previousUnit] = [current.numberFormat.unit, previous.numberFormat.unit];
-  if (unit && previousUnit && unit !== previousUnit) return null;
-  const sign = Math.sign(current.value - previous.value);
-  const magnitude = Math.abs(current.value - previous.value);
+  if (!areComparable([current, previous])) return null;
+  const delta = subtractNumbers(current.value, previous.value);
+  const [sign, magnitude] = [Math.sign(delta), Math.abs(delta)];
   const addSign = ({ text, compactText }: NumberText): NumberText => {
     const prefix = /[1-9]/.test(text) ? (sign > 0 ? "+" : "-") : "";
     return { text: prefix + text, compactText: prefix + compactText };
@@ -44,11 +55,13 @@ function getChange(current: NumberValue, previous: NumberValue): Change | null {
   const difference = addSign(
     isPercent
       ? createNumberText(magnitude * 100, PERCENTAGE_POINT_FORMAT)
-      : createNumberText(magnitude, current.numberFormat),
+      : createDifferenceText(magnitude, current.numberFormat),
   );
   const ratio = magnitude / Math.abs(previous.value);
+  // Only a fall to zero reads -100%.
+  const shownRatio = ratio < 1 ? Math.min(ratio, 0.999) : ratio;
   const percent = addSign(
-    createFixedText(formatPercent(ratio, ratio < 0.01 ? 2 : ratio < 1 ? 1 : 0)),
+    createFixedText(formatPercent(shownRatio, ratio < 0.01 ? 2 : ratio < 1 ? 1 : 0)),
   );
   const hasUsefulPercent = !isPercent && ratio < 100 && (ratio >= 0.0001 || sign === 0);
   return { sign, difference, percent, summary: hasUsefulPercent ? percent : difference };

@@ -4,7 +4,7 @@ import clamp from "lodash/clamp";
 import range from "lodash/range";
 
 import type { Alignment, LayoutNode } from "../render/nodes";
-import { formatDate } from "../slots/dates";
+import { formatUpdateTime } from "../slots/dates";
 import {
   createCaption,
   createColumn,
@@ -42,7 +42,7 @@ export function buildKeyNumber(context: LayoutContext): LayoutNode {
     { flex: 1, distribution: getAnchorDistribution(context) },
   );
   if (size !== "large" || updatedAt === null) return figure;
-  const footer = `Updated ${formatDate(Date.parse(updatedAt), "mmm d, h:mm AM/PM")}`;
+  const footer = `Updated ${formatUpdateTime(updatedAt)}`;
   return createColumn(
     [figure, createRule(context), createLabel(context, footer, 12, { alignment })],
     { gap: 10 },

@@ -1,6 +1,8 @@
 /** Layouts that show one value against its target: ring, gauge and bar. */
 import type { LayoutNode, RingNode, TextNode } from "../render/nodes";
 import { FULL_TURN_RADIANS } from "../render/paths";
+import { subtractNumbers } from "../slots/arithmetic";
+import { MISSING_TARGET_TEXT } from "../slots/formatNumber";
 import {
   COLUMN_GAP_PT,
   createBar,
@@ -12,6 +14,7 @@ import {
   SPACER,
 } from "./elements";
 import {
+  createDifferenceText,
   createFixedText,
   createNumberText,
   type LayoutContext,
@@ -26,7 +29,6 @@ import { createStatistics } from "./statistics";
 const GAUGE_SWEEP_RADIANS = FULL_TURN_RADIANS * 0.68;
 /** The longest text such as `17 of 24` that is legible inside a small ring. */
 const MAX_FRACTION_LENGTH = 9;
-const MISSING_PERCENT_TEXT = "–";
 
 export type Progress = NumberValue & {
   ratio: number | null;
@@ -41,7 +43,7 @@ export function readProgress(context: LayoutContext, key = "value"): Progress {
   const progress = slot?.kind === "progress" ? slot : null;
   const target = progress?.target || null;
   const targetText = createNumberText(target, number.numberFormat);
-  const text = progress?.percentText ?? MISSING_PERCENT_TEXT;
+  const text = progress?.percentText ?? MISSING_TARGET_TEXT;
   const compactText =
     target && number.value
       ? createNumberText(number.value / target, { pattern: "#,##0%" }).compactText
@@ -79,12 +81,13 @@ export function createTargetLabel(
 
 function createProgressStatistics(context: LayoutContext, progress: Progress): LayoutNode {
   const { value, target, numberFormat } = progress;
-  const remainder = value === null || target === null ? null : Math.abs(target - value);
+  const remainder =
+    value === null || target === null ? null : Math.abs(subtractNumbers(target, value));
   return createStatistics(context, [
     ["Current", progress],
     [
       progress.ratio === 1 && remainder ? "Over by" : "To go",
-      createNumberText(remainder, numberFormat),
+      createDifferenceText(remainder, numberFormat),
     ],
     ["Target", progress.targetText],
   ]);

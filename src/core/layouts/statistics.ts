@@ -1,7 +1,6 @@
 /** The row of labeled figures at the bottom of large widgets. */
-import sum from "lodash/sum";
-
 import type { LayoutNode } from "../render/nodes";
+import { computeStatistics } from "../slots/arithmetic";
 import {
   createColumn,
   createFigure,
@@ -53,10 +52,10 @@ export function createSeriesStatistics(
 ): LayoutNode | null {
   if (values.length < 2) return null;
   const suffix = totalRowCount > values.length ? ` of ${values.length}` : "";
-  const average = sum(values.map((value) => value / values.length));
+  const { sum, min, max } = computeStatistics(values);
   return createStatistics(context, [
-    [`Lowest${suffix}`, createNumberText(Math.min(...values), numberFormat)],
-    [`Average${suffix}`, createNumberText(average, numberFormat)],
-    [`Highest${suffix}`, createNumberText(Math.max(...values), numberFormat)],
+    [`Lowest${suffix}`, createNumberText(min, numberFormat)],
+    [`Average${suffix}`, createNumberText(sum / values.length, numberFormat)],
+    [`Highest${suffix}`, createNumberText(max, numberFormat)],
   ]);
 }

@@ -34,7 +34,10 @@ function isInsideNumber(graphemes: Grapheme[], index: number): boolean {
   const after = graphemes[index + (isSpace(graphemes[index]) ? 1 : 0)]?.text ?? "";
   const hasSpace = isSpace(graphemes[index - 1]) || isSpace(graphemes[index]);
   const pattern = hasSpace ? /^\d$/ : NUMBER_PART_PATTERN;
-  return pattern.test(before) && pattern.test(after);
+  // The `M` of `1.2M` is part of the number.
+  return (
+    pattern.test(before) && (pattern.test(after) || (!hasSpace && /\d[kmbt]/i.test(before + after)))
+  );
 }
 
 function canBreakBefore(graphemes: Grapheme[], index: number): boolean {

@@ -1,7 +1,6 @@
-/** Reduces a selection to one number, or to the one cell that an aggregate names. */
-import { round } from "numfmt";
-
 import type { Aggregate } from "../schema/slot";
+/** Reduces a selection to one number, or to the one cell that an aggregate names. */
+import { computeStatistics, removeFloatError } from "./arithmetic";
 import { isFilled } from "./cellText";
 import { isContainer } from "./jsonPath";
 import { memoizeResult } from "./memoize";
@@ -18,16 +17,8 @@ export type Quantity = {
   notice?: SlotIssue;
 };
 
-const DOUBLE_DIGIT_COUNT = 15;
-
 export function isPositional(aggregate: Aggregate): aggregate is "first" | "last" | "previous" {
   return aggregate === "first" || aggregate === "last" || aggregate === "previous";
-}
-
-/** Removes the binary rounding error from a result computed from terms as large as `magnitude`. */
-export function removeFloatError(value: number, magnitude = Math.abs(value)): number {
-  if (Number.isInteger(value) || !Number.isFinite(magnitude)) return value + 0;
-  return round(value, DOUBLE_DIGIT_COUNT - 1 - Math.floor(Math.log10(magnitude))) + 0;
 }
 
 export function createEmptyError({ name }: Selection): SlotError {
@@ -92,27 +83,13 @@ export function checkNumberCount(selection: Selection, numbers: Numbers): SlotIs
   return createIssue("skipped-text", `${subject} and ${verb} left out. ${example}.`);
 }
 
+/** Throws a SlotError when the numbers have conflicting units. */
 export function readAllNumbers(selection: Selection): Numbers {
-  return memoizeResult(selection, "numbers", () =>
-    readNumbers(selection, 0, selection.cells.length),
-  );
-}
-
-/** Uses compensated summation (2Sum), so that the error does not grow with the row count. */
-function computeStatistics(values: Float64Array): Record<"sum" | "min" | "max", number> {
-  let [sum, compensation, min, max] = [0, 0, Infinity, -Infinity];
-  for (let index = 0; index < values.length; index++) {
-    const value = values[index];
-    if (Number.isNaN(value)) continue;
-    const nextSum = sum + value;
-    const roundedValue = nextSum - sum;
-    compensation += sum - (nextSum - roundedValue) + (value - roundedValue);
-    sum = nextSum;
-    if (value < min) min = value;
-    if (value > max) max = value;
-  }
-  const magnitude = Math.max(Math.abs(sum), -min, max);
-  return { sum: removeFloatError(sum + compensation, magnitude), min, max };
+  return memoizeResult(selection, "numbers", () => {
+    const numbers = readNumbers(selection, 0, selection.cells.length);
+    if (numbers.unitConflict) throw new SlotError("mixed-units", numbers.unitConflict);
+    return numbers;
+  });
 }
 
 function countValues(selection: Selection): number {
@@ -123,7 +100,7 @@ function countValues(selection: Selection): number {
   return count;
 }
 
-function readQuantity(selection: Selection, index: number): Quantity {
+export function readQuantity(selection: Selection, index: number): Quantity {
   const numbers = readNumbers(selection, index, index + 1);
   checkNumberCount(selection, numbers);
   const { values, profile } = numbers;

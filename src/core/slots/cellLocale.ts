@@ -12,7 +12,7 @@ export type CellLocale = {
 };
 
 const MAX_EVIDENCE_COUNT = 100;
-const MAX_CURRENCY_ROW_COUNT = 2000;
+const MAX_CURRENCY_ROW_COUNT = 200;
 /** Other columns hold notes and codes, so the sheet decides by majority; a column must agree. */
 const MIN_SHEET_MAJORITY_RATIO = 0.8;
 
@@ -70,11 +70,13 @@ function inferChoice<Choice>(
   columnIndex: number | null,
   name: string,
   findEvidence: (text: string) => Choice | null,
+  maxRowCount?: number,
 ): Choice | null | undefined {
   return memoizeResult(table, `${name} ${columnIndex}`, () => {
-    const choice = weighEvidence(table.rows, columnIndex, findEvidence);
+    const rows = maxRowCount ? table.rows.slice(0, maxRowCount) : table.rows;
+    const choice = weighEvidence(rows, columnIndex, findEvidence);
     const needsSheet = choice === undefined && columnIndex !== null && table.columnCount > 1;
-    return needsSheet ? inferChoice(table, null, name, findEvidence) : choice;
+    return needsSheet ? inferChoice(table, null, name, findEvidence, maxRowCount) : choice;
   });
 }
 
@@ -84,15 +86,8 @@ function inferDecimalSeparator(
 ): DecimalSeparator | null {
   const separator = inferChoice(table, columnIndex, "separator", findSeparatorEvidence);
   if (separator !== undefined) return separator;
-  return memoizeResult(
-    table,
-    `currency ${columnIndex}`,
-    () =>
-      weighEvidence(
-        table.rows.slice(0, MAX_CURRENCY_ROW_COUNT),
-        columnIndex,
-        findCurrencyEvidence,
-      ) ?? ".",
+  return (
+    inferChoice(table, columnIndex, "currency", findCurrencyEvidence, MAX_CURRENCY_ROW_COUNT) ?? "."
   );
 }
 

@@ -59,7 +59,7 @@ export function createSummaryTest(
   return ({ rowIndex, label, endRowIndex, minNumberCount }) => {
     const scannedTotal = scanCell(rowIndex);
     const total = scannedTotal && { ...scannedTotal };
-    if (!total || (label === "none" && total.value === 0)) return false;
+    if (!total) return false;
     for (; nextRowIndex < endRowIndex; nextRowIndex++) {
       if (totalsRowIndexes.has(nextRowIndex)) {
         beforeSection = { ...all };

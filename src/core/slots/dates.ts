@@ -30,6 +30,11 @@ export function formatDate(time: number, pattern = "mmm d, yyyy"): string {
   });
 }
 
+/** Writes the ISO time of a fetch as `Jun 10, 9:41 AM`. */
+export function formatUpdateTime(updatedAt: string): string {
+  return formatDate(Date.parse(updatedAt), "mmm d, h:mm AM/PM");
+}
+
 export function formatIsoDate(time: number): string {
   const date = new Date(time);
   const fields = [date.getFullYear(), date.getMonth() + 1, date.getDate()];

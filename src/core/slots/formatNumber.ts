@@ -4,6 +4,7 @@ import { format as applyPattern, isValidFormat as isValidPattern, round } from "
 import type { NumberFormat } from "./resolvedSlot";
 
 export const MISSING_VALUE_TEXT = "—";
+export const MISSING_TARGET_TEXT = "–";
 export const COMPACT_PATTERN = "compact";
 export const DEFAULT_NUMBER_FORMAT: NumberFormat = { pattern: null };
 
@@ -60,6 +61,17 @@ export function isPercentFormat(numberFormat: NumberFormat): boolean {
 
 export function isDurationFormat(numberFormat: NumberFormat): boolean {
   return /\[(?:h+|m+|s+)\]|[hm]:[ms]/i.test(getPatternSymbols(numberFormat));
+}
+
+/** Lets a whole-number pattern write `value`: the format of `$5` must not write 7.5 as `$8`. */
+export function allowDecimals(value: number, numberFormat: NumberFormat): NumberFormat {
+  const { pattern, unit } = numberFormat;
+  // Only a currency or a percentage is inferred as a whole-number pattern.
+  const decimals = unit && unit !== "%" && !Number.isInteger(value) ? "00" : "##";
+  return {
+    ...numberFormat,
+    pattern: pattern && pattern.replace(/^((?:#,##)?0)( ?%)?$/, `$1.${decimals}$2`),
+  };
 }
 
 export function isValidFormat(format: string): boolean {

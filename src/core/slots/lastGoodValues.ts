@@ -35,8 +35,10 @@ const resolvedSlotSchema: z.ZodMiniType<ResolvedSlot> = z.discriminatedUnion("ki
     kind: z.literal("series"),
     value: z.nullable(z.array(z.number())),
     ...rowFields,
-    omittedPositiveSum: z.number(),
+    omittedPositiveSum: z.nullable(z.number()),
     numberFormat,
+    itemTexts: z.optional(z.array(z.object({ text: z.string(), compactText: z.string() }))),
+    hasUnitConflict: z.optional(z.boolean()),
   }),
 ]);
 

@@ -18,6 +18,8 @@ export type NumberProfile = {
   hasIndianGrouping: boolean;
   hasParentheses: boolean;
   hasMagnitude: boolean;
+  /** True also when only some of the numbers have a unit. */
+  hasUnequalUnits: boolean;
 };
 
 const MAX_DECIMAL_COUNT = 15;
@@ -45,6 +47,7 @@ export function createProfile(isDisplayText: boolean, isSingleCell = false): Num
     hasIndianGrouping: false,
     hasParentheses: false,
     hasMagnitude: false,
+    hasUnequalUnits: false,
   };
 }
 
@@ -62,6 +65,7 @@ export function addToProfile(profile: NumberProfile, number: ParsedNumber): void
   profile.decimalSeparator ||= decimalSeparator;
   profile.groupSeparator ||= groupSeparator;
   profile.hasParentheses ||= affixes.hasParentheses;
+  profile.hasUnequalUnits ||= example !== null && example.affixes.unit !== affixes.unit;
   profile.hasMagnitude ||= affixes.exponent > 0;
   const integerLength = digits.length - decimalCount - decimalSeparator.length;
   if (groupSeparator === "") profile.hasUngroupedThousands ||= integerLength > 3;

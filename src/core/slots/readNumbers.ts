@@ -12,6 +12,8 @@ export type Numbers = {
   textCount: number;
   firstTextIndex: number;
   profile: NumberProfile;
+  /** Names the first two cells whose units conflict. */
+  unitConflict: string | null;
 };
 
 /** The cell with the largest magnitude among those that write their unit in one way. */
@@ -42,27 +44,27 @@ export function haveSameUnit(first: ParsedNumber, second: ParsedNumber): boolean
   return secondUnit === "" && canOmitUnit(second, first);
 }
 
-function checkUnit(
+function findUnitConflict(
   selection: Selection,
   examples: UnitExample[],
   number: ParsedNumber,
   index: number,
-): void {
+): string | null {
   const { unit, exponent } = number.affixes;
   let exampleIndex = 0;
   for (; exampleIndex < examples.length; exampleIndex++) {
     const { affixes, notation, value } = examples[exampleIndex].number;
     if (affixes.unit !== unit || affixes.exponent !== exponent || notation !== number.notation)
       continue;
-    if (Math.abs(number.value) <= Math.abs(value)) return;
+    if (Math.abs(number.value) <= Math.abs(value)) return null;
     break;
   }
   for (const example of examples) {
     if (haveSameUnit(example.number, number)) continue;
-    const message = `The units differ: ${describeCell(selection, example.index)}, but ${describeCell(selection, index)}.`;
-    throw new SlotError("mixed-units", message);
+    return `The units differ: ${describeCell(selection, example.index)}, but ${describeCell(selection, index)}.`;
   }
   examples[exampleIndex] = { number: { ...number }, index };
+  return null;
 }
 
 /** True when `shortDays`, read from two fields as hours, is nearer to `longDays` as minutes. */
@@ -92,12 +94,19 @@ function hasUnconfirmedComma({ origin, locale }: Selection, number: ParsedNumber
 
 /**
  * Reads the cells from `startIndex` up to but not including `endIndex`. Throws a SlotError for a
- * formula error, an ambiguous number or a second unit.
+ * formula error or an ambiguous number.
  */
 export function readNumbers(selection: Selection, startIndex: number, endIndex: number): Numbers {
   const values = new Float64Array(endIndex - startIndex).fill(NaN);
   const profile = createProfile(selection.origin === "sheet", values.length === 1);
-  const numbers: Numbers = { values, numberCount: 0, textCount: 0, firstTextIndex: -1, profile };
+  const numbers: Numbers = {
+    values,
+    numberCount: 0,
+    textCount: 0,
+    firstTextIndex: -1,
+    profile,
+    unitConflict: null,
+  };
   const shortDurationOffsets: number[] = [];
   const examples: UnitExample[] = [];
   const checkedShapes = new WeakSet<ParsedNumber>();
@@ -124,7 +133,8 @@ export function readNumbers(selection: Selection, startIndex: number, endIndex: 
     if (number.notation === "h:mm") shortDurationOffsets.push(index - startIndex);
     if (checkedShapes.has(number)) continue;
     addToProfile(profile, number);
-    if (number.value !== 0) checkUnit(selection, examples, number, index);
+    if (number.value !== 0)
+      numbers.unitConflict ??= findUnitConflict(selection, examples, number, index);
     // Up to 1, whether a number fits the column's unit also depends on its value.
     if (number.notation === "decimal" && Math.abs(number.value) > 1) checkedShapes.add(number);
   }

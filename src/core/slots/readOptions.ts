@@ -2,7 +2,7 @@
 import type { ReadOptions } from "../schema/connection";
 import type { ParsedSnapshot } from "../sources/parseSnapshot";
 import { getTableLocale, getValueLocale } from "./cellLocale";
-import { getHeaderRowIndex, getTableBody } from "./table";
+import { getHeaderRowIndex, getTableBodies } from "./table";
 
 /** `decimalSeparator` and `dateOrder` stay `null` when the Snapshot does not decide them. */
 export function inferReadOptions(
@@ -15,7 +15,11 @@ export function inferReadOptions(
     : getValueLocale(() => [], readOptions);
   return {
     headerRowIndex: isTable ? getHeaderRowIndex(snapshot, readOptions) : -1,
-    hasTotalsRow: isTable && getTableBody(snapshot, readOptions).totalsRows.rowIndexes.size > 0,
+    hasTotalsRow:
+      isTable &&
+      getTableBodies(snapshot, readOptions).some(
+        ({ totalsRows }) => totalsRows.rowIndexes.size > 0,
+      ),
     decimalSeparator: locale.getDecimalSeparator(),
     dateOrder: locale.getDateOrder(),
   };

@@ -1,21 +1,22 @@
 /** Resolves number and progress slots. */
 import type { Slot } from "../schema/slot";
 import { aggregateNumbers, type Quantity } from "./aggregates";
+import { getFillRatio, getShare } from "./arithmetic";
 import {
+  allowDecimals,
   DEFAULT_NUMBER_FORMAT,
   formatNumber,
   formatPercent,
   groupDigits,
   isPercentFormat,
+  MISSING_TARGET_TEXT,
   MISSING_VALUE_TEXT,
 } from "./formatNumber";
 import { haveSameUnit, isMinuteReading } from "./readNumbers";
-import type { NumberFormat, ResolvedNumber, ResolvedProgress } from "./resolvedSlot";
+import type { ResolvedNumber, ResolvedProgress } from "./resolvedSlot";
 import { describeCell, type Selection } from "./selection";
-import { getNumberFormat, getSlotPattern, isScaled, scaleValue } from "./slotFormat";
+import { getNumberFormat, keepsSourceFormat, scaleValue } from "./slotFormat";
 import { SlotError } from "./slotIssues";
-
-const MISSING_TARGET_TEXT = "–";
 
 export const MISSING_NUMBER: ResolvedNumber = {
   kind: "number",
@@ -36,7 +37,7 @@ function findSourceText({ value, profile, cellText }: Quantity): string | null {
 export function resolveNumber(slot: Slot, quantity: Quantity): ResolvedNumber {
   const value = scaleValue(quantity.value, slot);
   const numberFormat = getNumberFormat(slot, quantity.profile);
-  const sourceText = isScaled(slot) || getSlotPattern(slot) ? null : findSourceText(quantity);
+  const sourceText = keepsSourceFormat(slot) ? findSourceText(quantity) : null;
   return {
     kind: "number",
     value,
@@ -65,22 +66,19 @@ export function readTarget(slot: Slot, selection: Selection, quantity: Quantity)
   return quantity.profile.notations.has("m:ss") ? target / 60 : target;
 }
 
-/** A format taken from the whole number 5 must not write a target of 7.5 as 8. */
-function formatTarget(target: number, numberFormat: NumberFormat): string {
-  const pattern = numberFormat.pattern?.replace(/^((?:#,##)?0)( ?%)?$/, "$1.##$2") ?? null;
-  return formatNumber(target, { ...numberFormat, pattern });
-}
-
 export function resolveProgress(number: ResolvedNumber, target: number | null): ResolvedProgress {
   const { value, numberFormat } = number;
-  const share = value !== null && target ? value / target : null;
+  const share = getShare(value, target);
   const missingText = target ? MISSING_VALUE_TEXT : MISSING_TARGET_TEXT;
   return {
     ...number,
     kind: "progress",
     target,
-    targetText: target === null ? MISSING_TARGET_TEXT : formatTarget(target, numberFormat),
-    ratio: share === null ? null : Math.min(Math.max(share, 0), 1),
+    targetText:
+      target === null
+        ? MISSING_TARGET_TEXT
+        : formatNumber(target, allowDecimals(target, numberFormat)),
+    ratio: getFillRatio(value, target),
     // A goal that is not reached never reads 100%.
     percentText:
       share === null ? missingText : formatPercent(share < 1 ? Math.min(share, 0.99) : share),

@@ -1,17 +1,25 @@
 /** Resolves list and series slots: the row window, and the rows that paired slots share. */
 import type { Slot } from "../schema/slot";
-import { checkNumberCount, createEmptyError, findEndIndexes, readAllNumbers } from "./aggregates";
+import {
+  checkNumberCount,
+  createEmptyError,
+  findEndIndexes,
+  readAllNumbers,
+  readQuantity,
+} from "./aggregates";
 import { type Cell, getCellText, isFilled, isFormulaError } from "./cellText";
+import { formatCompactNumber } from "./formatNumber";
 import { memoizeResult } from "./memoize";
 import { scanNumber } from "./parseNumber";
 import { readNumbers } from "./readNumbers";
-import type { ResolvedList, ResolvedSeries } from "./resolvedSlot";
+import type { NumberText, ResolvedList, ResolvedSeries } from "./resolvedSlot";
+import { resolveNumber } from "./resolveNumber";
 import { resolveCellText } from "./resolveText";
 import type { Selection } from "./selection";
-import { getNumberFormat, scaleValue } from "./slotFormat";
-import { catchSlotError, limitLength, SlotError, type SlotIssue } from "./slotIssues";
+import { getNumberFormat, keepsSourceFormat, scaleValue } from "./slotFormat";
+import { catchSlotError, createIssue, limitLength, SlotError, type SlotIssue } from "./slotIssues";
 
-/** The rows that the leading slot of a group chose. */
+/** The rows that the leading slots of a group chose. */
 export type SharedRows = Pick<ResolvedList, "rowIndexes" | "totalRowCount">;
 
 const MAX_ROW_COUNT = 50;
@@ -54,15 +62,19 @@ function readLeniently(cell: Cell, { locale }: Selection): number | null {
   return number === "ambiguous" ? NaN : number.value;
 }
 
-/** Totals the rows outside the window. A fault among them does not affect the rows that are shown. */
+/**
+ * Totals the rows outside the window. A fault among them does not affect the rows that are shown,
+ * but it makes the sums incomplete.
+ */
 function summarizeOmittedRows(
   selection: Selection,
   startIndex: number,
   endIndex: number,
-): { rowCount: number; positiveSum: number; negativeSum: number } {
-  const summary = { rowCount: 0, positiveSum: 0, negativeSum: 0 };
+): { rowCount: number; positiveSum: number; negativeSum: number; isComplete: boolean } {
+  const summary = { rowCount: 0, positiveSum: 0, negativeSum: 0, isComplete: true };
   if (endIndex - startIndex === selection.cells.length) return summary;
   const numbers = catchSlotError(() => readAllNumbers(selection));
+  summary.isComplete = !(numbers instanceof SlotError);
   const values =
     numbers instanceof SlotError
       ? selection.cells.map((cell) => readLeniently(cell, selection) ?? NaN)
@@ -89,6 +101,17 @@ function findSeriesRange(selection: Selection, end: "first" | "last"): [number, 
       ? [0, indexes[MAX_ROW_COUNT - 1] + 1]
       : [indexes[0], selection.cells.length];
   });
+}
+
+/** `slot` must keep its source's format, so that the result depends on the rows alone. */
+function readItemTexts(slot: Slot, selection: Selection, rowIndexes: number[]): NumberText[] {
+  return memoizeResult(selection, `texts ${rowIndexes}`, () =>
+    rowIndexes.map((index) => {
+      const quantity = readQuantity(selection, index);
+      const { text, numberFormat } = resolveNumber(slot, quantity);
+      return { text, compactText: formatCompactNumber(quantity.value, numberFormat) };
+    }),
+  );
 }
 
 export function resolveSeries(
@@ -120,14 +143,27 @@ export function resolveSeries(
   const getValue = (index: number): number => numbers.values[index - startIndex];
   const rowIndexes =
     sharedRows?.rowIndexes.filter((index) => !Number.isNaN(getValue(index))) ?? ownIndexes;
-  const isNegated = (slot.scaleFactor ?? 1) < 0;
+  const omittedSum = (slot.scaleFactor ?? 1) < 0 ? omitted.negativeSum : omitted.positiveSum;
   const resolvedSlot: ResolvedSeries = {
     kind: "series",
     value: rowIndexes.map((index) => scaleValue(getValue(index), slot)),
     rowIndexes,
     totalRowCount: ownIndexes.length + omitted.rowCount,
-    omittedPositiveSum: scaleValue(isNegated ? omitted.negativeSum : omitted.positiveSum, slot),
+    omittedPositiveSum: omitted.isComplete ? scaleValue(omittedSum, slot) : null,
     numberFormat: getNumberFormat(slot, numbers.profile),
   };
-  return { resolvedSlot, notice };
+  const { profile, unitConflict } = numbers;
+  if (unitConflict && !keepsSourceFormat(slot)) throw new SlotError("mixed-units", unitConflict);
+  const isUniform = !profile.hasUnequalUnits && !profile.hasMagnitude && profile.notations.size < 2;
+  if (!isUniform && keepsSourceFormat(slot)) {
+    resolvedSlot.itemTexts = readItemTexts(slot, selection, rowIndexes);
+  }
+  if (!unitConflict) return { resolvedSlot, notice };
+  return {
+    resolvedSlot: { ...resolvedSlot, hasUnitConflict: true },
+    notice: createIssue(
+      "incomparable-rows",
+      `${unitConflict} They can be listed, but not charted.`,
+    ),
+  };
 }

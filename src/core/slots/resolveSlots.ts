@@ -25,8 +25,19 @@ type Outcome = SlotResult & { key: string; isStale?: boolean; entry?: LastGoodVa
 
 const DEFAULT_ROW_GROUPS = [["values", "labels"]];
 
-/** Partitions `slots`. The slot that chooses a group's rows, a series if there is one, comes first. */
-function groupSlots(slots: readonly Slot[], rowGroups: string[][]): Slot[][] {
+/** A series chooses its own rows when it is the first series of every row group that has it. */
+function findLeadingSlots(slots: readonly Slot[], rowGroups: string[][]): Slot[] {
+  const series = slots.filter(({ kind }) => kind === "series");
+  const followerKeys = rowGroups.flatMap((keys) =>
+    keys.filter((key) => series.some((slot) => slot.key === key)).slice(1),
+  );
+  return series.filter(({ key }) => !followerKeys.includes(key));
+}
+
+/** Partitions `slots`. In each group, `leadingSlots` come first, then other series, then lists. */
+function groupSlots(slots: readonly Slot[], rowGroups: string[][], leadingSlots: Slot[]): Slot[][] {
+  const getRank = (slot: Slot): number =>
+    leadingSlots.includes(slot) ? 0 : slot.kind === "series" ? 1 : 2;
   let groups = slots.map((slot) => [slot]);
   for (const keys of rowGroups) {
     const pairedGroups = keys.flatMap((key) =>
@@ -36,9 +47,7 @@ function groupSlots(slots: readonly Slot[], rowGroups: string[][]): Slot[][] {
     );
     const pairedSlots = [...new Set(pairedGroups)].flat();
     groups = groups.filter((group) => !pairedGroups.includes(group));
-    groups.push(
-      ["series", "list"].flatMap((kind) => pairedSlots.filter((slot) => slot.kind === kind)),
-    );
+    groups.push(pairedSlots.sort((first, second) => getRank(first) - getRank(second)));
   }
   return groups;
 }
@@ -47,11 +56,14 @@ function getConnectionId({ source, connectionId }: Slot): string | null {
   return source === "typed" ? null : connectionId;
 }
 
+/** Returns the union of the rows that `outcomes` have. */
 function findSharedRows(outcomes: Outcome[]): SharedRows | undefined {
-  for (const { resolvedSlot } of outcomes) {
-    if ("rowIndexes" in resolvedSlot && resolvedSlot.value) return resolvedSlot;
-  }
-  return undefined;
+  const rowSlots = outcomes.flatMap(({ resolvedSlot }) =>
+    "rowIndexes" in resolvedSlot && resolvedSlot.value ? resolvedSlot : [],
+  );
+  if (rowSlots.length < 2) return rowSlots[0];
+  const rowIndexes = [...new Set(rowSlots.flatMap((slot) => slot.rowIndexes))];
+  return { ...rowSlots[0], rowIndexes: rowIndexes.sort((first, second) => first - second) };
 }
 
 function hashBindings(slots: Slot[], connection: Connection, sharedRows?: SharedRows): string {
@@ -69,18 +81,19 @@ function resolveTogether(
   slots: Slot[],
   data: SlotData | undefined,
   lastGoodValues: LastGoodValues,
-  sharedRows?: SharedRows,
+  pairedOutcomes: Outcome[],
+  leadingSlots: Slot[],
 ): Outcome[] {
   const outcomes: Outcome[] = [];
   for (const slot of slots) {
-    outcomes.push({
-      key: slot.key,
-      ...resolveSlot(slot, data, sharedRows ?? findSharedRows(outcomes)),
-    });
+    const sharedRows = leadingSlots.includes(slot)
+      ? undefined
+      : findSharedRows([...pairedOutcomes, ...outcomes]);
+    outcomes.push({ key: slot.key, ...resolveSlot(slot, data, sharedRows) });
   }
   if (!data) return outcomes;
 
-  const bindingHash = hashBindings(slots, data.connection, sharedRows);
+  const bindingHash = hashBindings(slots, data.connection, findSharedRows(pairedOutcomes));
   const hasFailed = data.connection.lastStatus === "error";
   const hasBadResponse = outcomes.some(({ issue }) => isBadResponse(issue));
   const canFallBack = slots.every(({ key }) => lastGoodValues[key]?.bindingHash === bindingHash);
@@ -130,13 +143,14 @@ export function resolveSlots(
   lastGoodValues: LastGoodValues,
   rowGroups: string[][] = DEFAULT_ROW_GROUPS,
 ): SlotResolution {
-  const outcomes = groupSlots(slots, rowGroups).flatMap((group) => {
+  const leadingSlots = findLeadingSlots(slots, rowGroups);
+  const outcomes = groupSlots(slots, rowGroups, leadingSlots).flatMap((group) => {
     const groupOutcomes: Outcome[] = [];
     for (const connectionId of new Set(group.map(getConnectionId))) {
       const members = group.filter((slot) => getConnectionId(slot) === connectionId);
       const data = connectionId ? getSlotData(connectionId) : undefined;
       groupOutcomes.push(
-        ...resolveTogether(members, data, lastGoodValues, findSharedRows(groupOutcomes)),
+        ...resolveTogether(members, data, lastGoodValues, groupOutcomes, leadingSlots),
       );
     }
     return groupOutcomes;

@@ -6,13 +6,7 @@ import { formatNumber } from "./formatNumber";
 import { readNumbers } from "./readNumbers";
 import { readTime } from "./resolveDate";
 import type { Selection } from "./selection";
-import {
-  getDatePattern,
-  getNumberFormat,
-  getSlotPattern,
-  isScaled,
-  scaleValue,
-} from "./slotFormat";
+import { getDatePattern, getNumberFormat, keepsSourceFormat, scaleValue } from "./slotFormat";
 
 /** Text stays as written. So does a JSON integer without a format, which can be a year or an id. */
 export function resolveCellText(slot: Slot, selection: Selection, index: number): string {
@@ -24,7 +18,7 @@ export function resolveCellText(slot: Slot, selection: Selection, index: number)
   }
   const cell = selection.cells[index];
   const isRawNumber = typeof cell === "number" && !Number.isSafeInteger(cell);
-  if (!isRawNumber && !isScaled(slot) && !getSlotPattern(slot)) return text;
+  if (!isRawNumber && keepsSourceFormat(slot)) return text;
   const { values, numberCount, profile } = readNumbers(selection, index, index + 1);
   if (numberCount === 0) return text;
   return formatNumber(scaleValue(values[0], slot), getNumberFormat(slot, profile));

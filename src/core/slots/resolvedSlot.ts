@@ -18,6 +18,8 @@ export type NumberFormat = {
   hasParentheses?: boolean;
 };
 
+export type NumberText = { text: string; compactText: string };
+
 type ResolvedText = {
   kind: "text";
   value: string | null;
@@ -63,9 +65,13 @@ export type ResolvedSeries = {
   value: number[] | null;
   rowIndexes: number[];
   totalRowCount: number;
-  /** Sum of the positive values outside the row window; a donut needs it for true shares. */
-  omittedPositiveSum: number;
+  /** Sum of the positive values outside the row window, for true shares; `null` if one is unreadable. */
+  omittedPositiveSum: number | null;
   numberFormat: NumberFormat;
+  /** The text of each value, when `numberFormat` cannot write them all as their source does. */
+  itemTexts?: NumberText[];
+  /** Such values can be listed, but not charted. */
+  hasUnitConflict?: boolean;
 };
 
 export type ResolvedSlot =

@@ -16,8 +16,8 @@ export type SampleRow = {
   headerWordCount: number;
 };
 
-const MAX_SAMPLE_ROW_COUNT = 24;
-const MAX_SAMPLE_COLUMN_COUNT = 128;
+export const MAX_SAMPLE_ROW_COUNT = 24;
+export const MAX_SAMPLE_COLUMN_COUNT = 128;
 /** Only breaks ties that the shape of the rows leaves open. */
 const HEADER_WORD_PATTERN =
   /^(?:(?:item|name|task|title|date|day|month|value|amount|cost|price|score|count|metric|step|note|weight|distance|label|state|quote|to-?do|description)s?|status|category|qty|quantity|km|timestamp|datum|betrag|posten)(?: \(.{1,8}\))?$/i;

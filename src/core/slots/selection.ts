@@ -4,7 +4,7 @@ import type { Slot } from "../schema/slot";
 import type { JsonValue, ParsedSnapshot, ParsedTable } from "../sources/parseSnapshot";
 import { formatCellName, formatColumnName, parseCellName, parseColumnName } from "./a1Notation";
 import { type CellLocale, getTableLocale, getValueLocale } from "./cellLocale";
-import { type Cell, getCellText, isFormulaError } from "./cellText";
+import { type Cell, getCellText, isFilled, isFormulaError } from "./cellText";
 import { ALL_ELEMENTS, isAllSegment, parseJsonPath, selectNodes } from "./jsonPath";
 import { memoizeResult } from "./memoize";
 import { createIssue, quoteText, SlotError, type SlotIssue } from "./slotIssues";
@@ -30,7 +30,11 @@ function selectTableColumn(table: ParsedTable, selector: string, options: ReadOp
   if (columnIndex === null) {
     throw new SlotError("invalid-selector", `${quoteText(selector)} isn't a column, such as B.`);
   }
-  const { firstRowIndex, totalsRows, excludedRowIndexes } = getTableBody(table, options);
+  const { firstRowIndex, totalsRows, excludedRowIndexes } = getTableBody(
+    table,
+    options,
+    columnIndex,
+  );
   const cells: Cell[] = table.rows.map((row) => row[columnIndex]);
   for (const rowIndex of excludedRowIndexes) cells[rowIndex] = undefined;
   cells.splice(0, firstRowIndex);
@@ -71,6 +75,17 @@ function selectTableCell(
     name,
     getCellName: () => name,
   };
+}
+
+/** A failed IMPORTRANGE or QUERY in A1 or A2 leaves its error there, and all its other cells empty. */
+function checkImportFormula({ rows }: ParsedTable): void {
+  const [text = "", ...otherCells] = rows.at(-1) ?? [];
+  if (rows.length > 2 || !isFormulaError(text) || otherCells.some(isFilled)) return;
+  throw createFormulaError(`A${rows.length}`, text);
+}
+
+function createFormulaError(cellName: string, text: string): SlotError {
+  return new SlotError("formula-error", `${cellName} shows ${text} instead of a value.`);
 }
 
 function selectJson(
@@ -116,8 +131,12 @@ export function selectCells(
   const key = `${source} ${headerRowIndex} ${hasTotalsRow} ${decimalSeparator} ${dateOrder} ${selector}`;
   return memoizeResult(snapshot, key, () => {
     if (snapshot.type === "json") return selectJson(snapshot.root, source, selector, options);
-    if (source === "column") return selectTableColumn(snapshot, selector, options);
-    return selectTableCell(snapshot, selector, source === "fixed", options);
+    const selection =
+      source === "column"
+        ? selectTableColumn(snapshot, selector, options)
+        : selectTableCell(snapshot, selector, source === "fixed", options);
+    if (!selection.cells.some(isFilled)) checkImportFormula(snapshot);
+    return selection;
   });
 }
 
@@ -136,7 +155,7 @@ export function selectTypedValue(typedValue: string | null): Selection {
 export function readCellText({ cells, origin, getCellName }: Selection, index: number): string {
   const text = getCellText(cells[index]);
   if (origin === "typed" || !isFormulaError(text)) return text;
-  throw new SlotError("formula-error", `${getCellName(index)} shows ${text} instead of a value.`);
+  throw createFormulaError(getCellName(index), text);
 }
 
 /** Returns the start of a message about one cell: `B7 is “rest”`. */

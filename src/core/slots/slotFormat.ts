@@ -2,7 +2,7 @@
 import { isDateFormat } from "numfmt";
 
 import type { Slot } from "../schema/slot";
-import { removeFloatError } from "./aggregates";
+import { removeFloatError } from "./arithmetic";
 import { COMPACT_PATTERN, isDurationFormat, isPercentFormat, isValidFormat } from "./formatNumber";
 import { getProfileFormat, getUnitlessFormat, type NumberProfile } from "./numberProfile";
 import type { NumberFormat } from "./resolvedSlot";
@@ -22,6 +22,10 @@ export function scaleValue(value: number, slot: Slot): number {
 /** Returns the slot's `format`, or `null` when it is blank or invalid. */
 export function getSlotPattern({ format }: Slot): string | null {
   return format?.trim() && isValidFormat(format) ? format : null;
+}
+
+export function keepsSourceFormat(slot: Slot): boolean {
+  return !isScaled(slot) && !getSlotPattern(slot);
 }
 
 /** Returns the slot's `format` when it writes a calendar date or a time of day. */

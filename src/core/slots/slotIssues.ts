@@ -26,6 +26,7 @@ const ISSUE_TYPES = {
   "invalid-aggregate": ["error", "aggregate"],
   "invalid-format": ["notice", "format"],
   empty: ["notice", "selector"],
+  "incomparable-rows": ["notice", null],
   "skipped-text": ["notice", null],
   "possible-total": ["notice", "hasTotalsRow"],
 } as const;

@@ -5,9 +5,11 @@ import type { CellAddress } from "./a1Notation";
 import { isFilled } from "./cellText";
 import { inferHeaderRowIndex } from "./headerRow";
 import { memoizeResult } from "./memoize";
+import { splitSideTables } from "./sideTables";
 import { findTotalsRows, type TotalsRows } from "./totalsRows";
 
 type TableBody = {
+  startColumn: number;
   /** The first non-empty row below the header. */
   firstRowIndex: number;
   totalsRows: TotalsRows;
@@ -36,20 +38,30 @@ function findRepeatedHeaders({ rows }: ParsedTable, headerRowIndex: number): num
   return rowIndexes;
 }
 
-export function getTableBody(table: ParsedTable, readOptions: ReadOptions): TableBody {
+/** Returns one body for each of the tables that stand side by side; the first starts at column 0. */
+export function getTableBodies(table: ParsedTable, readOptions: ReadOptions): TableBody[] {
   const headerRowIndex = getHeaderRowIndex(table, readOptions);
   const key = `body ${headerRowIndex} ${readOptions.hasTotalsRow} ${readOptions.decimalSeparator}`;
   return memoizeResult(table, key, () => {
     let firstRowIndex = headerRowIndex + 1;
     while (table.rows[firstRowIndex]?.some(isFilled) === false) firstRowIndex++;
-    const totalsRows = findTotalsRows(table, firstRowIndex, readOptions);
-    const repeatedHeaders = findRepeatedHeaders(table, headerRowIndex);
-    return {
-      firstRowIndex,
-      totalsRows,
-      excludedRowIndexes: [...totalsRows.rowIndexes, ...repeatedHeaders],
-    };
+    return splitSideTables(table, headerRowIndex).map(({ startColumn, table: sideTable }) => {
+      const totalsRows = findTotalsRows(sideTable, firstRowIndex, readOptions);
+      const repeatedHeaders = findRepeatedHeaders(sideTable, headerRowIndex);
+      const excludedRowIndexes = [...totalsRows.rowIndexes, ...repeatedHeaders];
+      return { startColumn, firstRowIndex, totalsRows, excludedRowIndexes };
+    });
   });
+}
+
+/** Returns the body of the table that `columnIndex` belongs to. */
+export function getTableBody(
+  table: ParsedTable,
+  readOptions: ReadOptions,
+  columnIndex = 0,
+): TableBody {
+  const bodies = getTableBodies(table, readOptions);
+  return bodies.findLast(({ startColumn }) => startColumn <= columnIndex) ?? bodies[0];
 }
 
 function normalizeName(text: string): string {

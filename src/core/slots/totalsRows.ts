@@ -3,6 +3,7 @@ import type { ReadOptions } from "../schema/connection";
 import type { ParsedTable } from "../sources/parseSnapshot";
 import { isFilled, isFormulaError } from "./cellText";
 import { createSummaryTest, type SummaryCandidate } from "./columnSums";
+import { isDateText } from "./parseDate";
 import { parseNumberWith } from "./parseNumber";
 
 export type TotalsRows = {
@@ -16,7 +17,7 @@ const TOTAL_LABEL_PATTERN =
   /\b(?:(?:sub)?tota(?:ls?|le|al|ux)|sum(?:m[ae]|a)?|som(?:a|m[ae])|overall|ytd|(?:ins)?gesamt[a-z]*|(?:zwischen|end)summe|razem|celkem|toplam)\b|итого|всего|合計|合计|总计|합계/i;
 const SUBTOTAL_LABEL_PATTERN = /sub-?total|zwischensumme/i;
 const AVERAGE_LABEL_PATTERN =
-  /^\W*(?:average|avg|mean|durchschnitt|mittelwert|moyenne|promedio)\b/i;
+  /^\W*(?:average|avg|mean(?!\s+\w)|durchschnitt|mittelwert|moyenne|promedio)\b/i;
 const STATISTIC_LABEL_PATTERN =
   /^\W*(?:median|min(?:imum)?|max(?:imum)?|count|remaining|left|balance|difference|net|budget|goal|target|rest|saldo|differenz|übrig|ziel)\b/i;
 const MAX_LABEL_LENGTH = 60;
@@ -30,19 +31,32 @@ function getFirstText(row: string[]): string {
   return row[0] || row.find(isFilled) || "";
 }
 
-/** Above the footer only the first filled cell can be a label, so that a long sheet stays cheap. */
-function findRowLabel(row: string[], isFooter: boolean): SummaryCandidate["label"] {
+/** True for `Total:` and `Grand total`, and false for a name such as `Total Wine`. */
+function isBareLabel(text: string): boolean {
+  return (
+    isLabel(text, TOTAL_LABEL_PATTERN) &&
+    /^\W*(?:grand)?\W*$/i.test(text.replace(TOTAL_LABEL_PATTERN, ""))
+  );
+}
+
+function hasLeadingTotalLabel(row: string[]): boolean {
   const firstText = getFirstText(row);
   // The comparison skips dates and numbers without running the pattern.
-  if (!isFooter)
-    return firstText.charAt(0) >= "A" && isLabel(firstText, TOTAL_LABEL_PATTERN) ? "total" : "none";
-  if (row.some((text) => isLabel(text, TOTAL_LABEL_PATTERN))) return "total";
+  return firstText.charAt(0) >= "A" && isLabel(firstText, TOTAL_LABEL_PATTERN);
+}
+
+/** After the first cell, a phrase such as `Total body` is a label only in a final row without a date. */
+function findFooterLabel(row: string[], isFinal: boolean): SummaryCandidate["label"] {
+  const firstText = getFirstText(row);
+  if (isLabel(firstText, TOTAL_LABEL_PATTERN) || row.some(isBareLabel)) return "total";
+  const hasPhrase = isFinal && row.some((text) => isLabel(text, TOTAL_LABEL_PATTERN));
+  if (hasPhrase && !row.some(isDateText)) return "total";
   return isLabel(firstText, AVERAGE_LABEL_PATTERN) ? "average" : "none";
 }
 
 function isStatisticOrNote(row: string[]): boolean {
   return (
-    findRowLabel(row, true) !== "none" ||
+    findFooterLabel(row, true) !== "none" ||
     isLabel(getFirstText(row), STATISTIC_LABEL_PATTERN) ||
     !row.some((text) => parseNumberWith(text, "."))
   );
@@ -62,9 +76,13 @@ export function findTotalsRows(
   }
   const createRowTest = (startRowIndex: number): ReturnType<typeof createSummaryTest> => {
     const columnTests: ReturnType<typeof createSummaryTest>[] = [];
-    return (candidate) =>
-      rows[candidate.rowIndex].some((text, column) => {
-        if (!isFilled(text)) return false;
+    return (candidate) => {
+      const row = rows[candidate.rowIndex];
+      // Every cell of a column of zeros is the sum of the cells above it.
+      const acceptsZero = row.some(isBareLabel);
+      return row.some((text, column) => {
+        const number = parseNumberWith(text, ".");
+        if (!number || (number.value === 0 && !acceptsZero)) return false;
         columnTests[column] ??= createSummaryTest(
           table,
           column,
@@ -74,39 +92,57 @@ export function findTotalsRows(
         );
         return columnTests[column](candidate);
       });
+    };
   };
 
+  // A final row has only statistics and notes below it.
+  const firstFinalRowIndex = rows.findLastIndex(
+    (row, rowIndex) => lastRowIndex - rowIndex >= MAX_FOOTER_ROW_COUNT || !isStatisticOrNote(row),
+  );
   const summarizesRowsAbove = createRowTest(firstRowIndex);
   for (let rowIndex = firstRowIndex + 1; rowIndex <= lastRowIndex; rowIndex++) {
     const row = rows[rowIndex];
     const isFooter = lastRowIndex - rowIndex < MAX_FOOTER_ROW_COUNT;
-    const label = findRowLabel(row, isFooter);
+    // Above the footer only the first filled cell can be a label, so that a long sheet stays cheap.
+    if (!isFooter && !hasLeadingTotalLabel(row)) continue;
+    const isFinal = isFooter && rowIndex >= firstFinalRowIndex;
+    const label = isFooter ? findFooterLabel(row, isFinal) : "total";
     if (label === "none" && (rowIndex < lastRowIndex || rows[rowIndex - 1].some(isFilled)))
       continue;
 
-    const isFinal = isFooter && rows.slice(rowIndex + 1).every(isStatisticOrNote);
     const isFinalTotal = isFinal && label === "total";
-    // One equal number above is a coincidence, unless the row is labeled and ends its section.
     const endsSection =
       isFinal ||
       !rows[rowIndex + 1].some(isFilled) ||
       isLabel(getFirstText(row), SUBTOTAL_LABEL_PATTERN);
+    if (label === "average" && !endsSection) continue;
+    // One equal number above is a coincidence, unless the row is labeled and ends its section.
     const minNumberCount = label === "total" && (endsSection || rowIndexes.size > 0) ? 1 : 2;
+    // A formula error hides the sum, so only the label can identify such a row.
+    const isFailedTotal =
+      isFinalTotal &&
+      row.some(isFormulaError) &&
+      (hasLeadingTotalLabel(row) || row.some(isBareLabel));
     const isSummary =
-      (isFinalTotal && (readOptions.hasTotalsRow || row.some(isFormulaError))) ||
+      isFailedTotal ||
+      (isFinalTotal && readOptions.hasTotalsRow) ||
       summarizesRowsAbove({ rowIndex, label, endRowIndex: rowIndex, minNumberCount });
     if (isSummary) rowIndexes.add(rowIndex);
     const isUncertain = isSummary
       ? label === "none" && isFilled(row[0]) && !readOptions.hasTotalsRow
-      : isFinalTotal && findRowLabel(row, false) === "total";
+      : isFinalTotal && hasLeadingTotalLabel(row);
     if (isUncertain) uncertainRowIndex = rowIndex;
     while (isSummary && isFinal && rowIndex < lastRowIndex) rowIndexes.add(++rowIndex);
   }
 
   // A growing log often keeps its total directly below the header.
-  const topCandidate = { rowIndex: firstRowIndex, endRowIndex: rows.length, minNumberCount: 2 };
-  const label = findRowLabel(rows[firstRowIndex], false);
-  if (label === "total" && createRowTest(firstRowIndex + 1)({ ...topCandidate, label })) {
+  const topCandidate = {
+    rowIndex: firstRowIndex,
+    label: "total",
+    endRowIndex: rows.length,
+    minNumberCount: 2,
+  } as const;
+  if (hasLeadingTotalLabel(rows[firstRowIndex]) && createRowTest(firstRowIndex + 1)(topCandidate)) {
     rowIndexes.add(firstRowIndex);
   } else if (readOptions.hasTotalsRow) rowIndexes.add(lastRowIndex);
   return { rowIndexes, uncertainRowIndex };
