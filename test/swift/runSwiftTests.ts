@@ -20,7 +20,15 @@ async function runSwiftTests() {
   process.env.SWIFT_SERVER_URL = await startTestServer();
   const swiftProcess = spawn(
     path.join(PROJECT_DIRECTORY, ".ci/swift"),
-    ["swift", "test", "--package-path", "test/swift", "--scratch-path", "/tmp/inlay-swift-build"],
+    [
+      "swift",
+      "test",
+      "--disable-swift-testing",
+      "--package-path",
+      "test/swift",
+      "--scratch-path",
+      "/tmp/inlay-swift-build",
+    ],
     { stdio: "inherit" },
   );
   const [exitCode] = await once(swiftProcess, "exit");
