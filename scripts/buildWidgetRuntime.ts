@@ -19,7 +19,7 @@ const { text: bundle } = buildSync({
   target: "safari17",
   write: false,
 }).outputFiles[0];
-// esbuild keeps unused prototype-based classes, such as most d3-shape curves; SWC removes them.
+// A second pass through SWC removes code that esbuild keeps, about 5 KB.
 // Inlining is off, because it turns functions into closures that every call allocates.
 const compress = { inline: 0, reduce_funcs: false, reduce_vars: false } as const;
 const contents = Buffer.from(minifySync(bundle, { module: false, compress }).code);
