@@ -1,17 +1,15 @@
 /** A connection in a list: its name, type, status and last fetch time. */
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
-import { useSyncExternalStore, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { Connection } from "../core/schema/connection";
-import { useServices } from "../services/ServicesContext";
 import { RADIUS_PT } from "../styles/tokens";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 import { StatusDot } from "./StatusDot";
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS, useClockValue } from "./useClockValue";
 
 const CONNECTION_TYPES = {
   sheet: { label: "Sheet", icon: "grid" },
@@ -24,16 +22,10 @@ const STATUSES = {
   never: { tone: "secondary", label: "Not fetched yet" },
 } as const;
 
-function subscribeToMinutes(listener: () => void): () => void {
-  const intervalId = setInterval(listener, MINUTE_MS);
-  return () => clearInterval(intervalId);
-}
-
 /** Returns text such as `5 min ago`, and keeps it current. */
 export function useElapsedTimeText(timestamp: string | null): string {
-  const { device } = useServices();
-  const minuteCount = useSyncExternalStore(subscribeToMinutes, () =>
-    timestamp ? Math.floor((device.getCurrentTime() - Date.parse(timestamp)) / MINUTE_MS) : null,
+  const minuteCount = useClockValue((now) =>
+    timestamp ? Math.floor((now - Date.parse(timestamp)) / MINUTE_MS) : null,
   );
   if (minuteCount === null) return "";
   if (minuteCount < 1) return "just now";

@@ -77,19 +77,23 @@ type SwitchRowProps = Pick<ListRowProps, "title" | "detail" | "icon"> & {
   onChange: (value: boolean) => void;
 };
 
+/** The whole row is the touch target, since the switch alone is under 44 points tall. */
 export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactNode {
   const { theme } = useUnistyles();
   return (
     <ListRow
       {...props}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
       trailing={
-        <Switch
-          {...THUMB_COLORS}
-          accessibilityLabel={props.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ false: theme.border.strong, true: theme.text.success }}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            {...THUMB_COLORS}
+            value={value}
+            trackColor={{ false: theme.border.strong, true: theme.text.success }}
+          />
+        </View>
       }
     />
   );
@@ -106,4 +110,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 1 },
   value: { maxWidth: "50%" },
+  indicator: { pointerEvents: "none" },
 });

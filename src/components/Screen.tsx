@@ -8,6 +8,7 @@ import { SCREEN_MARGIN_PT } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { goBack } from "./goBack";
+import { TransitionOverlay } from "./TransitionOverlay";
 
 type ScreenProps = {
   title: string;
@@ -44,6 +45,7 @@ export function Screen({
       </View>
       <View style={styles.content}>{children}</View>
       {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!isTab && <TransitionOverlay />}
     </View>
   );
 }

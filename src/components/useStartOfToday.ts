@@ -1,12 +1,8 @@
 import { startOfDay } from "date-fns/startOfDay";
-import { useSyncExternalStore } from "react";
 
-import { useServices } from "../services/ServicesContext";
+import { useClockValue } from "./useClockValue";
 
-/** Returns today's local midnight in epoch milliseconds, and updates when the app returns on a later day. */
+/** Returns today's local midnight in epoch milliseconds, and updates when the day changes. */
 export function useStartOfToday(): number {
-  const { device } = useServices();
-  return useSyncExternalStore(device.addForegroundListener, () =>
-    startOfDay(device.getCurrentTime()).getTime(),
-  );
+  return useClockValue((now) => startOfDay(now).getTime());
 }

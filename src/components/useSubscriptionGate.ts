@@ -22,6 +22,6 @@ export function useSubscriptionGate(): (action: () => void) => void {
   return (action) => {
     if (canCreateDesign) return action();
     pendingActionRef.current = action;
-    router.push("/paywall");
+    router.navigate("/paywall");
   };
 }

@@ -64,7 +64,7 @@ function HistoryButtons({ designId }: { designId: string }): ReactNode {
   );
 }
 
-function Editor({ draft }: { draft: Design }): ReactNode {
+function Editor({ draft, isDraftOwner }: { draft: Design; isDraftOwner: boolean }): ReactNode {
   const designId = draft.id;
   const content = useWidgetContent(draft);
   const isDirty = useAppSelector((state) => selectIsDraftDirty(state, designId));
@@ -110,7 +110,7 @@ function Editor({ draft }: { draft: Design }): ReactNode {
         {tab === "layout" && <LayoutTab content={content} />}
       </ScreenScroll>
       <DiscardPrompt
-        hasUnsavedChanges={isDirty}
+        hasUnsavedChanges={isDirty && isDraftOwner}
         message={`Your changes to “${name}” haven't been saved.`}
       />
     </Screen>
@@ -121,9 +121,9 @@ export function EditorScreen(): ReactNode {
   const { designId } = useLocalSearchParams<{ designId: string }>();
   const draft = useAppSelector((state) => selectDraft(state, designId));
   const isSaved = useAppSelector((state) => selectDesign(state, designId) !== undefined);
-  useOpenDraft(designId);
+  const { isDraftOwner } = useOpenDraft(designId);
 
-  if (draft) return <Editor key={designId} draft={draft} />;
+  if (draft) return <Editor key={designId} draft={draft} isDraftOwner={isDraftOwner} />;
   return (
     <Screen title="Editor">
       {!isSaved && (

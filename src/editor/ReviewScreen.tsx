@@ -1,6 +1,6 @@
 /** Review: the draft at its real size on a wallpaper, what is still wrong with it, and Save. */
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { AppText } from "../components/AppText";
@@ -21,6 +21,7 @@ import { WallpaperStage } from "./WallpaperStage";
 
 function Review({ draft }: { draft: Design }): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const runWhenAllowed = useSubscriptionGate();
   const content = useWidgetContent(draft);
   const [isSaving, setIsSaving] = useState(false);
@@ -30,7 +31,12 @@ function Review({ draft }: { draft: Design }): ReactNode {
       (designId) => designId !== draft.id && selectIsDraftDirty(state, designId),
     ),
   );
-  const slotIssue = Object.values(content.slotIssues).at(0);
+  const isTargetMissing = Object.values(content.resolvedSlots).some(
+    (slot) => slot.kind === "progress" && slot.value !== null && !slot.target,
+  );
+  const warningMessage =
+    Object.values(content.slotIssues).at(0)?.message ??
+    (isTargetMissing ? "Set a target to show progress." : null);
 
   /** Resolves to false when saving needs a subscription. */
   async function submitDraft(): Promise<boolean> {
@@ -38,7 +44,8 @@ function Review({ draft }: { draft: Design }): ReactNode {
     const result = await dispatch(saveDraft(draft.id));
     setIsSaving(false);
     setErrorMessage(result.status === "error" ? result.message : null);
-    if (result.status === "ok") {
+    // The user may have gone back during the write.
+    if (result.status === "ok" && navigation.isFocused()) {
       void notificationAsync(NotificationFeedbackType.Success);
       // A widget tap can open this design above another Editor, whose draft must survive.
       if (hasOtherDirtyDraft) router.dismiss(2);
@@ -62,10 +69,10 @@ function Review({ draft }: { draft: Design }): ReactNode {
       footer={
         <>
           {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
-          {slotIssue && (
+          {warningMessage !== null && (
             <Banner
               tone="warning"
-              message={slotIssue.message}
+              message={warningMessage}
               action={{ label: "Edit", onPress: goBack }}
             />
           )}

@@ -92,6 +92,16 @@ describe("bindSlot", () => {
     }
   });
 
+  test("renames a new design that has its template's name, and keeps the user's name", () => {
+    const draft = { ...createDraft("monthly-revenue"), savedAt: null };
+    const savedDraft = { ...draft, savedAt: draft.createdAt };
+    expect(bindField(savedDraft, "value", "B").name).toBe("Monthly revenue");
+    const design = bindField(draft, "value", "B");
+    expect(design.name).toBe("Km");
+    expect(bindField(design, "value", "E").name).toBe("Cents");
+    expect(bindField({ ...draft, name: "Training" }, "value", "B").name).toBe("Training");
+  });
+
   test("replaces a sample target, and keeps the user's while the unit is the same", () => {
     const draft = createDraft("daily-steps");
     expect(getSlot(bindField(draft, "value", "B3"), "value")).toMatchObject({

@@ -37,6 +37,7 @@ test("acceptance 6: a bearer token is sent, and is stored only in the keychain",
   await openTemplate(app);
   await bindSlot(app, { connection: { url: sources.getUrl("revenue"), auth }, fields: ["amount"] });
   await chooseOption(app, "Scale", "Cents");
+  await expect(getPreviewImage(app)).toHaveAccessibleName("Available, 12,845.50");
   await chooseOption(app, "Format", "Dollars and cents");
   await expect(getPreviewImage(app)).toHaveAccessibleName("Available, $12,845.50");
   await saveDesign(app);

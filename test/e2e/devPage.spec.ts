@@ -15,7 +15,7 @@ test("a cell edited on the dev page reaches the Home Screen", async ({ page }) =
   await openTemplate(app);
   await bindSlot(app, { connection: { url }, fields: ["B2"] });
   await saveDesign(app);
-  const widget = await homeScreen.addWidget("Monthly revenue");
+  const widget = await homeScreen.addWidget("Customers");
   await expect(widget.getByText("42", { exact: true })).toBeVisible();
 
   await getTextField(page, "B2").fill("157");

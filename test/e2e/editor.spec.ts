@@ -48,6 +48,49 @@ test("a failed write reports the failure and keeps the draft for a retry", async
   await expect(getTile(app, "Monthly revenue")).toContainText("Takings");
 });
 
+test("a double tap neither skips Review nor leaves two screens", async ({ app, page }) => {
+  await page.clock.install();
+  await openDesign(app, "Reading goal");
+  for (const [buttonName, expectedUrl] of [
+    ["Review & Save", /review$/],
+    ["Back", /reading-goal$/],
+  ] as const) {
+    await getButton(app, buttonName).hover();
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+    for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+      await page.mouse.down();
+      await page.mouse.up();
+      await expect(page).toHaveURL(expectedUrl);
+    }
+    await page.clock.resume();
+  }
+  await getButton(app, "Review & Save").hover();
+  await expect(page).toHaveURL(/reading-goal$/);
+});
+
+test("Back during a save stays in the Editor", async ({ app, homeScreen }) => {
+  const widget = await homeScreen.addWidget("Reading goal");
+  await openDesign(app, "Reading goal");
+  await getTextField(app, "Title").fill("Bookshelf");
+  await getButton(app, "Review & Save").click();
+  await getButton(app, "Save").waitFor();
+  await getButton(app, "Save").evaluate(
+    (saveButton, backButton) => {
+      for (const button of [saveButton, backButton]) (button as HTMLElement).click();
+    },
+    await getButton(app, "Back").elementHandle(),
+  );
+  await expect(widget).toContainText(/bookshelf/i);
+  await expect(getTextField(app, "Title")).toHaveValue("Bookshelf");
+});
+
+test("Review warns about a ring without a target", async ({ app }) => {
+  await openDesign(app, "Reading goal");
+  await getTextField(app, "Target").clear();
+  await getButton(app, "Review & Save").click();
+  await expect(app.getByRole("alert")).toContainText("Set a target");
+});
+
 test("previews the last Snapshot under a banner while offline", async ({
   app,
   page,
@@ -60,7 +103,7 @@ test("previews the last Snapshot under a banner while offline", async ({
 
   await device.setState({ isOffline: true });
   await page.reload();
-  await openDesign(app, "Monthly revenue");
+  await openDesign(app, "Customers");
   await expect(app.getByText("Offline, showing saved data")).toBeVisible();
   await expect(getPreview(app).getByText("42", { exact: true })).toBeVisible();
 });

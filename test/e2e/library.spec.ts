@@ -50,6 +50,15 @@ test("deletes after a confirmation, and then prompts for a first widget", async 
   await expect(app.getByRole("img")).toHaveCount(0);
 });
 
+test("a countdown passes midnight while the Library stays open", async ({ page }) => {
+  await page.clock.install({ time: "2027-03-01T23:00:00-05:00" });
+  await page.goto("/");
+  const dayCount = getTile(page, "Next getaway").getByText(/^\d+$/);
+  await expect(dayCount).toHaveText("24");
+  await page.clock.fastForward("02:00:00");
+  await expect(dayCount).toHaveText("23");
+});
+
 test("reports an unreadable record, keeps it, and shows the other designs", async ({
   app,
   page,

@@ -26,7 +26,7 @@ test("Delete all data empties every store, and keeps the count of saved designs"
   await (await fileChooser).setFiles(PHOTO_PATH);
   await getButton(app, "Remove photo").waitFor();
   await saveDesign(app);
-  const widget = await homeScreen.addWidget("Monthly revenue");
+  const widget = await homeScreen.addWidget("Monthly goal");
   await homeScreen.refresh();
   await expect(widget.locator("image")).toHaveAttribute("href", /^data:image\/jpeg/);
   expect((await listKeys("storage")).join()).toContain("/snapshot/");

@@ -1,6 +1,6 @@
 /**
- * Binds a slot to a field. The format, scale, target, title and labels that described the previous
- * content are replaced by what the data says, unless the user wrote them.
+ * Binds a slot to a field. The format, scale, target, title, name and labels that described the
+ * previous content are replaced by what the data says, unless the user wrote them.
  */
 import pick from "lodash/pick";
 
@@ -106,6 +106,11 @@ export function bindSlot(context: BindingContext, binding: Binding): Design {
   const isTitleReplaced =
     source === "typed" ? isSampleTitle(context) : draft.title === previousProposal?.title;
   const title = (isTitleReplaced && proposal.title) || draft.title;
+  // A saved design keeps the name by which the user picks it on the Home Screen.
+  const isNameReplaced =
+    draft.savedAt === null &&
+    title !== draft.title &&
+    (draft.name === draft.title || TEMPLATES.some(({ name }) => name === draft.name));
   const boundSlot = createBoundSlot(context, binding);
   const subjectMatch = SUBJECT_KEY_PATTERN.exec(slot.key);
 
@@ -138,5 +143,8 @@ export function bindSlot(context: BindingContext, binding: Binding): Design {
     ];
   }
 
-  return replaceSlots({ ...draft, title }, [boundSlot, ...slots.flatMap(updateCompanion)]);
+  return replaceSlots({ ...draft, title, name: isNameReplaced ? title : draft.name }, [
+    boundSlot,
+    ...slots.flatMap(updateCompanion),
+  ]);
 }

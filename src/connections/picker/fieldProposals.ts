@@ -110,7 +110,9 @@ export function proposeAggregate(
   const isNumeric = kind === "number" || kind === "progress";
   const columnIndex = field.source === "column" ? parseColumnName(field.selector) : null;
   if (!isNumeric || parsedSnapshot.type !== "table" || columnIndex === null) return null;
-  const totalsRowIndexes = [...getTableBody(parsedSnapshot, connection).totalsRows.rowIndexes];
+  const totalsRowIndexes = [
+    ...getTableBody(parsedSnapshot, connection, columnIndex).totalsRows.rowIndexes,
+  ];
   const hasTotal = totalsRowIndexes.some(
     (rowIndex) =>
       classifyCell(getCellText(parsedSnapshot.rows[rowIndex]?.[columnIndex])) === "number",

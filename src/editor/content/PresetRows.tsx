@@ -25,6 +25,9 @@ const FORMAT_PRESETS = {
   any: [...DATE_FORMAT_PRESETS, ...NUMBER_FORMAT_PRESETS.filter(({ format }) => format !== null)],
 };
 
+/** Money has two decimals, where the automatic format would show `12,845.5`. */
+const CENTS = { scaleFactor: 0.01, format: "#,##0.00" };
+
 type PresetRowProps<Value> = ChoiceProps<Value> & {
   /** Stands in the row for a value that is not a preset. */
   customLabel: string;
@@ -90,7 +93,12 @@ export function ScaleRow({
       options={SCALE_PRESETS.map(({ label, scaleFactor }) => ({ value: scaleFactor, label }))}
       value={slot.scaleFactor}
       customLabel={`× ${codec.formatValue(slot.scaleFactor)}`}
-      onChange={(scaleFactor) => onChange({ scaleFactor })}
+      onChange={(scaleFactor) =>
+        onChange({
+          scaleFactor,
+          format: slot.format ?? (scaleFactor === CENTS.scaleFactor ? CENTS.format : null),
+        })
+      }
     >
       <ValueField
         {...NUMBER_INPUT_PROPS}

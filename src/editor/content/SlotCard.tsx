@@ -60,7 +60,10 @@ function BoundValue(props: SlotControlProps & { connection: Connection }): React
           tone="warning"
           message={connection.lastError}
           detail={resolvedSlot.value === null ? undefined : "Showing the last good value."}
-          action={{ label: "Details", onPress: () => router.push(`/connection/${connection.id}`) }}
+          action={{
+            label: "Details",
+            onPress: () => router.navigate(`/connection/${connection.id}`),
+          }}
         />
       )}
       {issue && (

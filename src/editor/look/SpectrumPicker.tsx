@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from "react";
 import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
 
-import { RADIUS_PT } from "../../styles/tokens";
+import { RADIUS_PT, TOUCH_TARGET_PT } from "../../styles/tokens";
 import type { ColorInputProps } from "./colorInputProps";
 
 export function SpectrumPicker({ color, onChange, onComplete }: ColorInputProps): ReactNode {
@@ -12,7 +12,7 @@ export function SpectrumPicker({ color, onChange, onComplete }: ColorInputProps)
     <ColorPicker
       boundedThumb
       value={colorAtDragStart ?? color}
-      sliderThickness={32}
+      sliderThickness={TOUCH_TARGET_PT}
       thumbSize={28}
       style={{ gap: 12 }}
       onChangeJS={({ hex }) => {
@@ -24,8 +24,8 @@ export function SpectrumPicker({ color, onChange, onComplete }: ColorInputProps)
         onComplete(hex);
       }}
     >
-      <Panel1 style={{ borderRadius: RADIUS_PT.field, height: 140 }} />
-      <HueSlider style={{ borderRadius: 16 }} />
+      <Panel1 style={{ borderRadius: RADIUS_PT.field, height: 116 }} />
+      <HueSlider style={{ borderRadius: RADIUS_PT.field }} />
     </ColorPicker>
   );
 }
