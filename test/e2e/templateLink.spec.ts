@@ -42,19 +42,19 @@ test("follows a template that changes, drops and restores a slot, and fails", as
     fields: ["B2"],
   });
   await saveDesign(app);
-  const widget = await homeScreen.addWidget("Monthly revenue");
+  const widget = await homeScreen.addWidget("Overview");
   await expect(widget).toContainText("users=42");
 
   await sources.setBody("template", createTemplate("orders"));
   await homeScreen.refresh();
   await expect(widget).toContainText("orders=—");
-  await openDesign(app, "Monthly revenue");
+  await openDesign(app, "Overview");
   await expect(getSlot(app, "orders")).toBeVisible();
   await expect(getSlot(app, "users")).toBeHidden();
   await saveDesign(app);
 
   await sources.setBody("template", createTemplate("orders", "users"));
-  await openDesign(app, "Monthly revenue");
+  await openDesign(app, "Overview");
   await getTextField(app, "Title").fill("Unsaved");
   await expect(getPreview(app)).toContainText("users=42");
   await expect(widget).toContainText("users=42");
@@ -62,7 +62,7 @@ test("follows a template that changes, drops and restores a slot, and fails", as
   await saveDesign(app);
 
   await sources.setBehavior("template", "server-error");
-  await openDesign(app, "Monthly revenue");
+  await openDesign(app, "Overview");
   await expect(
     app.getByRole("alert").filter({ hasText: "The template didn't update" }),
   ).toContainText("500");
