@@ -6,6 +6,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { TOUCH_TARGET_PT } from "../../styles/tokens";
 
+const OVERSCAN_ROW_COUNT = 4;
+
 type RowListProps<Row> = FlashListProps<Row> & {
   listRef: RefObject<FlashListRef<Row> | null>;
   /** -1 when no row is selected. */
@@ -31,6 +33,7 @@ export function RowList<Row>({ listRef, selectedIndex, ...props }: RowListProps<
       <FlashList
         {...props}
         ref={listRef}
+        drawDistance={OVERSCAN_ROW_COUNT * TOUCH_TARGET_PT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
