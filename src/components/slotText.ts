@@ -1,22 +1,10 @@
 /** Describes a slot's binding and its current value in the user's words. */
 import type { Connection } from "../core/schema/connection";
 import type { Slot } from "../core/schema/slot";
-import { parseCellName } from "../core/slots/a1Notation";
 import { formatNumber, MISSING_VALUE_TEXT } from "../core/slots/formatNumber";
 import type { ResolvedSlot } from "../core/slots/resolvedSlot";
 
 const MAX_LISTED_ITEM_COUNT = 4;
-
-/** A target has no source type: in a sheet it is a name unless it is a cell address. */
-export function getTargetField(
-  selector: string,
-  connectionType: Connection["type"],
-): { source: "cell" | "fixed"; selector: string } {
-  return {
-    source: connectionType === "sheet" && !parseCellName(selector) ? "fixed" : "cell",
-    selector,
-  };
-}
 
 export function describeSelector(
   { source, selector }: Pick<Slot, "source" | "selector">,

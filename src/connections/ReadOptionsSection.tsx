@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Banner } from "../components/Banner";
 import { ListCard } from "../components/Card";
 import type { ChoiceOption } from "../components/choiceProps";
-import { OptionRow } from "../components/OptionSheet";
+import { OptionRow } from "../components/OptionRow";
 import { READ_OPTION_CHOICES } from "../components/readOptionChoices";
 import { Section } from "../components/Section";
 import { useReadOptionChange } from "../components/useReadOptionChange";

@@ -40,7 +40,7 @@ test.each([
   ["number", "fixed", "B2", "fixed Tax"],
   ["number", "fixed", "C2", "cell C2"],
   ["series", "cell", "B2", "column B"],
-  ["progress", "target", "C1", "cell C1"],
+  ["progress", "target", "C1", "column C"],
   ["progress", "target", "A3", "cell A3"],
 ])("for a %s slot in %s mode, a tap on %s selects %s", (kind, mode, cellName, expectedField) => {
   const selection = selectLocation(createContext(CSV, kind, mode), {
@@ -96,4 +96,19 @@ test("a saved field is selected among the choices of its node", () => {
   });
   expect(choice.label).toBe("Last item");
   expect(choices).toHaveLength(4);
+});
+
+test.each([
+  ["cell", "B4", { source: "column", selector: "B", aggregate: "sum" }],
+  ["target", "B4", { source: "column", selector: "B" }],
+  ["fixed", "B4", { source: "fixed", selector: "Total" }],
+  ["cell", "C4", { source: "cell", selector: "C4" }],
+])("in %s mode, a tap on %s of a totals row selects %j", (mode, cellName, expectedChoice) => {
+  const context = createContext(
+    "Item,Cost,Rating\na,0.1,4\nb,0.2,2\nTotal,0.3,3",
+    "progress",
+    mode,
+  );
+  const selection = selectLocation(context, { type: "table", ...parseCellName(cellName) });
+  expect(selection.choice).toMatchObject(expectedChoice);
 });

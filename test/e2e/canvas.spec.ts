@@ -38,7 +38,7 @@ test.beforeEach(async ({ app }) => {
   await openCanvasEditor(app);
 });
 
-test("acceptance check 11: malformed JSON disables Save, and the error names the line", async ({
+test("acceptance 11: malformed JSON disables Save, and the error names the line", async ({
   app,
   page,
 }) => {

@@ -214,3 +214,14 @@ test("a sum of durations that equals its target is 100%", () => {
   const fields = { kind: "progress", aggregate: "sum", targetSelector: "C2" } as const;
   expect(readSlot(sheet, "B", fields)).toMatchObject({ ratio: 1, percentText: "100%" });
 });
+
+test.each(["C:C", " $c:$c "])(
+  "the target %j is the column's sum without its totals row",
+  (targetSelector) => {
+    const sheet = createSheet("Item,Spent,Budget|Rent,30,40|Food,10,60|Total,40,100");
+    expect(readSlot(sheet, "B4", { kind: "progress", targetSelector })).toMatchObject({
+      target: 100,
+      ratio: 0.4,
+    });
+  },
+);

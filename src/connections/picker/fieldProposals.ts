@@ -3,7 +3,7 @@ import capitalize from "lodash/capitalize";
 
 import type { Connection } from "../../core/schema/connection";
 import type { Aggregate, SlotKind } from "../../core/schema/slot";
-import { formatCellName, parseColumnName } from "../../core/slots/a1Notation";
+import { formatCellName, formatColumnName, parseColumnName } from "../../core/slots/a1Notation";
 import { getCellText } from "../../core/slots/cellText";
 import {
   formatJsonPath,
@@ -16,6 +16,7 @@ import { parseNumberWith } from "../../core/slots/parseNumber";
 import { haveSameUnit } from "../../core/slots/readNumbers";
 import { classifyCell } from "../../core/slots/rowSample";
 import { getHeaderRowIndex, getTableBody } from "../../core/slots/table";
+import { formatTargetSelector } from "../../core/slots/targetSelector";
 import type { JsonValue, ParsedSnapshot } from "../../core/sources/parseSnapshot";
 import { findItemName } from "../snapshot/itemName";
 import { findFieldLocation, type Field } from "./fieldSelection";
@@ -71,12 +72,14 @@ export function proposeNames(data: LoadedConnection, field: Field): string[] {
   return names.length > 0 ? names : [data.connection.name];
 }
 
-/** Finds a number in the same row or object whose column or key is called Target, Goal or the like. */
+/** Finds the number, or for a sum the column, beside `field` that is called Target, Goal or the like. */
 export function proposeTarget(
   { connection, parsedSnapshot }: LoadedConnection,
-  field: Field,
+  field: Field & { aggregate?: Aggregate | null },
 ): string | null {
-  if (field.source !== "cell") return null;
+  const isSheetSum =
+    parsedSnapshot.type === "table" && field.source === "column" && field.aggregate === "sum";
+  if (field.source !== "cell" && !isSheetSum) return null;
   if (parsedSnapshot.type === "json") {
     const parentPath = parseJsonPath(field.selector)?.slice(0, -1) ?? [];
     const targetPath = TARGET_NAMES.map((name) => [...parentPath, name]).find(
@@ -87,8 +90,10 @@ export function proposeTarget(
     return targetPath ? formatJsonPath(targetPath) : null;
   }
   const location = findFieldLocation(parsedSnapshot, field);
-  if (location?.type !== "table" || location.rowIndex === null) return null;
-  const { rowIndex } = location;
+  if (location?.type !== "table") return null;
+  const rowIndex =
+    location.rowIndex ??
+    getTableBody(parsedSnapshot, connection, location.columnIndex).firstRowIndex;
   const header = parsedSnapshot.rows[getHeaderRowIndex(parsedSnapshot, connection)] ?? [];
   const readNumber = (index: number): ParsedNumber | null =>
     parseNumberWith(parsedSnapshot.rows[rowIndex]?.[index] ?? "", ".");
@@ -98,7 +103,10 @@ export function proposeTarget(
     const isTargetColumn = TARGET_NAMES.includes(getCellText(header[index]).toLowerCase());
     return isTargetColumn && value && target && haveSameUnit(value, target);
   });
-  return columnIndex === undefined ? null : formatCellName({ rowIndex, columnIndex });
+  if (columnIndex === undefined) return null;
+  return isSheetSum
+    ? formatTargetSelector({ source: "column", selector: formatColumnName(columnIndex) })
+    : formatCellName({ rowIndex, columnIndex });
 }
 
 /** A column that the sheet itself totals holds parts of a whole, so its last value means little. */

@@ -1,7 +1,7 @@
 /** Decides what a tap or a typed selector means for a slot, and which other readings to offer. */
 import type { BindingRequest, BoundSource } from "../../components/bindingRoutes";
 import type { ReadOptions } from "../../core/schema/connection";
-import type { SlotKind } from "../../core/schema/slot";
+import type { Aggregate, SlotKind } from "../../core/schema/slot";
 import {
   formatCellName,
   formatColumnName,
@@ -21,10 +21,12 @@ import { classifyCell } from "../../core/slots/rowSample";
 import { findFixedCell, getHeaderRowIndex } from "../../core/slots/table";
 import type { JsonValue, ParsedSnapshot, ParsedTable } from "../../core/sources/parseSnapshot";
 import type { NodePath, SnapshotLocation, TableLocation } from "../snapshot/snapshotLocation";
+import { isColumnTotal } from "./isColumnTotal";
 
 export type Field = { source: BoundSource; selector: string };
 
-export type FieldChoice = Field & { label: string };
+/** `aggregate` is present when the choice reads its column in one particular way. */
+export type FieldChoice = Field & { label: string; aggregate?: Aggregate };
 
 /** `choice` is one of `choices`, all of which read the data at `location`. */
 export type FieldSelection = {
@@ -48,11 +50,17 @@ function listTableCandidates(
   { rowIndex, columnIndex }: TableLocation,
   { readOptions, kind, mode }: PickerContext,
 ): Candidates {
-  const column = {
-    label: "Whole column",
+  // A row inserted above a total changes its address, so a tap on one binds the column's sum.
+  const isTotal =
+    (kind === "number" || kind === "progress") &&
+    rowIndex !== null &&
+    isColumnTotal(table, { rowIndex, columnIndex }, readOptions);
+  const column: FieldChoice = {
+    label: mode === "target" ? "Column total" : "Whole column",
     source: "column",
     selector: formatColumnName(columnIndex),
-  } as const;
+    ...(isTotal && { aggregate: "sum" }),
+  };
   if (rowIndex === null) return { choices: [column], preferred: [] };
 
   const address = { rowIndex, columnIndex };
@@ -71,6 +79,7 @@ function listTableCandidates(
     preferred: [
       isHeader && (kind !== "text" || mode === "column") && column,
       (mode === "fixed" || (isText && kind !== "text" && name === text)) && fixed,
+      isTotal && column,
     ],
   };
 }
@@ -96,12 +105,17 @@ function listJsonCandidates(
   return { choices, preferred: [choices.find(({ type }) => type === preferredType)] };
 }
 
+/** A target can be the total of a sheet's column, but not of a JSON array. */
+function isAllowedField({ parsedSnapshot, mode }: PickerContext, { source }: Field): boolean {
+  return mode !== "target" || source !== "column" || parsedSnapshot.type === "table";
+}
+
 /** Returns `null` when the slot cannot use what is at `location`, such as a JSON object. */
 export function selectLocation(
   context: PickerContext,
   location: SnapshotLocation,
 ): FieldSelection | null {
-  const { parsedSnapshot, kind, mode } = context;
+  const { parsedSnapshot, kind } = context;
   const candidates =
     parsedSnapshot.type === "table"
       ? location.type === "table" && listTableCandidates(parsedSnapshot, location, context)
@@ -113,7 +127,7 @@ export function selectLocation(
   const choices =
     column && (kind === "list" || kind === "series")
       ? [column]
-      : candidates.choices.filter((choice) => mode !== "target" || choice !== column);
+      : candidates.choices.filter((choice) => isAllowedField(context, choice));
   const choice =
     candidates.preferred.find((preferred) => preferred && choices.includes(preferred)) ||
     choices[0];
@@ -151,10 +165,8 @@ export function selectField(context: PickerContext, field: Field): FieldSelectio
 }
 
 /** Reads `text` as a cell, a column, a name or a path. Returns `null` when the Snapshot has none. */
-export function parseTypedField(
-  { parsedSnapshot, mode }: PickerContext,
-  text: string,
-): Field | null {
+export function parseTypedField(context: PickerContext, text: string): Field | null {
+  const { parsedSnapshot, mode } = context;
   const selector = text.trim();
   const fixed = { source: "fixed", selector } as const;
   const fields: Field[] = [];
@@ -182,7 +194,7 @@ export function parseTypedField(
     if (mode === "fixed") return fixed;
     fields.push(fixed);
   }
-  return fields.find(({ source }) => mode !== "target" || source !== "column") ?? null;
+  return fields.find((field) => isAllowedField(context, field)) ?? null;
 }
 
 /** True for a list of objects or lists, which has no number other than its count. */

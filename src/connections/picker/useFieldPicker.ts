@@ -3,10 +3,10 @@ import { useState } from "react";
 
 import type { BindingRequest } from "../../components/bindingRoutes";
 import { replaceSlots } from "../../components/slotBindings";
-import { getTargetField } from "../../components/slotText";
 import type { Design } from "../../core/schema/design";
 import type { Aggregate } from "../../core/schema/slot";
 import { getAggregates } from "../../core/slots/formatPresets";
+import { formatTargetSelector, parseTargetSelector } from "../../core/slots/targetSelector";
 import type { SnapshotLocation } from "../snapshot/snapshotLocation";
 import { bindSlot, type BindingContext } from "./bindSlot";
 import { proposeAggregate } from "./fieldProposals";
@@ -45,7 +45,7 @@ function getCurrentField(
   const selector = mode === "target" ? slot.targetSelector : slot.selector;
   if (slot.source === "typed" || slot.connectionId !== data.connection.id || !selector) return null;
   return mode === "target"
-    ? getTargetField(selector, data.connection.type)
+    ? parseTargetSelector(selector, data.connection.type)
     : { source: slot.source, selector };
 }
 
@@ -78,12 +78,16 @@ export function useFieldPicker(
   function createCandidate(): Design {
     if (!choice) return draft;
     if (mode !== "target") return bindSlot(context, { ...choice, aggregate });
-    return replaceSlots(draft, [{ ...slot, target: null, targetSelector: choice.selector }]);
+    return replaceSlots(draft, [
+      { ...slot, target: null, targetSelector: formatTargetSelector(choice) },
+    ]);
   }
 
   function pickLocation(location: SnapshotLocation): void {
     const nextSelection = selectLocation(pickerContext, location);
-    if (nextSelection) setSelection(nextSelection);
+    if (!nextSelection) return;
+    setSelection(nextSelection);
+    if (nextSelection.choice.aggregate) pickAggregate(nextSelection.choice.aggregate);
   }
 
   function pickTypedField(text: string): boolean {
@@ -103,7 +107,10 @@ export function useFieldPicker(
         ? findFieldLocation(parsedSnapshot, choice)
         : (selection?.location ?? null),
     scrollTarget,
-    aggregates: choice?.source === "column" && !isCounted ? getAggregates(slot.kind) : [],
+    aggregates:
+      choice?.source === "column" && mode !== "target" && !isCounted
+        ? getAggregates(slot.kind)
+        : [],
     aggregate: aggregate ?? "last",
     candidate: createCandidate(),
     pickLocation,

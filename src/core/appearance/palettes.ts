@@ -20,7 +20,7 @@ export const PALETTE_COLORS = {
   Midnight: { fg: "#eef3ff", bg: "#0c1630", accent: "#6fb4ff" },
 } satisfies Record<string, DesignColors>;
 
-export type Palette = { name: string; colors: DesignColors };
+type Palette = { name: string; colors: DesignColors };
 
 export const PALETTES: Palette[] = Object.entries(PALETTE_COLORS).map(([name, colors]) => ({
   name,

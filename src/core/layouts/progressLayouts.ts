@@ -30,7 +30,7 @@ const GAUGE_SWEEP_RADIANS = FULL_TURN_RADIANS * 0.68;
 /** The longest text such as `17 of 24` that is legible inside a small ring. */
 const MAX_FRACTION_LENGTH = 9;
 
-export type Progress = NumberValue & {
+type Progress = NumberValue & {
   ratio: number | null;
   target: number | null;
   targetText: NumberText;

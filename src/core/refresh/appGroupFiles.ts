@@ -16,7 +16,7 @@ import { getTemplateId, type TemplateLink, templateLinkSchema } from "./template
 export const DIRECTORIES = ["published", "refreshed"] as const;
 export const INDEX_PATH = "published/index.json";
 
-export type Directory = (typeof DIRECTORIES)[number];
+type Directory = (typeof DIRECTORIES)[number];
 type FileKind = "designs" | "fallbacks" | "values" | "connections" | "snapshots" | "templates";
 export type FileReader = { readFile: (path: string) => Promise<string | null> };
 

@@ -26,7 +26,7 @@ export const slotSchema = z.object({
   rowWindow: z.nullable(z.enum(["first", "last"])),
   /** `null` means 1. */
   scaleFactor: z.nullable(z.number()),
-  /** A cell or path on the same connection; `null` means that `target` applies. */
+  /** A cell, name, path or column total (`C:C`) on the same connection; `null` means that `target` applies. */
   targetSelector: z.nullable(z.string()),
 });
 

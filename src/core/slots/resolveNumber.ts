@@ -1,5 +1,5 @@
 /** Resolves number and progress slots. */
-import type { Slot } from "../schema/slot";
+import type { Aggregate, Slot } from "../schema/slot";
 import { aggregateNumbers, type Quantity } from "./aggregates";
 import { getFillRatio, getShare } from "./arithmetic";
 import {
@@ -47,8 +47,13 @@ export function resolveNumber(slot: Slot, quantity: Quantity): ResolvedNumber {
 }
 
 /** Reads a target from data. It is in the unit of `quantity`, so the slot's scale applies to it. */
-export function readTarget(slot: Slot, selection: Selection, quantity: Quantity): number {
-  const { value, profile } = aggregateNumbers(selection, "last");
+export function readTarget(
+  slot: Slot,
+  selection: Selection,
+  aggregate: Aggregate,
+  quantity: Quantity,
+): number {
+  const { value, profile } = aggregateNumbers(selection, aggregate);
   const target = scaleValue(value, slot);
   if (!quantity.profile.example || !profile.example) return target;
   if (!haveSameUnit(quantity.profile.example, profile.example)) {

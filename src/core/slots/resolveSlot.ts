@@ -2,7 +2,6 @@
 import type { Connection } from "../schema/connection";
 import type { Aggregate, Slot } from "../schema/slot";
 import type { ParsedSnapshot } from "../sources/parseSnapshot";
-import { parseCellName } from "./a1Notation";
 import { aggregateNumbers, findCellIndex, isPositional } from "./aggregates";
 import { DEFAULT_NUMBER_FORMAT, MISSING_VALUE_TEXT } from "./formatNumber";
 import { resolveDate } from "./resolveDate";
@@ -16,9 +15,10 @@ import {
 } from "./resolveNumber";
 import { resolveList, resolveSeries, type SharedRows } from "./resolveRows";
 import { resolveCellText } from "./resolveText";
-import { type Binding, selectCells, type Selection, selectTypedValue } from "./selection";
+import { selectCells, type Selection, selectTypedValue } from "./selection";
 import { findFormatIssue } from "./slotFormat";
 import { catchSlotError, limitLength, SlotError, type SlotIssue } from "./slotIssues";
+import { parseTargetSelector } from "./targetSelector";
 
 export type SlotData = {
   connection: Connection;
@@ -70,12 +70,11 @@ function readProgress(slot: Slot, selection: Selection, data: SlotData | undefin
     return { resolvedSlot: resolveProgress(number, getTypedTarget(slot, number)), notice };
   }
   const { parsedSnapshot } = data.snapshot;
-  const isName = parsedSnapshot.type === "table" && !parseCellName(selector);
-  const binding: Binding = { source: isName ? "fixed" : "cell", selector };
+  const binding = parseTargetSelector(selector, data.connection.type);
   const target = catchSlotError(() => {
     const targetSelection = selectCells(parsedSnapshot, binding, data.connection);
-    getAggregate({ ...slot, ...binding }, targetSelection);
-    return readTarget(slot, targetSelection, quantity);
+    const targetAggregate = getAggregate({ ...binding, aggregate: "sum" }, targetSelection);
+    return readTarget(slot, targetSelection, targetAggregate, quantity);
   });
   if (typeof target === "number") return { resolvedSlot: resolveProgress(number, target), notice };
   const { issue } = target;

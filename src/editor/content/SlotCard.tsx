@@ -8,7 +8,7 @@ import { AppText } from "../../components/AppText";
 import { Banner } from "../../components/Banner";
 import { ListCard } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
-import { OptionRow } from "../../components/OptionSheet";
+import { OptionRow } from "../../components/OptionRow";
 import { ReadOptionButtons } from "../../components/ReadOptionButtons";
 import { Section } from "../../components/Section";
 import { SegmentedControl } from "../../components/SegmentedControl";

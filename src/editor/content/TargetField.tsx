@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button, IconButton } from "../../components/Button";
-import { describeSelector, getTargetField } from "../../components/slotText";
+import { describeSelector } from "../../components/slotText";
 import type { ResolvedProgress } from "../../core/slots/resolvedSlot";
+import { parseTargetSelector } from "../../core/slots/targetSelector";
 import { BoundValueButton } from "./BoundValueButton";
 import type { SlotControlProps } from "./slotControlProps";
 import { createNumberCodec } from "./typedText";
@@ -19,15 +20,16 @@ export function TargetField(
   const region = useRegion();
 
   if (connection && slot.targetSelector !== null) {
+    const binding = parseTargetSelector(slot.targetSelector, connection.type);
     return (
       <View style={styles.boundTarget}>
         <View style={styles.value}>
           <BoundValueButton
             value={`Target ${resolvedSlot.targetText}`}
-            detail={describeSelector(
-              getTargetField(slot.targetSelector, connection.type),
-              connection.type,
-            )}
+            detail={
+              describeSelector(binding, connection.type) +
+              (binding.source === "column" ? " · Total" : "")
+            }
             onPress={() => onPickField("target")}
           />
         </View>

@@ -10,7 +10,7 @@ import { Sheet, type SheetProps } from "./Sheet";
 type OptionSheetProps<Value> = ChoiceProps<Value> &
   Omit<SheetProps, "title"> & { children?: ReactNode };
 
-export function OptionSheet<Value>({
+function OptionSheet<Value>({
   label,
   options,
   value,
