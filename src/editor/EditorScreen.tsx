@@ -103,7 +103,7 @@ function Editor({ draft, isDraftOwner }: { draft: Design; isDraftOwner: boolean 
       </View>
       <ScreenScroll key={tab} ref={scrollRef}>
         <TemplateErrorBanner templateUrl={draft.templateUrl} />
-        {tab === "content" && <ContentTab designId={designId} />}
+        {tab === "content" && <ContentTab draft={draft} />}
         {tab === "look" && (
           <LookTab content={content} scrollToEnd={() => scrollRef.current?.scrollToEnd()} />
         )}

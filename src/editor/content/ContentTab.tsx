@@ -16,7 +16,7 @@ import type { Design } from "../../core/schema/design";
 import type { Slot } from "../../core/schema/slot";
 import { selectConnections } from "../../store/connectionsSlice";
 import { useWidgetContent } from "../../store/contentHooks";
-import { selectDraft, undoGroupEnded } from "../../store/draftsSlice";
+import { undoGroupEnded } from "../../store/draftsSlice";
 import { editDraft } from "../../store/draftThunks";
 import { findById } from "../../store/findById";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
@@ -31,7 +31,7 @@ const NAME_FIELDS = [
   { name: "name", label: "Design name", placeholder: "In your Library" },
 ] as const;
 
-function ContentForm({ draft }: { draft: Design }): ReactNode {
+export function ContentTab({ draft }: { draft: Design }): ReactNode {
   const dispatch = useAppDispatch();
   const designId = draft.id;
   const { design, resolvedSlots, slotIssues } = useWidgetContent(draft);
@@ -108,11 +108,6 @@ function ContentForm({ draft }: { draft: Design }): ReactNode {
       />
     </View>
   );
-}
-
-export function ContentTab({ designId }: { designId: string }): ReactNode {
-  const draft = useAppSelector((state) => selectDraft(state, designId));
-  return draft && <ContentForm draft={draft} />;
 }
 
 const styles = StyleSheet.create({
