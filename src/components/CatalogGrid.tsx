@@ -5,16 +5,15 @@ import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { WidgetSize } from "../core/schema/design";
-import { SCREEN_MARGIN_PT } from "../styles/tokens";
+import { GRID_GAP_PT, SCREEN_MARGIN_PT } from "../styles/tokens";
 import { ChipGroup } from "./ChipGroup";
 import type { ChoiceOption } from "./choiceProps";
 import { EmptyState } from "./EmptyState";
 import { SearchField } from "./TextField";
 
-const COLUMN_GAP_PT = 18;
 const CONTENT_STYLE = {
   paddingBottom: 10,
-  paddingHorizontal: SCREEN_MARGIN_PT - COLUMN_GAP_PT / 2,
+  paddingHorizontal: SCREEN_MARGIN_PT - GRID_GAP_PT / 2,
 };
 
 type CatalogGridProps<Item> = {
@@ -45,7 +44,7 @@ export function CatalogGrid<Item extends { name: string; category?: string }>({
 
   const columnCount = tileSize === "small" ? 2 : 1;
   const rowWidth = useWindowDimensions().width - 2 * CONTENT_STYLE.paddingHorizontal;
-  const tileWidth = rowWidth / columnCount - COLUMN_GAP_PT;
+  const tileWidth = rowWidth / columnCount - GRID_GAP_PT;
 
   return (
     <>

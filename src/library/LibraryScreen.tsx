@@ -16,13 +16,11 @@ import { selectDesigns } from "../store/designsSlice";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
 import { publishDesigns } from "../store/publicationThunks";
 import { refreshAllSources } from "../store/refreshThunks";
-import { SCREEN_MARGIN_PT } from "../styles/tokens";
+import { GRID_GAP_PT, SCREEN_MARGIN_PT } from "../styles/tokens";
 import { AddWidgetSheet } from "./AddWidgetSheet";
 import { DesignActionsSheet } from "./DesignActionsSheet";
 import { DesignTile } from "./DesignTile";
 import { groupIntoRows } from "./groupIntoRows";
-
-const COLUMN_GAP_PT = 18;
 
 function openGallery(): void {
   router.navigate("/gallery");
@@ -98,7 +96,7 @@ export function LibraryScreen(): ReactNode {
                 <DesignTile
                   key={columnIndex}
                   design={design}
-                  width={design.size === "small" ? (rowWidth - COLUMN_GAP_PT) / 2 : rowWidth}
+                  width={design.size === "small" ? (rowWidth - GRID_GAP_PT) / 2 : rowWidth}
                   onShowActions={(selectedDesign) =>
                     setMenu({ design: selectedDesign, isOpen: true })
                   }
@@ -124,7 +122,7 @@ const styles = StyleSheet.create({
   banners: { gap: 8, paddingBottom: 8, paddingHorizontal: SCREEN_MARGIN_PT },
   row: {
     flexDirection: "row",
-    gap: COLUMN_GAP_PT,
+    gap: GRID_GAP_PT,
     paddingHorizontal: SCREEN_MARGIN_PT,
     paddingVertical: 12,
   },

@@ -1,6 +1,7 @@
 /** Measurements and type styles that are the same in the light and dark themes. */
 
 export const SCREEN_MARGIN_PT = 20;
+export const GRID_GAP_PT = 18;
 export const TOUCH_TARGET_PT = 44;
 export const TRANSITION_DURATION_MS = 180;
 /** Upper bound of Dynamic Type scaling for interface text. */
