@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "../components/AppText";
-import { MAX_LEVEL_COUNT, MAX_NODE_COUNT } from "../core/canvas/canvasSchema";
+import { MAX_LEVEL_COUNT, MAX_NODE_COUNT } from "../core/canvas/canvasConstants";
 import { listNodes } from "../core/canvas/listNodes";
 
 function Count({

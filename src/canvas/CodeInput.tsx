@@ -7,7 +7,7 @@ import { type ReactNode, type Ref, useEffect, useRef, useState } from "react";
 import { ScrollView, Text, TextInput, useWindowDimensions, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
-import { MAX_SOURCE_LENGTH } from "../core/canvas/canvasSchema";
+import { MAX_SOURCE_LENGTH } from "../core/canvas/canvasConstants";
 import { CodeLines } from "./CodeLines";
 import {
   CODE_PADDING_PT,

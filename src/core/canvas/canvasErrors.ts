@@ -1,7 +1,7 @@
 /** The errors that canvas validation reports, and the helpers that word and locate them. */
-import { distance } from "fastest-levenshtein";
-import { findNodeAtLocation, type JSONPath, parseTree } from "jsonc-parser/lib/esm/main.js";
+import type { JSONPath } from "jsonc-parser/lib/esm/main.js";
 
+import { loadJsoncParser, loadLevenshtein } from "../libraries/lazyLibraries";
 import { limitLength } from "../slots/slotIssues";
 
 const MAX_ERROR_COUNT = 100;
@@ -33,7 +33,8 @@ function getNameDistance(name: string, candidate: string): number {
     (first, second) => first.length - second.length,
   );
   if (shorter === longer) return 0;
-  if (shorter.length < 3 || !longer.includes(shorter)) return distance(shorter, longer);
+  if (shorter.length < 3 || !longer.includes(shorter))
+    return loadLevenshtein().distance(shorter, longer);
   return (longer.endsWith(shorter) ? 0.5 : 1) - shorter.length / longer.length / 2;
 }
 
@@ -51,6 +52,7 @@ export function suggestName(name: string, candidates: readonly string[]): string
 
 /** Maps each path to its offset in `json`; an absent property maps to its nearest ancestor. */
 export function locateIssues(json: string, issues: PathIssue[]): SourceIssue[] {
+  const { findNodeAtLocation, parseTree } = loadJsoncParser();
   const tree = issues.length > 0 ? parseTree(json) : undefined;
   return issues.map(({ path, message, isKey }) => {
     for (let length = path.length; tree && length > 0; length -= 1) {

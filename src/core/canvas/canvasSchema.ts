@@ -9,16 +9,9 @@ import { FONT_IDS } from "../appearance/fonts";
 import { ICON_NAMES } from "../appearance/icons";
 import { BUILT_IN_LAYOUT_IDS, WIDGET_SIZES } from "../schema/design";
 import { SLOT_KINDS } from "../schema/slot";
+import { MAX_REPEAT_ROW_COUNT } from "./canvasConstants";
 
-export const MAX_LEVEL_COUNT = 6;
-export const MAX_NODE_COUNT = 60;
-export const MAX_REPEAT_ROW_COUNT = 50;
-export const MAX_SLOT_COUNT = 40;
-export const MAX_SOURCE_LENGTH = 50_000;
 const MAX_LENGTH_PT = 400;
-
-export const ORDERING_OPERATORS = ["gt", "gte", "lt", "lte"] as const;
-export const COMPARISON_OPERATORS = [...ORDERING_OPERATORS, "eq", "ne"] as const;
 const ALIGNMENTS = ["start", "center", "end"] as const;
 
 function createRangeSchema(minimum: number, maximum: number): z.ZodMiniNumber<number> {

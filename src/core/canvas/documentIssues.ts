@@ -1,20 +1,17 @@
 /** Lists every problem of a parsed canvas or template: schema, limits and references. */
+import once from "lodash/once";
 import type * as z from "zod/mini";
 
 import { memoizeResult } from "../slots/memoize";
+import { MAX_LEVEL_COUNT, MAX_NODE_COUNT, MAX_SLOT_COUNT } from "./canvasConstants";
 import type { PathIssue } from "./canvasErrors";
-import {
-  canvasSchema,
-  childrenSchema,
-  layoutTemplateSchema,
-  MAX_LEVEL_COUNT,
-  MAX_NODE_COUNT,
-  MAX_SLOT_COUNT,
-} from "./canvasSchema";
 import { isJsonObject, type JsonObject, listNodes, type NodeEntry } from "./listNodes";
 import { findReferenceIssues } from "./referenceIssues";
 import { BUILT_IN_NAMES } from "./references";
 import { findSchemaIssues } from "./schemaIssues";
+
+/** Built on first use, so that a widget with a built-in layout does not allocate the schemas. */
+const loadSchemas = once((): typeof import("./canvasSchema") => require("./canvasSchema"));
 
 function findLimitIssues(entries: NodeEntry[]): PathIssue[] {
   const issues = entries
@@ -53,7 +50,9 @@ function findDocumentIssues(schema: z.ZodMiniType, document: unknown): PathIssue
     const typePath = issues.length > 0 && [...entry.path, "type"].join();
     if (entry.node.children && issues.some(({ path }) => path.join() === typePath)) {
       const childrenPath = [...entry.path, "children"];
-      issues.push(...findSchemaIssues(childrenSchema, entry.node.children, childrenPath));
+      issues.push(
+        ...findSchemaIssues(loadSchemas().childrenSchema, entry.node.children, childrenPath),
+      );
     }
     issues.push(...findReferenceIssues(entry, declarations));
   }
@@ -62,7 +61,7 @@ function findDocumentIssues(schema: z.ZodMiniType, document: unknown): PathIssue
 
 /** Memoized by identity, so a canvas is validated once between its parse and its renders. */
 export function findCanvasIssues(document: unknown): PathIssue[] {
-  const findIssues = (): PathIssue[] => findDocumentIssues(canvasSchema, document);
+  const findIssues = (): PathIssue[] => findDocumentIssues(loadSchemas().canvasSchema, document);
   return isJsonObject(document)
     ? memoizeResult(document, "canvasIssues", findIssues)
     : findIssues();
@@ -71,6 +70,6 @@ export function findCanvasIssues(document: unknown): PathIssue[] {
 /** A template is a canvas, or a document with `layoutId` in place of `root`. */
 export function findTemplateIssues(document: unknown): PathIssue[] {
   return isJsonObject(document) && "layoutId" in document
-    ? findDocumentIssues(layoutTemplateSchema, document)
+    ? findDocumentIssues(loadSchemas().layoutTemplateSchema, document)
     : findCanvasIssues(document);
 }

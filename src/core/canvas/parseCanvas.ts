@@ -1,6 +1,7 @@
+import { MAX_SOURCE_LENGTH } from "./canvasConstants";
 /** Parses the text of a canvas or a template into a valid document, or into errors with lines. */
 import { type CanvasError, createCanvasErrors, locateIssues, type PathIssue } from "./canvasErrors";
-import { type CanvasDocument, MAX_SOURCE_LENGTH, type TemplateDocument } from "./canvasSchema";
+import type { CanvasDocument, TemplateDocument } from "./canvasSchema";
 import { findCanvasIssues, findTemplateIssues } from "./documentIssues";
 import { normalizePunctuation } from "./normalizePunctuation";
 import { readJson } from "./readJson";

@@ -1,8 +1,7 @@
 /** Reads strict JSON, and words each syntax error for the author. */
-import { getNodeValue, parseTree, printParseErrorCode, visit } from "jsonc-parser/lib/esm/main.js";
-
+import { loadJsoncParser } from "../libraries/lazyLibraries";
+import { MAX_LEVEL_COUNT } from "./canvasConstants";
 import { quoteText, type SourceIssue } from "./canvasErrors";
-import { MAX_LEVEL_COUNT } from "./canvasSchema";
 
 /** Far above the depth of a valid canvas, and far below the depth that overflows the stack. */
 const MAX_JSON_DEPTH = 64;
@@ -22,7 +21,7 @@ function describeSyntaxError(
 ): SyntaxIssue {
   const token = json.slice(offset, offset + length);
   const found = token ? quoteText(token.replace(/^"(.+)"$/, "$1")) : "the end of the text";
-  const errorName = printParseErrorCode(code);
+  const errorName = loadJsoncParser().printParseErrorCode(code);
   const isAfterComma = /^[}\]]$/.test(token) && json.slice(0, offset).trimEnd().endsWith(",");
   if (isAfterComma) {
     return { offset, message: `Remove the comma before ${found}.`, isRecoverable: true };
@@ -50,6 +49,7 @@ function describeSyntaxError(
 
 /** Reports the first error of each line, because the rest of a line usually follows from it. */
 function findSyntaxIssues(json: string): SyntaxIssue[] {
+  const { printParseErrorCode, visit } = loadJsoncParser();
   const issuesByLine = new Map<number, SyntaxIssue>();
   const keysByDepth: Set<string>[] = [];
   let previousErrorName = "";
@@ -99,6 +99,7 @@ function findSyntaxIssues(json: string): SyntaxIssue[] {
 export function readJson(json: string): { value: unknown; issues: SourceIssue[] } {
   const issues = findSyntaxIssues(json);
   if (issues.length === 0) return { value: JSON.parse(json), issues };
+  const { getNodeValue, parseTree } = loadJsoncParser();
   const tree = issues.every(({ isRecoverable }) => isRecoverable) ? parseTree(json) : undefined;
   return {
     value: tree && getNodeValue(tree),

@@ -2,8 +2,8 @@
 import type { JSONPath } from "jsonc-parser/lib/esm/main.js";
 
 import { SLOT_KINDS, type SlotKind } from "../schema/slot";
+import { COMPARISON_OPERATORS, ORDERING_OPERATORS } from "./canvasConstants";
 import { joinAlternatives, type PathIssue, quoteText, suggestName } from "./canvasErrors";
-import { COMPARISON_OPERATORS, ORDERING_OPERATORS } from "./canvasSchema";
 import { isJsonObject, type JsonObject, type NodeEntry } from "./listNodes";
 import {
   BUILT_IN_NAMES,

@@ -4,7 +4,8 @@ import { getShare, subtractNumbers } from "../slots/arithmetic";
 import { formatUpdateTime, getDaysUntil } from "../slots/dates";
 import { formatCompactNumber, formatNumber, MISSING_VALUE_TEXT } from "../slots/formatNumber";
 import type { NumberFormat, ResolvedSlot } from "../slots/resolvedSlot";
-import { COMPARISON_OPERATORS, type Condition } from "./canvasSchema";
+import { COMPARISON_OPERATORS } from "./canvasConstants";
+import type { Condition } from "./canvasSchema";
 import { getOperandReference, parsePercentage, parseReference } from "./references";
 import type { Row } from "./repeatRows";
 

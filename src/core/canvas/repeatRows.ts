@@ -3,7 +3,8 @@ import type { WidgetContent } from "../design/widgetContent";
 import { memoizeResult } from "../slots/memoize";
 import type { ResolvedList, ResolvedSeries } from "../slots/resolvedSlot";
 import { isDrawnFromEnd } from "../slots/rowWindow";
-import { type CanvasDocument, MAX_REPEAT_ROW_COUNT } from "./canvasSchema";
+import { MAX_REPEAT_ROW_COUNT } from "./canvasConstants";
+import type { CanvasDocument } from "./canvasSchema";
 import { listNodes } from "./listNodes";
 
 const MAX_REPEATED_NODE_COUNT = 600;

@@ -1,7 +1,6 @@
 /** Splits arbitrary text into drawable graphemes and estimates their widths. */
-import { collectGraphemes } from "unicode-segmenter/grapheme";
-
 import type { FontFace } from "../appearance/fonts";
+import { loadGraphemeSegmenter } from "../libraries/lazyLibraries";
 
 export const ELLIPSIS = "…";
 
@@ -13,8 +12,8 @@ const INVISIBLE_PATTERN =
   /[^\t-\r -~\xa0-\uffff]|[\xad\u200b\u202a-\u202e\u2066-\u2069\ufeff\ufffe\uffff]/g;
 const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const STACKED_MARKS_PATTERN = /([\u0300-\u036f]{2})[\u0300-\u036f]+/g;
-/** Below U+0300, every code unit is a grapheme. */
-const CLUSTERING_PATTERN = /[^\n -\u02ff]/;
+/** In Latin, Greek, Cyrillic, punctuation and currency signs, every code unit is a grapheme. */
+const CLUSTERING_PATTERN = /[^\n -\u02ff\u0370-\u0482\u2010-\u2027\u20a0-\u20c0]/;
 const EMOJI_SUFFIX_PATTERN = /\ufe0f|\u20e3/;
 const EMOJI_WIDTH_EM = 1.4;
 /** Scripts below this code point build a grapheme from several spacing glyphs. */
@@ -63,12 +62,18 @@ export function measurePlainText(
   return width;
 }
 
+function splitGraphemes(text: string): string[] {
+  return CLUSTERING_PATTERN.test(text)
+    ? loadGraphemeSegmenter().collectGraphemes(text)
+    : text.split("");
+}
+
 /** Bounds the length, removes invisible characters and collapses whitespace except line breaks. */
 export function sanitizeText(text: string): string {
   if (isPlainText(text)) return text;
   const boundedText =
     text.length > MAX_TEXT_LENGTH
-      ? collectGraphemes(text.slice(0, MAX_TEXT_LENGTH)).slice(0, -1).join("") + ELLIPSIS
+      ? splitGraphemes(text.slice(0, MAX_TEXT_LENGTH)).slice(0, -1).join("") + ELLIPSIS
       : text;
   return boundedText
     .replace(INVISIBLE_PATTERN, "")
@@ -96,10 +101,7 @@ function measureGrapheme(grapheme: string, face: FontFace): number {
 
 /** `letterSpacing` is in ems and is included in each width. Equal graphemes share one object. */
 export function measureGraphemes(text: string, face: FontFace, letterSpacing: number): Grapheme[] {
-  const sanitized = sanitizeText(text);
-  const graphemes = CLUSTERING_PATTERN.test(sanitized)
-    ? collectGraphemes(sanitized)
-    : sanitized.split("");
+  const graphemes = splitGraphemes(sanitizeText(text));
   const graphemesByText = new Map<string, Grapheme>();
   for (const grapheme of new Set(graphemes)) {
     const width = measureGrapheme(grapheme, face) + letterSpacing;

@@ -1,12 +1,23 @@
 /** Arithmetic without visible binary rounding errors. */
-import { round } from "numfmt";
 
-const DOUBLE_DIGIT_COUNT = 15;
+export const DOUBLE_DIGIT_COUNT = 15;
+
+/** Rounds as a spreadsheet does: to 15 significant digits, then half away from zero. */
+export function roundDecimal(value: number, decimalCount: number): number {
+  if (!Number.isFinite(value)) return value;
+  const [mantissa, exponentText] = Math.abs(value)
+    .toExponential(DOUBLE_DIGIT_COUNT - 1)
+    .split("e");
+  const exponent = Number(exponentText);
+  const shift = Math.min(exponent + decimalCount, DOUBLE_DIGIT_COUNT - 1);
+  const digits = Math.round(Number(`${mantissa}e${shift}`));
+  return Math.sign(value) * Number(`${digits}e${exponent - shift}`);
+}
 
 /** Removes the binary rounding error from a result computed from terms as large as `magnitude`. */
 export function removeFloatError(value: number, magnitude = Math.abs(value)): number {
   if (Number.isInteger(value) || !Number.isFinite(magnitude)) return value + 0;
-  return round(value, DOUBLE_DIGIT_COUNT - 1 - Math.floor(Math.log10(magnitude))) + 0;
+  return roundDecimal(value, DOUBLE_DIGIT_COUNT - 1 - Math.floor(Math.log10(magnitude))) + 0;
 }
 
 /** Ignores the fifteenth digit, because an operand can be a sum that was rounded there. */

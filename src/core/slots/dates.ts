@@ -1,6 +1,7 @@
 /** Counts and writes dates in the device's time zone. */
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { format as applyPattern } from "numfmt";
+
+import { loadNumfmt } from "../libraries/lazyLibraries";
 
 const DAY_MS = 86_400_000;
 /** The spreadsheet day number of 1970-01-01. */
@@ -24,7 +25,7 @@ export function formatDate(time: number, pattern = "mmm d, yyyy"): string {
     date.getMinutes(),
     date.getSeconds(),
   );
-  return applyPattern(pattern, localTime / DAY_MS + UNIX_EPOCH_SERIAL, {
+  return loadNumfmt().format(pattern, localTime / DAY_MS + UNIX_EPOCH_SERIAL, {
     throws: false,
     leap1900: false,
   });

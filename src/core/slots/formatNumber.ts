@@ -1,7 +1,12 @@
 /** Writes numbers as text: in the default format, compactly, or with a spreadsheet pattern. */
-import { format as applyPattern, isValidFormat as isValidPattern, round } from "numfmt";
-
+import { roundDecimal } from "./arithmetic";
 import type { NumberFormat } from "./resolvedSlot";
+import {
+  applyPattern,
+  groupDigits,
+  isValidPattern,
+  MAX_PATTERN_MAGNITUDE,
+} from "./spreadsheetPatterns";
 
 export const MISSING_VALUE_TEXT = "—";
 export const MISSING_TARGET_TEXT = "–";
@@ -11,23 +16,6 @@ export const DEFAULT_NUMBER_FORMAT: NumberFormat = { pattern: null };
 const MAX_PATTERN_LENGTH = 100;
 const COMPACT_SUFFIXES = ["", "K", "M", "B", "T"];
 const MIN_POSITIONAL_MAGNITUDE = 1e-12;
-/** numfmt, like a spreadsheet, writes zeros after the fifteenth digit. */
-const MAX_PATTERN_MAGNITUDE = 1e15;
-
-/** Inserts thousands commas into the integer part of `digits`, which can have a minus sign. */
-export function groupDigits(digits: string): string {
-  const startIndex = digits[0] === "-" ? 1 : 0;
-  const pointIndex = digits.indexOf(".");
-  let text = digits;
-  for (
-    let index = (pointIndex < 0 ? text.length : pointIndex) - 3;
-    index > startIndex;
-    index -= 3
-  ) {
-    text = `${text.slice(0, index)},${text.slice(index)}`;
-  }
-  return text;
-}
 
 function formatScientific(magnitude: number): string {
   return magnitude.toExponential(2).replace(/\.?0*e/, "E");
@@ -36,7 +24,7 @@ function formatScientific(magnitude: number): string {
 function formatDefault(magnitude: number): string {
   if (magnitude > Number.MAX_SAFE_INTEGER) return formatScientific(magnitude);
   if (Number.isInteger(magnitude)) return groupDigits(String(magnitude));
-  if (magnitude >= 1) return groupDigits(String(round(magnitude, 2)));
+  if (magnitude >= 1) return groupDigits(String(roundDecimal(magnitude, 2)));
   if (magnitude < MIN_POSITIONAL_MAGNITUDE) return formatScientific(magnitude);
   return magnitude.toFixed(2 - Math.floor(Math.log10(magnitude))).replace(/\.?0+$/, "");
 }
@@ -45,7 +33,7 @@ function formatCompact(magnitude: number): string {
   if (magnitude < 10) return formatDefault(magnitude);
   for (const [exponent, suffix] of COMPACT_SUFFIXES.entries()) {
     const scaled = magnitude / 1000 ** exponent;
-    if (scaled < 999.5) return `${round(scaled, scaled < 100 ? 1 : 0)}${suffix}`;
+    if (scaled < 999.5) return `${roundDecimal(scaled, scaled < 100 ? 1 : 0)}${suffix}`;
   }
   return formatScientific(magnitude);
 }
@@ -91,8 +79,7 @@ function replaceDigits(text: string, formatDigits: (magnitude: number) => string
 function formatWithPattern(value: number, { pattern, hasIndianGrouping }: NumberFormat): string {
   if (pattern === null) return formatDefault(value);
   if (pattern === COMPACT_PATTERN) return formatCompact(value);
-  const grouping: [number, number] = [3, hasIndianGrouping ? 2 : 3];
-  let text = applyPattern(pattern, value, { throws: false, grouping }).trim();
+  let text = applyPattern(pattern, value, hasIndianGrouping ? 2 : 3).trim();
   // Optional decimals leave a bare point after a whole number.
   if (pattern.includes(".#")) text = text.replace(/(\d)\.(?!\d)/, "$1");
   return Math.abs(value) < MAX_PATTERN_MAGNITUDE ? text : replaceDigits(text, formatScientific);

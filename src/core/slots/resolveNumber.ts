@@ -7,7 +7,6 @@ import {
   DEFAULT_NUMBER_FORMAT,
   formatNumber,
   formatPercent,
-  groupDigits,
   isPercentFormat,
   MISSING_TARGET_TEXT,
   MISSING_VALUE_TEXT,
@@ -17,6 +16,7 @@ import type { ResolvedNumber, ResolvedProgress } from "./resolvedSlot";
 import { describeCell, type Selection } from "./selection";
 import { getNumberFormat, keepsSourceFormat, scaleValue } from "./slotFormat";
 import { SlotError } from "./slotIssues";
+import { groupDigits } from "./spreadsheetPatterns";
 
 export const MISSING_NUMBER: ResolvedNumber = {
   kind: "number",

@@ -1,12 +1,11 @@
 /** Applies a slot's `scaleFactor` and `format` to what its cells hold. */
-import { isDateFormat } from "numfmt";
-
 import type { Slot } from "../schema/slot";
 import { removeFloatError } from "./arithmetic";
 import { COMPACT_PATTERN, isDurationFormat, isPercentFormat, isValidFormat } from "./formatNumber";
 import { getProfileFormat, getUnitlessFormat, type NumberProfile } from "./numberProfile";
 import type { NumberFormat } from "./resolvedSlot";
 import { createIssue, quoteText, SlotError, type SlotIssue } from "./slotIssues";
+import { isDatePattern } from "./spreadsheetPatterns";
 
 export function isScaled({ scaleFactor }: Slot): boolean {
   return scaleFactor !== null && scaleFactor !== 1;
@@ -31,8 +30,7 @@ export function keepsSourceFormat(slot: Slot): boolean {
 /** Returns the slot's `format` when it writes a calendar date or a time of day. */
 export function getDatePattern(slot: Slot): string | undefined {
   const pattern = getSlotPattern(slot);
-  const isDate = pattern && pattern !== COMPACT_PATTERN && isDateFormat(pattern);
-  return isDate && !/\[[hms]+\]/i.test(pattern) ? pattern : undefined;
+  return pattern && pattern !== COMPACT_PATTERN && isDatePattern(pattern) ? pattern : undefined;
 }
 
 export function findFormatIssue(slot: Slot): SlotIssue | null {

@@ -1,0 +1,2 @@
+/** The exports in use. A bundler keeps all exports of a module that is passed to `require`. */
+export { distance } from "fastest-levenshtein";

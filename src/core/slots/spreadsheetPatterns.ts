@@ -1,0 +1,92 @@
+/**
+ * Applies spreadsheet patterns. numfmt defines the result, but evaluating it takes 3 MB of the
+ * widget extension's memory, so the presets and the patterns inferred from cells have a fast path.
+ */
+import { loadNumfmt } from "../libraries/lazyLibraries";
+import { DOUBLE_DIGIT_COUNT, roundDecimal } from "./arithmetic";
+
+/** Like a spreadsheet, a pattern writes zeros after the fifteenth digit. */
+export const MAX_PATTERN_MAGNITUDE = 1e15;
+export const DAY_SECONDS = 86_400;
+const MAX_FAST_DURATION_DAYS = 1e6;
+
+/** Captures the currency sign, the grouping, the required and optional decimals, and the suffix. */
+const FIXED_POINT_PATTERN = /^([$€£]?)(#,##)?0(?:\.(?=[0#])(0{0,20})(#{0,20}))?( ?%|"[^"]*")?$/;
+/** Captures the decimals of the seconds. */
+const DURATION_PATTERN =
+  /^(?:(?:\[h\]:mm|\[m\]):ss(?:\.(0{1,3}))?|\[h\](?::mm|"h" m"m"(?: s"s")?))$/;
+
+/** Inserts commas into the integer part of `digits`, which can have a minus sign. */
+export function groupDigits(digits: string, leadingGroupLength = 3): string {
+  const startIndex = digits[0] === "-" ? 1 : 0;
+  const pointIndex = digits.indexOf(".");
+  let text = digits;
+  for (
+    let index = (pointIndex < 0 ? text.length : pointIndex) - 3;
+    index > startIndex;
+    index -= leadingGroupLength
+  ) {
+    text = `${text.slice(0, index)},${text.slice(index)}`;
+  }
+  return text;
+}
+
+function formatFixedPoint(
+  pattern: string,
+  value: number,
+  leadingGroupLength: number,
+): string | null {
+  const match = FIXED_POINT_PATTERN.exec(pattern);
+  if (!match) return null;
+  const [, prefix, grouping, requiredDecimals = "", optionalDecimals = "", suffix = ""] = match;
+  const maxDecimalCount = requiredDecimals.length + optionalDecimals.length;
+  const rounded = roundDecimal(suffix.endsWith("%") ? value * 100 : value, maxDecimalCount);
+  if (rounded >= MAX_PATTERN_MAGNITUDE) return null;
+  const exactDecimalCount = DOUBLE_DIGIT_COUNT - 1 - Number(rounded.toExponential().split("e")[1]);
+  const [integer, fraction = ""] = rounded
+    .toFixed(Math.min(maxDecimalCount, exactDecimalCount))
+    .split(".");
+  const decimals = fraction.replace(/0+$/, "").padEnd(requiredDecimals.length, "0");
+  const digits = maxDecimalCount > 0 ? `${integer}.${decimals}` : integer;
+  return (
+    prefix +
+    (grouping ? groupDigits(digits, leadingGroupLength) : digits) +
+    suffix.replaceAll('"', "")
+  );
+}
+
+function formatDuration(pattern: string, days: number): string | null {
+  const match = DURATION_PATTERN.exec(pattern);
+  if (!match || days >= MAX_FAST_DURATION_DAYS) return null;
+  const decimalCount = match[1]?.length ?? 0;
+  const seconds = roundDecimal(days * DAY_SECONDS, decimalCount);
+  return pattern.replace(/"."|\[.\]|mm?|ss?|0+/g, (token) => {
+    if (token[0] === '"') return token[1];
+    if (token[0] === "0") return seconds.toFixed(decimalCount).slice(-decimalCount);
+    if (token[0] === "[") return String(Math.floor(seconds / (token === "[h]" ? 3600 : 60)));
+    const field = Math.floor(token[0] === "m" ? seconds / 60 : seconds) % 60;
+    return String(field).padStart(token.length, "0");
+  });
+}
+
+/** `value` must be finite. A `leadingGroupLength` of 2 groups as in `12,34,567`. */
+export function applyPattern(pattern: string, value: number, leadingGroupLength = 3): string {
+  const text =
+    value >= 0 &&
+    (formatFixedPoint(pattern, value, leadingGroupLength) ?? formatDuration(pattern, value));
+  return (
+    text ||
+    loadNumfmt().format(pattern, value, { throws: false, grouping: [3, leadingGroupLength] })
+  );
+}
+
+export function isValidPattern(pattern: string): boolean {
+  const hasFastPath = FIXED_POINT_PATTERN.test(pattern) || DURATION_PATTERN.test(pattern);
+  return hasFastPath || loadNumfmt().isValidFormat(pattern);
+}
+
+/** True when `pattern`, which must be valid, writes a calendar date or a time of day. */
+export function isDatePattern(pattern: string): boolean {
+  if (FIXED_POINT_PATTERN.test(pattern) || /\[[hms]+\]/i.test(pattern)) return false;
+  return loadNumfmt().isDateFormat(pattern);
+}
