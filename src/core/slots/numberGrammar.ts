@@ -1,6 +1,7 @@
 /** The ways in which sheets write numbers: separators, exponents, durations and accounting zeros. */
 import type { DecimalSeparator } from "../schema/connection";
 import { type Affixes, parseAffixes } from "./numberAffixes";
+import { DAY_SECONDS } from "./spreadsheetPatterns";
 
 export type ParsedNumber = {
   /** A percentage is a ratio, and a duration is in days, as in a spreadsheet. */
@@ -17,8 +18,6 @@ export type ParsedNumber = {
 
 /** `h:mm` is the reading of any two fields that nothing marks as minutes and seconds. */
 export type DurationNotation = "h:mm:ss" | "h:mm" | "m:ss" | "h m s" | "h m";
-
-const DAY_SECONDS = 86_400;
 
 const NUMBER_PATTERN = /^(\D*)(\d(?:[\d.,:'’\s]*\d)?)([eE][+-]?\d{1,3})?(.*)$/;
 const UNGROUPED_PATTERN = /^(\d+)(?:([.,])(\d+))?$/;

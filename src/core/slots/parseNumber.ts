@@ -5,6 +5,7 @@
 import type { DecimalSeparator } from "../schema/connection";
 import { type Cell, getCellText } from "./cellText";
 import { applyNumberGrammar, type ParsedNumber } from "./numberGrammar";
+import { DAY_SECONDS } from "./spreadsheetPatterns";
 
 type GetDecimalSeparator = () => DecimalSeparator | null;
 
@@ -35,8 +36,8 @@ let shapeCount = 0;
 
 function rememberShape(text: string, withPoint: ParsedNumber, withComma: ParsedNumber): void {
   const { notation, digits, affixes } = withPoint;
-  if (notation !== "decimal" || digits.length > MAX_EXACT_DIGIT_COUNT || /\d/.test(affixes.suffix))
-    return;
+  if (notation !== "decimal" && !digits.includes(":")) return;
+  if (digits.length > MAX_EXACT_DIGIT_COUNT || /\d/.test(affixes.suffix)) return;
   if (++shapeCount % MAX_SHAPE_COUNT === 0) root = createNode();
   const firstDigitIndex = text.search(/[1-9]|$/);
   let node = root;
@@ -76,6 +77,23 @@ function chooseReading(
   return decimalSeparator === "." ? withPoint : withComma;
 }
 
+/** `mantissa` holds all digits of a cell. Returns `NaN` when minutes or seconds exceed 59. */
+function getMagnitude({ notation, affixes, decimalCount }: ParsedNumber, mantissa: number): number {
+  if (notation === "decimal") {
+    const exponent = affixes.exponent - decimalCount;
+    return exponent < 0 ? mantissa / POWERS_OF_TEN[-exponent] : mantissa * POWERS_OF_TEN[exponent];
+  }
+  const lastFieldScale = POWERS_OF_TEN[decimalCount + 2];
+  const lastField = (mantissa % lastFieldScale) / POWERS_OF_TEN[decimalCount];
+  let leadingValue = Math.floor(mantissa / lastFieldScale);
+  if (notation === "h:mm:ss") {
+    const minutes = leadingValue % 100;
+    leadingValue = minutes < 60 ? Math.floor(leadingValue / 100) * 60 + minutes : NaN;
+  }
+  const seconds = (leadingValue * 60 + lastField) * (notation === "h:mm" ? 60 : 1);
+  return lastField < 60 ? seconds / DAY_SECONDS : NaN;
+}
+
 /**
  * Returns `null` when `cell` is not a number. `getDecimalSeparator` is called only for digits with
  * two readings; if it returns `null`, the result is `ambiguous`. All cells of one shape share one
@@ -99,9 +117,8 @@ export function scanNumber(
 
   const number = chooseReading(node.withPoint, node.withComma, getDecimalSeparator);
   if (number === "ambiguous") return number;
-  const exponent = number.affixes.exponent - number.decimalCount;
-  const magnitude =
-    exponent < 0 ? mantissa / POWERS_OF_TEN[-exponent] : mantissa * POWERS_OF_TEN[exponent];
+  const magnitude = getMagnitude(number, mantissa);
+  if (Number.isNaN(magnitude)) return null;
   number.value = magnitude && magnitude * number.affixes.sign;
   return number;
 }
