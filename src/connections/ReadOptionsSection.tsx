@@ -11,7 +11,8 @@ import { useReadOptionChange } from "../components/useReadOptionChange";
 import type { Connection, ReadOptions } from "../core/schema/connection";
 import { isFilled } from "../core/slots/cellText";
 import { inferReadOptions } from "../core/slots/readOptions";
-import type { ParsedSnapshot, ParsedTable } from "../core/sources/parseSnapshot";
+import { getRow, type ParsedTable } from "../core/sources/parsedTable";
+import type { ParsedSnapshot } from "../core/sources/parseSnapshot";
 import { truncateText } from "./snapshot/snapshotLocation";
 
 /** The number of rows below the current header row that are offered in its place. */
@@ -19,14 +20,15 @@ const HEADER_CANDIDATE_COUNT = 12;
 
 type ReadOptionChoice = ChoiceOption<ReadOptions[keyof ReadOptions]>;
 
-function listHeaderChoices({ rows }: ParsedTable, headerRowIndex: number): ReadOptionChoice[] {
-  const rowChoices = rows
-    .slice(0, headerRowIndex + HEADER_CANDIDATE_COUNT)
-    .map((row, rowIndex) => ({
+function listHeaderChoices(table: ParsedTable, headerRowIndex: number): ReadOptionChoice[] {
+  const rowChoices = Array.from(
+    { length: Math.min(table.rowCount, headerRowIndex + HEADER_CANDIDATE_COUNT) },
+    (_, rowIndex) => ({
       value: rowIndex,
       label: `Row ${rowIndex + 1}`,
-      detail: truncateText(row.filter(isFilled).join(" · ")),
-    }));
+      detail: truncateText(getRow(table, rowIndex).filter(isFilled).join(" · ")),
+    }),
+  );
   return [
     { value: -1, label: "None", detail: "The data starts in the first row" },
     ...rowChoices.filter(({ value, detail }) => detail !== "" || value === headerRowIndex),

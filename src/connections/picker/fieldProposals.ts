@@ -17,6 +17,7 @@ import { haveSameUnit } from "../../core/slots/readNumbers";
 import { classifyCell } from "../../core/slots/rowSample";
 import { getHeaderRowIndex, getTableBody } from "../../core/slots/table";
 import { formatTargetSelector } from "../../core/slots/targetSelector";
+import { getRow } from "../../core/sources/parsedTable";
 import type { JsonValue, ParsedSnapshot } from "../../core/sources/parseSnapshot";
 import { findItemName } from "../snapshot/itemName";
 import { findFieldLocation, type Field } from "./fieldSelection";
@@ -51,12 +52,11 @@ function listNames({ connection, parsedSnapshot }: LoadedConnection, field: Fiel
   const location = findFieldLocation(parsedSnapshot, field);
   if (location?.type !== "table") return [];
   const { rowIndex, columnIndex } = location;
-  const { rows } = parsedSnapshot;
   const headerRowIndex = getHeaderRowIndex(parsedSnapshot, connection);
-  const header = getCellText(rows[headerRowIndex]?.[columnIndex]);
+  const header = getCellText(parsedSnapshot.getCell(headerRowIndex, columnIndex));
   if (rowIndex === null) return [header];
-  const rowName = rows[rowIndex]
-    ?.slice(0, columnIndex)
+  const rowName = getRow(parsedSnapshot, rowIndex)
+    .slice(0, columnIndex)
     .map(getCellText)
     .findLast((text) => classifyCell(text) === "text");
   return [rowName ?? "", rowIndex > headerRowIndex ? header : ""];
@@ -94,9 +94,9 @@ export function proposeTarget(
   const rowIndex =
     location.rowIndex ??
     getTableBody(parsedSnapshot, connection, location.columnIndex).firstRowIndex;
-  const header = parsedSnapshot.rows[getHeaderRowIndex(parsedSnapshot, connection)] ?? [];
+  const header = getRow(parsedSnapshot, getHeaderRowIndex(parsedSnapshot, connection));
   const readNumber = (index: number): ParsedNumber | null =>
-    parseNumberWith(parsedSnapshot.rows[rowIndex]?.[index] ?? "", ".");
+    parseNumberWith(parsedSnapshot.getCell(rowIndex, index), ".");
   const value = readNumber(location.columnIndex);
   const columnIndex = [location.columnIndex + 1, location.columnIndex - 1].find((index) => {
     const target = readNumber(index);
@@ -123,7 +123,7 @@ export function proposeAggregate(
   ];
   const hasTotal = totalsRowIndexes.some(
     (rowIndex) =>
-      classifyCell(getCellText(parsedSnapshot.rows[rowIndex]?.[columnIndex])) === "number",
+      classifyCell(getCellText(parsedSnapshot.getCell(rowIndex, columnIndex))) === "number",
   );
   return hasTotal ? "sum" : null;
 }

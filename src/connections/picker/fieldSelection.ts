@@ -19,7 +19,8 @@ import {
 } from "../../core/slots/jsonPath";
 import { classifyCell } from "../../core/slots/rowSample";
 import { findFixedCell, getHeaderRowIndex } from "../../core/slots/table";
-import type { JsonValue, ParsedSnapshot, ParsedTable } from "../../core/sources/parseSnapshot";
+import type { ParsedTable } from "../../core/sources/parsedTable";
+import type { JsonValue, ParsedSnapshot } from "../../core/sources/parseSnapshot";
 import type { NodePath, SnapshotLocation, TableLocation } from "../snapshot/snapshotLocation";
 import { isColumnTotal } from "./isColumnTotal";
 
@@ -71,7 +72,7 @@ function listTableCandidates(
     name !== null && classifyCell(name) !== "number" && !(mode === "target" && parseCellName(name));
   const fixed = isUsableName && ({ label: "By name", source: "fixed", selector: name } as const);
 
-  const text = getCellText(table.rows[rowIndex]?.[columnIndex]);
+  const text = getCellText(table.getCell(rowIndex, columnIndex));
   const isText = classifyCell(text) === "text";
   const isHeader = isText && rowIndex === getHeaderRowIndex(table, readOptions);
   return {

@@ -4,7 +4,7 @@ import { aggregateNumbers } from "../../core/slots/aggregates";
 import { selectCells, type Binding } from "../../core/slots/selection";
 import { catchSlotError } from "../../core/slots/slotIssues";
 import { getTableBody } from "../../core/slots/table";
-import type { ParsedTable } from "../../core/sources/parseSnapshot";
+import type { ParsedTable } from "../../core/sources/parsedTable";
 
 /** True when the cell at `address` is in a totals row and equals the sum of its whole column. */
 export function isColumnTotal(

@@ -8,7 +8,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/Button";
 import { formatCellName, formatColumnName } from "../../core/slots/a1Notation";
-import type { ParsedTable } from "../../core/sources/parseSnapshot";
+import type { ParsedTable } from "../../core/sources/parsedTable";
 import { MAX_FONT_SCALE, TOUCH_TARGET_PT } from "../../styles/tokens";
 import { RowList } from "./RowList";
 import { truncateText, type TableLocation } from "./snapshotLocation";
@@ -44,7 +44,7 @@ export function SheetTable(props: SheetTableProps): ReactNode {
   const scrollX = useSharedValue(0);
 
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const digitCount = String(table.rows.length).length;
+  const digitCount = String(table.rowCount).length;
   const gutterWidth = Math.max(TOUCH_TARGET_PT, (digitCount + 1) * DIGIT_WIDTH_PT * fontScale);
   const geometry = { height: TOUCH_TARGET_PT, gutterWidth, scrollX };
   const cellsWidth = width - gutterWidth;
@@ -95,7 +95,7 @@ export function SheetTable(props: SheetTableProps): ReactNode {
       <TableRow geometry={geometry} gutter={rowNumber}>
         {visibleColumns.map((column) => {
           const location = { type: "table", rowIndex, columnIndex: column.index } as const;
-          const text = table.rows[rowIndex]?.[column.index] ?? "";
+          const text = table.getCell(rowIndex, column.index);
           return (
             <TableCell
               key={column.index}
@@ -136,7 +136,7 @@ export function SheetTable(props: SheetTableProps): ReactNode {
         <TableRow geometry={geometry} gutter={jumpButton}>
           {visibleColumns.map((column) => {
             const letter = formatColumnName(column.index);
-            const name = truncateText(table.rows[headerRowIndex]?.[column.index] ?? "");
+            const name = truncateText(table.getCell(headerRowIndex, column.index));
             const location = { type: "table", rowIndex: null, columnIndex: column.index } as const;
             return (
               <TableCell

@@ -18,14 +18,14 @@ const MAX_ROW_COUNT = 5.5;
 export function describeSnapshot(snapshot: ParsedSnapshot): string {
   if (snapshot.type === "json")
     return isContainer(snapshot.root) ? describeValue(snapshot.root) : "1 value";
-  return `${formatCount(snapshot.rows.length, "row")}, ${formatCount(snapshot.columnCount, "column")}`;
+  return `${formatCount(snapshot.rowCount, "row")}, ${formatCount(snapshot.columnCount, "column")}`;
 }
 
 type SnapshotPreviewProps = { parsedSnapshot: ParsedSnapshot; readOptions: ReadOptions };
 
 export function SnapshotPreview(props: SnapshotPreviewProps): ReactNode {
   const { parsedSnapshot } = props;
-  const rowCount = parsedSnapshot.type === "table" ? parsedSnapshot.rows.length + 1 : MAX_ROW_COUNT;
+  const rowCount = parsedSnapshot.type === "table" ? parsedSnapshot.rowCount + 1 : MAX_ROW_COUNT;
   return (
     <View style={{ height: clamp(rowCount, MIN_ROW_COUNT, MAX_ROW_COUNT) * TOUCH_TARGET_PT }}>
       <SnapshotView {...props} />

@@ -7,7 +7,8 @@ import { AppText } from "../../components/AppText";
 import { ListCard } from "../../components/Card";
 import type { ReadOptions } from "../../core/schema/connection";
 import { getHeaderRowIndex } from "../../core/slots/table";
-import type { ParsedSnapshot, ParsedTable } from "../../core/sources/parseSnapshot";
+import { findColumnIndex, type ParsedTable } from "../../core/sources/parsedTable";
+import type { ParsedSnapshot } from "../../core/sources/parseSnapshot";
 import { JsonTree } from "./JsonTree";
 import { SheetTable } from "./SheetTable";
 import type { SnapshotLocation, TableLocation } from "./snapshotLocation";
@@ -43,7 +44,7 @@ function FilteredTable(props: SnapshotViewProps & { table: ParsedTable }): React
   const firstMatch: TableLocation | null = searchPattern && {
     type: "table",
     rowIndex: rowIndexes[0],
-    columnIndex: table.rows[rowIndexes[0]].findIndex((cell) => searchPattern.test(cell)),
+    columnIndex: findColumnIndex(table, rowIndexes[0], (cell) => searchPattern.test(cell)),
   };
   return (
     <View onLayout={(event) => setLayout(event.nativeEvent.layout)} style={styles.fill}>

@@ -9,7 +9,7 @@ import sumBy from "lodash/sumBy";
 import { getFontFace } from "../../core/appearance/fonts";
 import { measureGraphemes } from "../../core/render/graphemes";
 import { formatColumnName } from "../../core/slots/a1Notation";
-import type { ParsedTable } from "../../core/sources/parseSnapshot";
+import { findColumnIndex, getRow, type ParsedTable } from "../../core/sources/parsedTable";
 import { TYPE_STYLES } from "../../styles/tokens";
 
 /** Widths come from the first and last rows only, so the cost is independent of the row count. */
@@ -41,19 +41,19 @@ function measureText(text: string): number {
 }
 
 export function layOutColumns(
-  { rows, columnCount }: ParsedTable,
+  table: ParsedTable,
   { headerRowIndex, minTotalWidth, fontScale }: LayoutOptions,
 ): TableColumn[] {
   const startIndex = Math.max(0, headerRowIndex);
   const endIndex = startIndex + SAMPLE_ROW_COUNT;
   const sampleRows = [
-    ...rows.slice(startIndex, endIndex),
-    ...rows.slice(Math.max(endIndex, rows.length - SAMPLE_ROW_COUNT)),
-  ];
-  const widths = range(columnCount).map((index) => {
+    ...range(startIndex, endIndex),
+    ...range(Math.max(endIndex, table.rowCount - SAMPLE_ROW_COUNT), table.rowCount, 1),
+  ].map((rowIndex) => getRow(table, rowIndex));
+  const widths = range(table.columnCount).map((index) => {
     const longestText = maxBy(sampleRows, (row) => row[index]?.length)?.[index] ?? "";
     // The fixed header shows the column's letter and name side by side.
-    const headerText = `${formatColumnName(index)} ${rows[headerRowIndex]?.[index] ?? ""}`;
+    const headerText = `${formatColumnName(index)} ${table.getCell(headerRowIndex, index)}`;
     const width = Math.max(measureText(longestText), measureText(headerText)) + 2 * CELL_PADDING_PT;
     return clamp(width, MIN_COLUMN_WIDTH_PT, MAX_COLUMN_WIDTH_PT) * fontScale;
   });
@@ -80,8 +80,9 @@ export function createSearchPattern(query: string): RegExp | null {
   return query.trim() === "" ? null : new RegExp(escapeRegExp(query.trim()), "i");
 }
 
-export function findRowIndexes({ rows }: ParsedTable, searchPattern: RegExp | null): number[] {
-  const rowIndexes = range(rows.length);
+export function findRowIndexes(table: ParsedTable, searchPattern: RegExp | null): number[] {
+  const rowIndexes = range(table.rowCount);
   if (!searchPattern) return rowIndexes;
-  return rowIndexes.filter((index) => rows[index].some((cell) => searchPattern.test(cell)));
+  const isMatch = (text: string): boolean => searchPattern.test(text);
+  return rowIndexes.filter((rowIndex) => findColumnIndex(table, rowIndex, isMatch) >= 0);
 }

@@ -1,6 +1,6 @@
 /** Infers a sheet's decimal separator and date order: from one column first, then from all cells. */
 import type { DateOrder, DecimalSeparator, ReadOptions } from "../schema/connection";
-import type { ParsedTable } from "../sources/parseSnapshot";
+import type { CellGrid, ParsedTable } from "../sources/parsedTable";
 import { memoizeResult } from "./memoize";
 import { findDateOrderEvidence } from "./parseDate";
 import { scanNumber } from "./parseNumber";
@@ -41,20 +41,20 @@ function findCurrencyEvidence(text: string): DecimalSeparator | null {
 
 /** Returns `undefined` without evidence and `null` when the evidence conflicts. */
 function weighEvidence<Choice>(
-  rows: string[][],
+  grid: CellGrid,
   columnIndex: number | null,
   findEvidence: (text: string) => Choice | null,
 ): Choice | null | undefined {
   const evidence: Choice[] = [];
   for (
     let rowIndex = 0;
-    rowIndex < rows.length && evidence.length < MAX_EVIDENCE_COUNT;
+    rowIndex < grid.rowCount && evidence.length < MAX_EVIDENCE_COUNT;
     rowIndex++
   ) {
-    const row = rows[rowIndex];
-    const lastIndex = columnIndex ?? row.length - 1;
+    const lastIndex = columnIndex ?? grid.getRowLength(rowIndex) - 1;
     for (let index = columnIndex ?? 0; index <= lastIndex; index++) {
-      const choice = row[index] ? findEvidence(row[index]) : null;
+      const text = grid.getCell(rowIndex, index);
+      const choice = text ? findEvidence(text) : null;
       if (choice) evidence.push(choice);
     }
   }
@@ -70,11 +70,11 @@ function inferChoice<Choice>(
   columnIndex: number | null,
   name: string,
   findEvidence: (text: string) => Choice | null,
-  maxRowCount?: number,
+  maxRowCount = Infinity,
 ): Choice | null | undefined {
   return memoizeResult(table, `${name} ${columnIndex}`, () => {
-    const rows = maxRowCount ? table.rows.slice(0, maxRowCount) : table.rows;
-    const choice = weighEvidence(rows, columnIndex, findEvidence);
+    const rowCount = Math.min(table.rowCount, maxRowCount);
+    const choice = weighEvidence({ ...table, rowCount }, columnIndex, findEvidence);
     const needsSheet = choice === undefined && columnIndex !== null && table.columnCount > 1;
     return needsSheet ? inferChoice(table, null, name, findEvidence, maxRowCount) : choice;
   });
@@ -110,8 +110,13 @@ export function getValueLocale(
   { decimalSeparator, dateOrder }: Partial<ReadOptions> = {},
 ): CellLocale {
   const inferDateOrder = (): DateOrder | null => {
-    const rows = getTexts().flatMap((text) => (typeof text === "string" ? [[text]] : []));
-    return weighEvidence(rows, 0, findDateOrderEvidence) ?? null;
+    const texts = getTexts().filter((text) => typeof text === "string");
+    const column: CellGrid = {
+      rowCount: texts.length,
+      getRowLength: () => 1,
+      getCell: (rowIndex) => texts[rowIndex],
+    };
+    return weighEvidence(column, 0, findDateOrderEvidence) ?? null;
   };
   return {
     getDecimalSeparator: () => decimalSeparator ?? ".",

@@ -1,4 +1,5 @@
 /** Reads a sheet cell or a JSON node as text, and recognizes empty cells and formula errors. */
+import { isFilledText } from "../sources/parsedTable";
 import type { JsonValue } from "../sources/parseSnapshot";
 
 /** `undefined` is a cell beyond the end of its row, or a key that one element lacks. */
@@ -16,7 +17,7 @@ export function getCellText(cell: Cell): string {
 }
 
 export function isFilled(cell: Cell): boolean {
-  return typeof cell === "string" ? cell.trim() !== "" : cell !== null && cell !== undefined;
+  return typeof cell === "string" ? isFilledText(cell) : cell !== null && cell !== undefined;
 }
 
 export function isFormulaError(text: string): boolean {

@@ -1,6 +1,6 @@
 /** Tests whether a cell is the sum or the average of other cells in its column. */
 import type { ReadOptions } from "../schema/connection";
-import type { ParsedTable } from "../sources/parseSnapshot";
+import type { ParsedTable } from "../sources/parsedTable";
 import { getTableLocale } from "./cellLocale";
 import { isDuration, type ParsedNumber } from "./numberGrammar";
 import { scanNumber } from "./parseNumber";
@@ -49,7 +49,7 @@ export function createSummaryTest(
 ): (candidate: SummaryCandidate) => boolean {
   const { getDecimalSeparator } = getTableLocale(table, columnIndex, readOptions);
   const scanCell = (rowIndex: number): ParsedNumber | null => {
-    const number = scanNumber(table.rows[rowIndex][columnIndex], getDecimalSeparator);
+    const number = scanNumber(table.getCell(rowIndex, columnIndex), getDecimalSeparator);
     return number === "ambiguous" ? null : number;
   };
   const all: RunningSum = { sum: 0, minuteSum: 0, count: 0 };

@@ -1,5 +1,6 @@
 /** Turns a tap in the Field Picker into selectors, and a selector back into a position. */
-import type { JsonValue, ParsedTable } from "../sources/parseSnapshot";
+import type { ParsedTable } from "../sources/parsedTable";
+import type { JsonValue } from "../sources/parseSnapshot";
 import type { CellAddress } from "./a1Notation";
 import { type Cell, getCellText, isFilled } from "./cellText";
 import {
@@ -99,7 +100,7 @@ export function findFixedName(
   { rowIndex, columnIndex }: CellAddress,
 ): string | null {
   const [leftText, tappedText] = [columnIndex - 1, columnIndex].map((index) =>
-    getCellText(table.rows[rowIndex]?.[index]),
+    getCellText(table.getCell(rowIndex, index)),
   );
   // In `Revenue,900,Users,42`, the cell to the left of `Users` is a value, not its name.
   const isNameTapped =

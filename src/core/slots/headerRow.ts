@@ -1,5 +1,5 @@
 /** Infers which row is a table's header from the shape of the sheet's first rows. */
-import type { ParsedTable } from "../sources/parseSnapshot";
+import type { ParsedTable } from "../sources/parsedTable";
 import { isFilled } from "./cellText";
 import { type CellType, isValueType, type SampleRow, sampleRows } from "./rowSample";
 

@@ -1,6 +1,9 @@
 /** Proposes the labels for a chart from the columns or fields beside its values. */
+import range from "lodash/range";
+
 import type { ReadOptions } from "../schema/connection";
-import type { JsonValue, ParsedSnapshot, ParsedTable } from "../sources/parseSnapshot";
+import type { ParsedTable } from "../sources/parsedTable";
+import type { JsonValue, ParsedSnapshot } from "../sources/parseSnapshot";
 import { formatColumnName, parseColumnName } from "./a1Notation";
 import { type Cell, getCellText, isFilled } from "./cellText";
 import {
@@ -33,11 +36,16 @@ function listTableCandidates(
   const valuesIndex = parseColumnName(selector);
   if (valuesIndex === null) return [];
   const headerRowIndex = getHeaderRowIndex(table, options);
-  const rows = table.rows.slice(headerRowIndex + 1, headerRowIndex + 1 + SAMPLE_CELL_COUNT);
+  const rowIndexes = range(
+    headerRowIndex + 1,
+    Math.min(table.rowCount, headerRowIndex + 1 + SAMPLE_CELL_COUNT),
+    1,
+  );
   return Array.from({ length: Math.min(table.columnCount, MAX_CANDIDATE_COUNT) }, (_, index) => ({
     selector: formatColumnName(index),
-    name: table.rows[headerRowIndex]?.[index] ?? "",
-    cells: index === valuesIndex ? [] : rows.map((row) => row[index]),
+    name: table.getCell(headerRowIndex, index),
+    cells:
+      index === valuesIndex ? [] : rowIndexes.map((rowIndex) => table.getCell(rowIndex, index)),
   }));
 }
 

@@ -1,5 +1,5 @@
 /** Describes the first non-empty rows of a sheet by the type of each cell. */
-import type { ParsedTable } from "../sources/parseSnapshot";
+import { getRow, isRowFilled, type ParsedTable } from "../sources/parsedTable";
 import { isFilled, isFormulaError } from "./cellText";
 import { isDateText } from "./parseDate";
 import { parseNumberWith } from "./parseNumber";
@@ -33,11 +33,13 @@ export function isValueType(type: CellType | undefined): boolean {
   return type === "number" || type === "date" || type === "checkbox";
 }
 
-export function sampleRows({ rows }: ParsedTable): SampleRow[] {
+export function sampleRows(table: ParsedTable): SampleRow[] {
   const sample: SampleRow[] = [];
-  for (let index = 0; index < rows.length && sample.length < MAX_SAMPLE_ROW_COUNT; index++) {
-    if (!rows[index].some(isFilled)) continue;
-    const texts = rows[index].slice(0, MAX_SAMPLE_COLUMN_COUNT).map((text) => text.trim());
+  for (let index = 0; index < table.rowCount && sample.length < MAX_SAMPLE_ROW_COUNT; index++) {
+    if (!isRowFilled(table, index)) continue;
+    const texts = getRow(table, index)
+      .slice(0, MAX_SAMPLE_COLUMN_COUNT)
+      .map((text) => text.trim());
     const filledTexts = texts.filter(isFilled);
     const isNote = filledTexts.length === 2 && filledTexts.findLastIndex(endsWithColon) === 0;
     sample.push({

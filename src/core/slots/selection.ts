@@ -1,7 +1,8 @@
 /** Turns a slot's source and selector into the cells that it reads, for sheets, JSON and typed text. */
 import type { ReadOptions } from "../schema/connection";
 import type { Slot } from "../schema/slot";
-import type { JsonValue, ParsedSnapshot, ParsedTable } from "../sources/parseSnapshot";
+import { getRow, type ParsedTable } from "../sources/parsedTable";
+import type { JsonValue, ParsedSnapshot } from "../sources/parseSnapshot";
 import { formatCellName, formatColumnName, parseCellName, parseColumnName } from "./a1Notation";
 import { type CellLocale, getTableLocale, getValueLocale } from "./cellLocale";
 import { type Cell, getCellText, isFilled, isFormulaError } from "./cellText";
@@ -35,9 +36,10 @@ function selectTableColumn(table: ParsedTable, selector: string, options: ReadOp
     options,
     columnIndex,
   );
-  const cells: Cell[] = table.rows.map((row) => row[columnIndex]);
-  for (const rowIndex of excludedRowIndexes) cells[rowIndex] = undefined;
-  cells.splice(0, firstRowIndex);
+  const cells: Cell[] = Array.from({ length: table.rowCount - firstRowIndex }, (_, index) =>
+    table.getCell(firstRowIndex + index, columnIndex),
+  );
+  for (const rowIndex of excludedRowIndexes) cells[rowIndex - firstRowIndex] = undefined;
   const selection: Selection = {
     origin: "sheet",
     cells,
@@ -69,7 +71,7 @@ function selectTableCell(
   const name = formatCellName(address);
   return {
     origin: "sheet",
-    cells: [table.rows[address.rowIndex]?.[address.columnIndex]],
+    cells: [table.getCell(address.rowIndex, address.columnIndex)],
     isColumn: false,
     locale: getTableLocale(table, address.columnIndex, options),
     name,
@@ -78,10 +80,10 @@ function selectTableCell(
 }
 
 /** A failed IMPORTRANGE or QUERY in A1 or A2 leaves its error there, and all its other cells empty. */
-function checkImportFormula({ rows }: ParsedTable): void {
-  const [text = "", ...otherCells] = rows.at(-1) ?? [];
-  if (rows.length > 2 || !isFormulaError(text) || otherCells.some(isFilled)) return;
-  throw createFormulaError(`A${rows.length}`, text);
+function checkImportFormula(table: ParsedTable): void {
+  const [text = "", ...otherCells] = getRow(table, table.rowCount - 1);
+  if (table.rowCount > 2 || !isFormulaError(text) || otherCells.some(isFilled)) return;
+  throw createFormulaError(`A${table.rowCount}`, text);
 }
 
 function createFormulaError(cellName: string, text: string): SlotError {

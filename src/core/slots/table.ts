@@ -1,6 +1,6 @@
 /** The structure of a sheet: its header, the rows that hold data, and its named values. */
 import type { ReadOptions } from "../schema/connection";
-import type { ParsedTable } from "../sources/parseSnapshot";
+import { findColumnIndex, getRow, isRowFilled, type ParsedTable } from "../sources/parsedTable";
 import type { CellAddress } from "./a1Notation";
 import { isFilled } from "./cellText";
 import { inferHeaderRowIndex } from "./headerRow";
@@ -25,15 +25,14 @@ export function getHeaderRowIndex(table: ParsedTable, readOptions: ReadOptions):
 }
 
 /** A log that is kept in blocks, such as one per month, repeats its header. */
-function findRepeatedHeaders({ rows }: ParsedTable, headerRowIndex: number): number[] {
-  const header = rows[headerRowIndex] ?? [];
+function findRepeatedHeaders(table: ParsedTable, headerRowIndex: number): number[] {
+  const header = getRow(table, headerRowIndex);
   const rowIndexes: number[] = [];
   if (header.filter(isFilled).length < 2) return rowIndexes;
-  // A closure inside the loop would allocate a scope for every row.
-  const isHeader = (row: string[]): boolean => header.every((text, index) => text === row[index]);
-  for (let rowIndex = headerRowIndex + 1; rowIndex < rows.length; rowIndex++) {
-    const row = rows[rowIndex];
-    if (row[0] === header[0] && isHeader(row)) rowIndexes.push(rowIndex);
+  for (let rowIndex = headerRowIndex + 1; rowIndex < table.rowCount; rowIndex++) {
+    let matchCount = 0;
+    while (table.getCell(rowIndex, matchCount) === header[matchCount]) matchCount++;
+    if (matchCount === header.length) rowIndexes.push(rowIndex);
   }
   return rowIndexes;
 }
@@ -44,7 +43,7 @@ export function getTableBodies(table: ParsedTable, readOptions: ReadOptions): Ta
   const key = `body ${headerRowIndex} ${readOptions.hasTotalsRow} ${readOptions.decimalSeparator}`;
   return memoizeResult(table, key, () => {
     let firstRowIndex = headerRowIndex + 1;
-    while (table.rows[firstRowIndex]?.some(isFilled) === false) firstRowIndex++;
+    while (firstRowIndex < table.rowCount && !isRowFilled(table, firstRowIndex)) firstRowIndex++;
     return splitSideTables(table, headerRowIndex).map(({ startColumn, table: sideTable }) => {
       const totalsRows = findTotalsRows(sideTable, firstRowIndex, readOptions);
       const repeatedHeaders = findRepeatedHeaders(sideTable, headerRowIndex);
@@ -74,8 +73,8 @@ export function findFixedCell(table: ParsedTable, name: string): CellAddress | n
   const normalizedName = normalizeName(name);
   if (normalizedName === "") return null;
   const isName = (text: string): boolean => normalizeName(text) === normalizedName;
-  for (let rowIndex = 0; rowIndex < table.rows.length; rowIndex++) {
-    const columnIndex = table.rows[rowIndex].findIndex(isName);
+  for (let rowIndex = 0; rowIndex < table.rowCount; rowIndex++) {
+    const columnIndex = findColumnIndex(table, rowIndex, isName);
     if (columnIndex >= 0) return { rowIndex, columnIndex: columnIndex + 1 };
   }
   return null;

@@ -1,6 +1,6 @@
 /** Finds the rows that summarize other rows, so that a column selector does not count them twice. */
 import type { ReadOptions } from "../schema/connection";
-import type { ParsedTable } from "../sources/parseSnapshot";
+import { getFirstText, getRow, isRowFilled, type ParsedTable } from "../sources/parsedTable";
 import { isFilled, isFormulaError } from "./cellText";
 import { createSummaryTest, type SummaryCandidate } from "./columnSums";
 import { isDateText } from "./parseDate";
@@ -27,10 +27,6 @@ function isLabel(text: string, pattern: RegExp): boolean {
   return text.length <= MAX_LABEL_LENGTH && pattern.test(text);
 }
 
-function getFirstText(row: string[]): string {
-  return row[0] || row.find(isFilled) || "";
-}
-
 /** True for `Total:` and `Grand total`, and false for a name such as `Total Wine`. */
 function isBareLabel(text: string): boolean {
   return (
@@ -39,15 +35,15 @@ function isBareLabel(text: string): boolean {
   );
 }
 
-function hasLeadingTotalLabel(row: string[]): boolean {
-  const firstText = getFirstText(row);
+function hasLeadingTotalLabel(table: ParsedTable, rowIndex: number): boolean {
+  const firstText = getFirstText(table, rowIndex);
   // The comparison skips dates and numbers without running the pattern.
   return firstText.charAt(0) >= "A" && isLabel(firstText, TOTAL_LABEL_PATTERN);
 }
 
 /** After the first cell, a phrase such as `Total body` is a label only in a final row without a date. */
 function findFooterLabel(row: string[], isFinal: boolean): SummaryCandidate["label"] {
-  const firstText = getFirstText(row);
+  const firstText = row.find(isFilled) ?? "";
   if (isLabel(firstText, TOTAL_LABEL_PATTERN) || row.some(isBareLabel)) return "total";
   const hasPhrase = isFinal && row.some((text) => isLabel(text, TOTAL_LABEL_PATTERN));
   if (hasPhrase && !row.some(isDateText)) return "total";
@@ -57,7 +53,7 @@ function findFooterLabel(row: string[], isFinal: boolean): SummaryCandidate["lab
 function isStatisticOrNote(row: string[]): boolean {
   return (
     findFooterLabel(row, true) !== "none" ||
-    isLabel(getFirstText(row), STATISTIC_LABEL_PATTERN) ||
+    isLabel(row.find(isFilled) ?? "", STATISTIC_LABEL_PATTERN) ||
     !row.some((text) => parseNumberWith(text, "."))
   );
 }
@@ -67,9 +63,8 @@ export function findTotalsRows(
   firstRowIndex: number,
   readOptions: ReadOptions,
 ): TotalsRows {
-  const { rows } = table;
   const rowIndexes = new Set<number>();
-  const lastRowIndex = rows.length - 1;
+  const lastRowIndex = table.rowCount - 1;
   let uncertainRowIndex: number | null = null;
   if (readOptions.hasTotalsRow === false || lastRowIndex < firstRowIndex) {
     return { rowIndexes, uncertainRowIndex };
@@ -77,7 +72,7 @@ export function findTotalsRows(
   const createRowTest = (startRowIndex: number): ReturnType<typeof createSummaryTest> => {
     const columnTests: ReturnType<typeof createSummaryTest>[] = [];
     return (candidate) => {
-      const row = rows[candidate.rowIndex];
+      const row = getRow(table, candidate.rowIndex);
       // Every cell of a column of zeros is the sum of the cells above it.
       const acceptsZero = row.some(isBareLabel);
       return row.some((text, column) => {
@@ -96,25 +91,28 @@ export function findTotalsRows(
   };
 
   // A final row has only statistics and notes below it.
-  const firstFinalRowIndex = rows.findLastIndex(
-    (row, rowIndex) => lastRowIndex - rowIndex >= MAX_FOOTER_ROW_COUNT || !isStatisticOrNote(row),
-  );
+  const firstFooterRowIndex = Math.max(0, table.rowCount - MAX_FOOTER_ROW_COUNT);
+  let firstFinalRowIndex = lastRowIndex;
+  while (
+    firstFinalRowIndex >= firstFooterRowIndex &&
+    isStatisticOrNote(getRow(table, firstFinalRowIndex))
+  )
+    firstFinalRowIndex--;
   const summarizesRowsAbove = createRowTest(firstRowIndex);
   for (let rowIndex = firstRowIndex + 1; rowIndex <= lastRowIndex; rowIndex++) {
-    const row = rows[rowIndex];
-    const isFooter = lastRowIndex - rowIndex < MAX_FOOTER_ROW_COUNT;
+    const isFooter = rowIndex >= firstFooterRowIndex;
     // Above the footer only the first filled cell can be a label, so that a long sheet stays cheap.
-    if (!isFooter && !hasLeadingTotalLabel(row)) continue;
+    if (!isFooter && !hasLeadingTotalLabel(table, rowIndex)) continue;
+    const row = getRow(table, rowIndex);
     const isFinal = isFooter && rowIndex >= firstFinalRowIndex;
     const label = isFooter ? findFooterLabel(row, isFinal) : "total";
-    if (label === "none" && (rowIndex < lastRowIndex || rows[rowIndex - 1].some(isFilled)))
-      continue;
+    if (label === "none" && (rowIndex < lastRowIndex || isRowFilled(table, rowIndex - 1))) continue;
 
     const isFinalTotal = isFinal && label === "total";
     const endsSection =
       isFinal ||
-      !rows[rowIndex + 1].some(isFilled) ||
-      isLabel(getFirstText(row), SUBTOTAL_LABEL_PATTERN);
+      !isRowFilled(table, rowIndex + 1) ||
+      isLabel(getFirstText(table, rowIndex), SUBTOTAL_LABEL_PATTERN);
     if (label === "average" && !endsSection) continue;
     // One equal number above is a coincidence, unless the row is labeled and ends its section.
     const minNumberCount = label === "total" && (endsSection || rowIndexes.size > 0) ? 1 : 2;
@@ -122,7 +120,7 @@ export function findTotalsRows(
     const isFailedTotal =
       isFinalTotal &&
       row.some(isFormulaError) &&
-      (hasLeadingTotalLabel(row) || row.some(isBareLabel));
+      (hasLeadingTotalLabel(table, rowIndex) || row.some(isBareLabel));
     const isSummary =
       isFailedTotal ||
       (isFinalTotal && readOptions.hasTotalsRow) ||
@@ -130,7 +128,7 @@ export function findTotalsRows(
     if (isSummary) rowIndexes.add(rowIndex);
     const isUncertain = isSummary
       ? label === "none" && isFilled(row[0]) && !readOptions.hasTotalsRow
-      : isFinalTotal && hasLeadingTotalLabel(row);
+      : isFinalTotal && hasLeadingTotalLabel(table, rowIndex);
     if (isUncertain) uncertainRowIndex = rowIndex;
     while (isSummary && isFinal && rowIndex < lastRowIndex) rowIndexes.add(++rowIndex);
   }
@@ -139,10 +137,13 @@ export function findTotalsRows(
   const topCandidate = {
     rowIndex: firstRowIndex,
     label: "total",
-    endRowIndex: rows.length,
+    endRowIndex: table.rowCount,
     minNumberCount: 2,
   } as const;
-  if (hasLeadingTotalLabel(rows[firstRowIndex]) && createRowTest(firstRowIndex + 1)(topCandidate)) {
+  if (
+    hasLeadingTotalLabel(table, firstRowIndex) &&
+    createRowTest(firstRowIndex + 1)(topCandidate)
+  ) {
     rowIndexes.add(firstRowIndex);
   } else if (readOptions.hasTotalsRow) rowIndexes.add(lastRowIndex);
   return { rowIndexes, uncertainRowIndex };
