@@ -1,5 +1,5 @@
 /** Reads a Design whose omitted fields take their defaults, a canvas document or a template. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { adoptDocument, applyCanvas } from "../../src/core/canvas/applyCanvas";
 import { getCanvasDocument } from "../../src/core/canvas/canvasDocument";
@@ -12,23 +12,29 @@ import { createDeclaredSlots } from "../../src/core/canvas/canvasSlots";
 import { findCanvasIssues } from "../../src/core/canvas/documentIssues";
 import { parseCanvas, parseTemplate } from "../../src/core/canvas/parseCanvas";
 import { readJson } from "../../src/core/canvas/readJson";
-import { findSchemaIssues } from "../../src/core/canvas/schemaIssues";
+import { createObjectSchema, findSchemaIssues } from "../../src/core/canvas/schemaIssues";
 import { createDesign } from "../../src/core/design/createDesign";
 import { type Design, designSchema } from "../../src/core/schema/design";
 import { createSlot, slotSchema } from "../../src/core/schema/slot";
 import { InputError } from "./inputError";
 
-const partialSlotSchema = z.strictObject({
-  ...z.partial(slotSchema).shape,
-  key: slotSchema.shape.key,
+const partialSlotSchema = createObjectSchema({
+  ...v.partial(slotSchema).entries,
+  key: slotSchema.entries.key,
 });
-const partialDesignSchema = z.strictObject({
-  ...z.partial(designSchema).shape,
-  colors: z.optional(z.partial(designSchema.shape.colors)),
-  slots: z.optional(z.array(partialSlotSchema)),
+const placementEntries = designSchema.entries.photoPlacement.wrapped.entries;
+const placementSchema = createObjectSchema({
+  ...placementEntries,
+  tonalRange: createObjectSchema(placementEntries.tonalRange.entries),
+});
+const partialDesignSchema = createObjectSchema({
+  ...v.partial(designSchema).entries,
+  colors: v.optional(createObjectSchema(v.partial(designSchema.entries.colors).entries)),
+  photoPlacement: v.nullish(placementSchema),
+  slots: v.optional(v.array(partialSlotSchema)),
 });
 
-type PartialDesign = z.infer<typeof partialDesignSchema>;
+type PartialDesign = v.InferOutput<typeof partialDesignSchema>;
 
 function readDocument(text: string, isTemplate: boolean): Design {
   const { document, errors } = isTemplate ? parseTemplate(text) : parseCanvas(text);

@@ -1,10 +1,14 @@
 /** The properties of each node type and their allowed values, read from the canvas schema. */
-import type * as z from "zod/mini";
+import type * as v from "valibot";
 
-import { NAMED_SCHEMAS } from "../core/canvas/canvasSchema";
+import { NAMED_SCHEMAS, NODE_SCHEMAS } from "../core/canvas/canvasSchema";
 
-const NODE_SCHEMAS = (NAMED_SCHEMAS.node as z.ZodMiniType as z.ZodMiniUnion<z.ZodMiniObject[]>).def
-  .options;
+type PropertySchema = v.GenericSchema & {
+  wrapped?: PropertySchema;
+  options?: readonly unknown[];
+  literal?: unknown;
+};
+
 const COLOR_VALUES = ["accent", "fg", "bg", "#e5484d", "#f5a524", "#30a46c"];
 
 /** The value that a new property starts with, where the schema lists no values. */
@@ -30,19 +34,19 @@ const INITIAL_VALUES: Record<string, unknown> = {
 };
 const INITIAL_LENGTH_PT = 8;
 
-function listSchemaValues(schema: z.core.$ZodType | undefined): string[] {
-  const innerSchema = (schema as z.ZodMiniOptional | undefined)?.def.innerType ?? schema;
+function listSchemaValues(schema: PropertySchema | undefined): string[] {
+  const innerSchema = schema?.wrapped ?? schema;
   if (innerSchema === NAMED_SCHEMAS.color) return COLOR_VALUES;
-  const { entries = {}, values = [] } = ((innerSchema as z.ZodMiniType | undefined)?.def ?? {}) as {
-    entries?: object;
-    values?: string[];
-  };
-  return [...Object.keys(entries), ...values];
+  return [...(innerSchema?.options ?? []), innerSchema?.literal].filter(
+    (value) => typeof value === "string",
+  );
 }
 
-function findNodeShape(nodeType: string): Map<string, z.core.$ZodType> {
-  const schema = NODE_SCHEMAS.find(({ shape }) => listSchemaValues(shape.type).includes(nodeType));
-  return new Map(Object.entries(schema?.shape ?? {}));
+function findNodeShape(nodeType: string): Map<string, PropertySchema> {
+  const schema = NODE_SCHEMAS.find(({ entries }) =>
+    listSchemaValues(entries.type).includes(nodeType),
+  );
+  return new Map(Object.entries(schema?.entries ?? {}));
 }
 
 export function listPropertyNames(nodeType: string): string[] {

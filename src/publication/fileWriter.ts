@@ -1,11 +1,11 @@
 /** Writes App Group files only when their inputs have changed. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { DIRECTORIES } from "../core/refresh/appGroupFiles";
 import { parseJson } from "../core/refresh/parseJson";
 import type { WidgetBridge } from "../services/services";
 
-const fingerprintedFileSchema = z.object({ fingerprint: z.string() });
+const fingerprintedFileSchema = v.object({ fingerprint: v.string() });
 
 /** What a process remembers between reconciliations. */
 export type PublicationCache = {

@@ -1,41 +1,41 @@
 /** The stored format: one versioned JSON record per key, `inlay/<kind>/<id>`. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { parseJson } from "../core/refresh/parseJson";
 import { getTemplateId, templateLinkSchema } from "../core/refresh/templateRefresh";
 import { connectionSchema, snapshotSchema } from "../core/schema/connection";
 import { designSchema } from "../core/schema/design";
 import { entitlementSchema } from "../core/schema/entitlement";
-import { hexColorSchema, recordIdSchema } from "../core/schema/fields";
+import { hexColorSchema, integerSchema, recordIdSchema } from "../core/schema/fields";
 import { lastGoodValuesSchema } from "../core/slots/lastGoodValues";
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = "inlay";
 const SINGLETON_ID = "current";
 
-const envelopeSchema = z.object({ version: z.int(), data: z.optional(z.unknown()) });
+const envelopeSchema = v.object({ version: integerSchema, data: v.optional(v.unknown()) });
 
 const RECORD_SCHEMAS = {
   design: designSchema,
   connection: connectionSchema,
   snapshot: snapshotSchema,
   template: templateLinkSchema,
-  values: z.object({
+  values: v.object({
     designId: recordIdSchema,
     /** A hash of the bindings and Snapshots that the values were resolved from. */
-    inputHash: z.string(),
+    inputHash: v.string(),
     lastGoodValues: lastGoodValuesSchema,
   }),
-  counters: z.object({ nonStarterSavedCount: z.int() }),
+  counters: v.object({ nonStarterSavedCount: integerSchema }),
   entitlement: entitlementSchema,
-  preferences: z.object({
-    hasSeenAddWidgetSheet: z.boolean(),
-    recentColors: z.array(hexColorSchema),
+  preferences: v.object({
+    hasSeenAddWidgetSheet: v.boolean(),
+    recentColors: v.array(hexColorSchema),
   }),
 };
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
-export type RecordData = { [Kind in RecordKind]: z.infer<(typeof RECORD_SCHEMAS)[Kind]> };
+export type RecordData = { [Kind in RecordKind]: v.InferOutput<(typeof RECORD_SCHEMAS)[Kind]> };
 export type DesignValues = RecordData["values"];
 export type Preferences = RecordData["preferences"];
 export type RecordAddress = { kind: RecordKind; id: string };
@@ -79,7 +79,7 @@ export function parseRecordKey(key: string): RecordAddress | null {
 
 /** Throws for invalid `data`, so that a record that could not be read back is never written. */
 export function encodeRecord<Kind extends RecordKind>(kind: Kind, data: RecordData[Kind]): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data: RECORD_SCHEMAS[kind].parse(data) });
+  return JSON.stringify({ version: FORMAT_VERSION, data: v.parse(RECORD_SCHEMAS[kind], data) });
 }
 
 export function decodeRecord<Kind extends RecordKind>(
@@ -89,6 +89,7 @@ export function decodeRecord<Kind extends RecordKind>(
 ): DecodedRecord<Kind> {
   const envelope = parseJson(text, envelopeSchema);
   if (envelope && envelope.version > FORMAT_VERSION) return { reason: "newer-version" };
-  const data = RECORD_SCHEMAS[kind].safeParse(envelope?.data).data as RecordData[Kind] | undefined;
-  return data && getRecordId(kind, data) === id ? { data } : { reason: "corrupt" };
+  const { success, output } = v.safeParse(RECORD_SCHEMAS[kind], envelope?.data);
+  const data = output as RecordData[Kind];
+  return success && getRecordId(kind, data) === id ? { data } : { reason: "corrupt" };
 }

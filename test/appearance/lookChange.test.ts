@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import omit from "lodash/omit";
+import * as v from "valibot";
 
 import { BACKGROUNDS, findBackground } from "../../src/core/appearance/backgrounds";
 import { findContrastProblem } from "../../src/core/appearance/contrast";
@@ -66,7 +67,7 @@ function applyChanges(...changes) {
 test("no sequence of look changes alters content or makes the design invalid", () => {
   fc.assert(
     fc.property(fc.array(anyChange), (changes) => {
-      const design = designSchema.parse(applyChanges(...changes));
+      const design = v.parse(designSchema, applyChanges(...changes));
       expect(omit(design, LOOK_FIELDS)).toEqual(omit(applyChanges(), LOOK_FIELDS));
     }),
     { seed: 8, numRuns: 300 },

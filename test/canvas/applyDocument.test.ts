@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { getInitialText } from "../../src/canvas/starterCanvas";
 import { applyTemplate, linkDesignToTemplate } from "../../src/core/design/applyTemplate";
 import { changeLayout } from "../../src/core/design/changeLayout";
@@ -24,7 +26,7 @@ describe("applyCanvas", () => {
       "Monthly revenue",
       "Areas",
     ]);
-    expect(designSchema.parse(design).slots).toMatchObject([
+    expect(v.parse(designSchema, design).slots).toMatchObject([
       { source: "typed", typedValue: "$8,200", target: 10000, isSample: true },
       { source: "typed", typedValue: "North\nSouth\nEast", isSample: true },
     ]);

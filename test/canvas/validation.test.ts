@@ -80,6 +80,9 @@ test.each([
   [createText("a", { color: [{ slot: "count", lt: 1 }] }), '"color" is missing.'],
   [createText("a", { sizes: ["smal"] }), 'Did you mean "small"?'],
   [createStack([], { padding: { botom: 4 } }), 'Did you mean "bottom"?'],
+  [createStack([], { padding: [] }), '"padding" must be a number or an object'],
+  [createStack([[]]), 'Each item of "children" must be an object'],
+  [createText("a", { when: ["count"] }), '"when" must be an object'],
   [createStack(["a"]), 'Each item of "children" must be an object'],
   [{ type: "image", source: "icon:hart" }, 'Did you mean "icon:'],
   [{ type: "image", source: "star" }, 'Did you mean "icon:star"?'],
@@ -105,6 +108,19 @@ test.each([
 test.each(["title", "__proto__", "2nd", "a.b", "a b"])("%s cannot be a slot key", (key) => {
   expect(listMessages(createText("a"), { [key]: { kind: "text" } })).toEqual([
     expect.stringContaining(`"${key}"`),
+  ]);
+});
+
+test("every unknown property of a node is reported", () => {
+  expect(listMessages(createText("a", { size: 12, constructor: 1 }))).toEqual([
+    expect.stringContaining('Unknown property "size".'),
+    expect.stringContaining('Unknown property "constructor".'),
+  ]);
+});
+
+test.each(["constructor", "prototype"])("the declaration of a slot named %s is checked", (key) => {
+  expect(listMessages(createText("a"), { [key]: { kind: "numbr" } })).toEqual([
+    'Unknown kind "numbr". Did you mean "number"?',
   ]);
 });
 

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { createStarterDesigns } from "../../src/catalog/starterDesigns";
 import { createTemplateDesign, TEMPLATES } from "../../src/catalog/templates";
 import { findBackground } from "../../src/core/appearance/backgrounds";
@@ -28,7 +30,7 @@ test("at least 24 distinct templates cover every layout and style", () => {
 describe.each(TEMPLATES)("$name", (template) => {
   test("is a valid, readable draft whose slots are all samples", () => {
     const design = createTemplateDesign(template, "medium", NOW);
-    expect(designSchema.parse(design)).toEqual(design);
+    expect(v.parse(designSchema, design)).toEqual(design);
     expect(design).toMatchObject({ size: "medium", status: "draft", isStarter: false });
     expect(findBackground(design.backgroundId)?.id).toBe(template.backgroundId);
     expect(findContrastProblem(design)).toBeNull();
@@ -65,7 +67,7 @@ test.each([new Date(2027, 0, 1), new Date(2032, 1, 29, 12), new Date(2040, 11, 3
 );
 
 test("the two starters are valid saved designs whose ids do not depend on the time", () => {
-  const starters = createStarterDesigns(NOW).map((design) => designSchema.parse(design));
+  const starters = createStarterDesigns(NOW).map((design) => v.parse(designSchema, design));
   const expectedFields = { isStarter: true, status: "saved", savedAt: new Date(NOW).toISOString() };
   expect(starters).toMatchObject([expectedFields, expectedFields]);
   expect(createStarterDesigns(0).map(({ id }) => id)).toEqual(starters.map(({ id }) => id));

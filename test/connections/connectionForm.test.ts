@@ -1,5 +1,5 @@
 import {
-  createFormSchema,
+  createFormResolver,
   createFormValues,
   createUniqueName,
   getPastedValues,
@@ -33,9 +33,13 @@ test.each([
   ["a query key without a name", { authMode: "query", secret: "1" }, ["queryParamName"]],
   ["hidden auth fields", { authMode: "none", headers: [{ name: "Host", value: "" }] }, []],
   ["a blank name and a sheet type", { name: " ", type: "sheet" }, ["url", "name"]],
-])("validates %s", (_, change, expectedPaths) => {
-  const result = createFormSchema(saved).safeParse({ ...createFormValues(saved), ...change });
-  expect(result.error?.issues.map(({ path }) => path.join(".")) ?? []).toEqual(expectedPaths);
+])("validates %s", async (_, change, expectedPaths) => {
+  const listPaths = (errors, path = []) =>
+    errors.message
+      ? [path.join(".")]
+      : Object.entries(errors).flatMap(([key, error]) => listPaths(error, [...path, key]));
+  const { errors } = await createFormResolver(saved)({ ...createFormValues(saved), ...change });
+  expect(listPaths(errors)).toEqual(expectedPaths);
 });
 
 test.each([

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { lastGoodValuesSchema } from "../../src/core/slots/lastGoodValues";
 import { resolveSlots } from "../../src/core/slots/resolveSlots";
 import { bindChart } from "./chartSlots";
@@ -10,7 +12,10 @@ describe("last good values", () => {
   function resolveInSequence(slots, ...responses) {
     let result = resolveSlots([], () => undefined, {});
     for (const data of responses) {
-      const stored = lastGoodValuesSchema.parse(JSON.parse(JSON.stringify(result.lastGoodValues)));
+      const stored = v.parse(
+        lastGoodValuesSchema,
+        JSON.parse(JSON.stringify(result.lastGoodValues)),
+      );
       result = resolveSlots(slots, () => data, stored);
     }
     return result;
@@ -134,6 +139,11 @@ describe("last good values", () => {
       "__proto__",
       "constructor",
     ]);
+  });
+
+  test.each(["constructor", "prototype"])("the value of a slot named %s is stored", (key) => {
+    const result = resolveInSequence([bindSlot("A2", { key })], good, unloaded);
+    expect(result.resolvedSlots[key].text).toBe("$42");
   });
 
   test("a deleted connection is flagged and shows no old value", () => {

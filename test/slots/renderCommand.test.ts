@@ -62,6 +62,8 @@ test("it renders a canvas document with its defaults", () => {
 test.each([
   ["malformed JSON", '{\n"size": "small",\n"title": }', "a", /^line 3: /],
   ["an unknown layout", { size: "small", layoutId: "key-numbr" }, "a", /^line 3: .*key-number/],
+  ["a color name", { colors: { fg: "red" } }, "a", /^line 3: "fg" must be a value that matches/],
+  ["an unknown color", { colors: { acent: "#ff0000" } }, "a", /^line 3: .*"accent"/],
   ["invalid CSV", {}, 'a,b\n1,"2', /^line 2: data\.csv/],
   ["oversized data", {}, "a".repeat(524_289), /^line 1: .*512 KB/],
 ])("%s exits 1 and names the line", (_, design, csv, messagePattern) => {

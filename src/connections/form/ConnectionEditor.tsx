@@ -1,5 +1,4 @@
 /** The Connection Editor: the form, Test with its preview or error, and Save. */
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { FormProvider, useController, useForm, useFormState } from "react-hook-form";
 import { Keyboard, View } from "react-native";
@@ -16,7 +15,7 @@ import type { Connection } from "../../core/schema/connection";
 import { hasSavedSecret, saveConnection } from "../../store/connectionThunks";
 import { useAppDispatch } from "../../store/hooks";
 import { AuthFields } from "./AuthFields";
-import { createFormSchema, createFormValues, type ConnectionFormValues } from "./connectionForm";
+import { createFormResolver, createFormValues, type ConnectionFormValues } from "./connectionForm";
 import { FormField } from "./FormFields";
 import { LinkField } from "./LinkField";
 import { TabPicker } from "./TabPicker";
@@ -41,7 +40,7 @@ export function ConnectionEditor({ saved, onSaved }: ConnectionEditorProps): Rea
   const secretOwner = isSecretStored ? saved : undefined;
   const form = useForm<ConnectionFormValues>({
     defaultValues: createFormValues(saved),
-    resolver: zodResolver(createFormSchema(secretOwner)),
+    resolver: createFormResolver(secretOwner),
   });
   const { control } = form;
   const { isDirty, isSubmitting, errors } = useFormState({ control });

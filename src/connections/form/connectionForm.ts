@@ -1,5 +1,5 @@
 /** The Connection Editor's values, their validation, and what a pasted URL does to them. */
-import * as z from "zod/mini";
+import { type FieldErrors, type FieldPath, type Resolver, set } from "react-hook-form";
 
 import type { Connection } from "../../core/schema/connection";
 import type { Credential } from "../../core/sources/credentials";
@@ -56,34 +56,43 @@ function isSameHeader(firstName: string, secondName: string): boolean {
 }
 
 /** Only the fields of the selected type and auth mode are validated. */
-export function createFormSchema(
+function validateValues(
+  values: ConnectionFormValues,
   secretOwner: Connection | undefined,
-): z.ZodMiniType<ConnectionFormValues, ConnectionFormValues> {
-  return z.custom<ConnectionFormValues>().check(({ value: values, issues }) => {
-    function reportError(path: (string | number)[], message: string | null): void {
-      if (message) issues.push({ code: "custom", input: undefined, path, message });
-    }
-    function validateSecret(secret: string, headerName?: string): string | null {
-      const isKept = secret.trim() === "" && isSecretKept(secretOwner, values, headerName);
-      // A query key is percent-encoded, so it can hold characters that a header cannot.
-      const isEncodable = values.authMode === "query" && /^.+$/.test(secret.trim());
-      return isKept || isEncodable ? null : validateHeaderValue(secret);
-    }
+  reportError: (path: FieldPath<ConnectionFormValues>, message: string | null) => void,
+): void {
+  function validateSecret(secret: string, headerName?: string): string | null {
+    const isKept = secret.trim() === "" && isSecretKept(secretOwner, values, headerName);
+    // A query key is percent-encoded, so it can hold characters that a header cannot.
+    const isEncodable = values.authMode === "query" && /^.+$/.test(secret.trim());
+    return isKept || isEncodable ? null : validateHeaderValue(secret);
+  }
 
-    const { type, authMode, headers } = values;
-    reportError(["url"], validateUrl(values.url, type));
-    reportError(["name"], values.name.trim() === "" ? "Enter a name." : null);
-    if (type === "sheet" || authMode === "none") return;
-    if (authMode === "query")
-      reportError(["queryParamName"], validateQueryParamName(values.queryParamName));
-    if (authMode !== "headers") return reportError(["secret"], validateSecret(values.secret));
-    headers.forEach(({ name, value }, index) => {
-      const isDuplicate = headers.slice(0, index).some((header) => isSameHeader(header.name, name));
-      const duplicateError = isDuplicate ? "This header is already listed." : null;
-      reportError(["headers", index, "name"], validateHeaderName(name) ?? duplicateError);
-      reportError(["headers", index, "value"], validateSecret(value, name));
-    });
+  const { type, authMode, headers } = values;
+  reportError("url", validateUrl(values.url, type));
+  reportError("name", values.name.trim() === "" ? "Enter a name." : null);
+  if (type === "sheet" || authMode === "none") return;
+  if (authMode === "query")
+    reportError("queryParamName", validateQueryParamName(values.queryParamName));
+  if (authMode !== "headers") return reportError("secret", validateSecret(values.secret));
+  headers.forEach(({ name, value }, index) => {
+    const isDuplicate = headers.slice(0, index).some((header) => isSameHeader(header.name, name));
+    const duplicateError = isDuplicate ? "This header is already listed." : null;
+    reportError(`headers.${index}.name`, validateHeaderName(name) ?? duplicateError);
+    reportError(`headers.${index}.value`, validateSecret(value, name));
   });
+}
+
+export function createFormResolver(
+  secretOwner: Connection | undefined,
+): Resolver<ConnectionFormValues> {
+  return (values) => {
+    const errors: FieldErrors<ConnectionFormValues> = {};
+    validateValues(values, secretOwner, (path, message) => {
+      if (message) set(errors, path, { type: "validate", message });
+    });
+    return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
+  };
 }
 
 /** Appends a number to `name` while another connection has it. */

@@ -1,39 +1,46 @@
 /**
  * The canvas format, version 1. It is a public contract: docs/canvas.md describes it, and
- * docs/canvas.schema.json is generated from this file. A custom `error` completes "… must be".
+ * docs/canvas.schema.json is generated from this file. A custom message completes "… must be".
  */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { BACKGROUNDS } from "../appearance/backgrounds";
 import { FONT_IDS } from "../appearance/fonts";
 import { ICON_NAMES } from "../appearance/icons";
 import { BUILT_IN_LAYOUT_IDS, WIDGET_SIZES } from "../schema/design";
+import { createRecordSchema, nonArraySchema, numberSchema } from "../schema/fields";
 import { SLOT_KINDS } from "../schema/slot";
 import { MAX_REPEAT_ROW_COUNT } from "./canvasConstants";
+import { createObjectSchema, createStrictSchema } from "./schemaIssues";
 
 const MAX_LENGTH_PT = 400;
 const ALIGNMENTS = ["start", "center", "end"] as const;
 
-function createRangeSchema(minimum: number, maximum: number): z.ZodMiniNumber<number> {
+function createRangeSchema(minimum: number, maximum: number): v.GenericSchema<number> {
   const error = `a number from ${minimum} to ${maximum}`;
-  return z.number(error).check(z.gte(minimum, error), z.lte(maximum, error));
+  return v.pipe(v.number(error), v.minValue(minimum, error), v.maxValue(maximum, error));
 }
 
-function createCountSchema(maximum: number): z.ZodMiniNumberFormat {
+function createCountSchema(maximum: number): v.GenericSchema<number> {
   const error = `a whole number from 1 to ${maximum}`;
-  return z.int(error).check(z.gte(1, error), z.lte(maximum, error));
+  return v.pipe(
+    v.number(error),
+    v.integer(error),
+    v.minValue(1, error),
+    v.maxValue(maximum, error),
+  );
 }
 
-function createTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return z.string().check(z.maxLength(maxLength, `at most ${maxLength} characters long`));
+function createTextSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.maxLength(maxLength, `at most ${maxLength} characters long`));
 }
 
 const lengthSchema = createRangeSchema(0, MAX_LENGTH_PT);
-const optionalLengthSchema = z.optional(lengthSchema);
-const opacitySchema = z.optional(createRangeSchema(0, 1));
+const optionalLengthSchema = v.optional(lengthSchema);
+const opacitySchema = v.optional(createRangeSchema(0, 1));
 const referenceSchema = createTextSchema(60);
-const operandSchema = z.optional(
-  z.union([z.number(), createTextSchema(200)], "a number, a {{placeholder}} or text"),
+const operandSchema = v.optional(
+  v.union([numberSchema, createTextSchema(200)], "a number, a {{placeholder}} or text"),
 );
 
 const conditionShape = {
@@ -44,36 +51,38 @@ const conditionShape = {
   lte: operandSchema,
   eq: operandSchema,
   ne: operandSchema,
-  missing: z.optional(z.boolean()),
+  missing: v.optional(v.boolean()),
 };
-const conditionSchema = z.strictObject(conditionShape);
+const conditionSchema = createObjectSchema(conditionShape);
 
 const COLOR_ERROR = '"fg", "bg", "accent" or a hex color such as "#e5484d"';
-const colorValueSchema = z
-  .string(COLOR_ERROR)
-  .check(z.regex(/^(fg|bg|accent|#([\da-fA-F]{3}|[\da-fA-F]{6}|[\da-fA-F]{8}))$/, COLOR_ERROR));
-const colorRulesSchema = z
-  .array(z.strictObject({ ...conditionShape, color: colorValueSchema }))
-  .check(z.maxLength(8, "a list of at most 8 color rules"));
-const colorSchema = z.optional(z.union([colorValueSchema, colorRulesSchema], COLOR_ERROR));
+const colorValueSchema = v.pipe(
+  v.string(COLOR_ERROR),
+  v.regex(/^(fg|bg|accent|#([\da-fA-F]{3}|[\da-fA-F]{6}|[\da-fA-F]{8}))$/, COLOR_ERROR),
+);
+const colorRulesSchema = v.pipe(
+  v.array(createObjectSchema({ ...conditionShape, color: colorValueSchema })),
+  v.maxLength(8, "a list of at most 8 color rules"),
+);
+const colorSchema = v.optional(v.union([colorValueSchema, colorRulesSchema], COLOR_ERROR));
 
 const commonShape = {
   width: optionalLengthSchema,
   height: optionalLengthSchema,
-  flex: z.optional(createRangeSchema(0, 100)),
+  flex: v.optional(createRangeSchema(0, 100)),
   opacity: opacitySchema,
-  when: z.optional(conditionSchema),
-  repeat: z.optional(referenceSchema),
-  maxRowCount: z.optional(createCountSchema(MAX_REPEAT_ROW_COUNT)),
-  sizes: z.optional(
-    z.array(z.enum(WIDGET_SIZES)).check(z.minLength(1, "a list of at least one size")),
+  when: v.optional(conditionSchema),
+  repeat: v.optional(referenceSchema),
+  maxRowCount: v.optional(createCountSchema(MAX_REPEAT_ROW_COUNT)),
+  sizes: v.optional(
+    v.pipe(v.array(v.picklist(WIDGET_SIZES)), v.minLength(1, "a list of at least one size")),
   ),
 };
 
-const paddingSchema = z.union(
+const paddingSchema = v.union(
   [
     lengthSchema,
-    z.strictObject({
+    createObjectSchema({
       horizontal: optionalLengthSchema,
       vertical: optionalLengthSchema,
       top: optionalLengthSchema,
@@ -85,12 +94,12 @@ const paddingSchema = z.union(
   'a number or an object such as { "horizontal": 8, "top": 4 }',
 );
 
-const stackSchema = z.strictObject({
-  type: z.enum(["vstack", "hstack"]),
+const stackSchema = createStrictSchema({
+  type: v.picklist(["vstack", "hstack"]),
   gap: optionalLengthSchema,
-  padding: z.optional(paddingSchema),
-  alignment: z.optional(z.enum([...ALIGNMENTS, "stretch", "baseline"])),
-  distribution: z.optional(z.enum([...ALIGNMENTS, "space-between", "space-evenly"])),
+  padding: v.optional(paddingSchema),
+  alignment: v.optional(v.picklist([...ALIGNMENTS, "stretch", "baseline"])),
+  distribution: v.optional(v.picklist([...ALIGNMENTS, "space-between", "space-evenly"])),
   color: colorSchema,
   background: colorSchema,
   backgroundOpacity: opacitySchema,
@@ -98,46 +107,46 @@ const stackSchema = z.strictObject({
   ...commonShape,
 });
 
-const textSchema = z.strictObject({
-  type: z.literal("text"),
+const textSchema = createStrictSchema({
+  type: v.literal("text"),
   text: createTextSchema(500),
-  fontSize: z.optional(createRangeSchema(6, 200)),
-  fontWeight: z.optional(z.enum(["regular", "medium", "bold"])),
-  fontFamily: z.optional(z.enum(FONT_IDS)),
+  fontSize: v.optional(createRangeSchema(6, 200)),
+  fontWeight: v.optional(v.picklist(["regular", "medium", "bold"])),
+  fontFamily: v.optional(v.picklist(FONT_IDS)),
   color: colorSchema,
-  alignment: z.optional(z.enum(ALIGNMENTS)),
-  maxLineCount: z.optional(createCountSchema(20)),
-  textCase: z.optional(z.enum(["uppercase", "lowercase"])),
-  letterSpacing: z.optional(createRangeSchema(-2, 20)),
+  alignment: v.optional(v.picklist(ALIGNMENTS)),
+  maxLineCount: v.optional(createCountSchema(20)),
+  textCase: v.optional(v.picklist(["uppercase", "lowercase"])),
+  letterSpacing: v.optional(createRangeSchema(-2, 20)),
   ...commonShape,
 });
 
 const progressShape = {
   slot: referenceSchema,
   target: operandSchema,
-  thickness: z.optional(createRangeSchema(1, 100)),
+  thickness: v.optional(createRangeSchema(1, 100)),
   color: colorSchema,
   trackColor: colorSchema,
   trackOpacity: opacitySchema,
   ...commonShape,
 };
 
-const barSchema = z.strictObject({
-  type: z.literal("bar"),
-  direction: z.optional(z.enum(["horizontal", "vertical"])),
+const barSchema = createStrictSchema({
+  type: v.literal("bar"),
+  direction: v.optional(v.picklist(["horizontal", "vertical"])),
   ...progressShape,
 });
 
-const ringSchema = z.strictObject({
-  type: z.literal("ring"),
+const ringSchema = createStrictSchema({
+  type: v.literal("ring"),
   ...progressShape,
 });
 
-const spacerSchema = z.strictObject({ type: z.literal("spacer"), ...commonShape });
+const spacerSchema = createStrictSchema({ type: v.literal("spacer"), ...commonShape });
 
-const imageSchema = z.strictObject({
-  type: z.literal("image"),
-  source: z.enum(
+const imageSchema = createStrictSchema({
+  type: v.literal("image"),
+  source: v.picklist(
     [
       "photo",
       ...ICON_NAMES.map((iconName) => `icon:${iconName}`),
@@ -145,54 +154,59 @@ const imageSchema = z.strictObject({
     ],
     '"photo", or the name of an icon or a background, such as "icon:star" or "background:dunes"',
   ),
-  fit: z.optional(z.enum(["cover", "contain"])),
+  fit: v.optional(v.picklist(["cover", "contain"])),
   cornerRadius: optionalLengthSchema,
   color: colorSchema,
   ...commonShape,
 });
 
-export const childrenSchema = z.optional(z.array(z.lazy(() => canvasNodeSchema)));
+export const childrenSchema = v.optional(v.array(v.lazy(() => canvasNodeSchema)));
 
-const canvasNodeSchema: z.ZodMiniType<CanvasNode> = z.discriminatedUnion("type", [
+export const NODE_SCHEMAS = [
   textSchema,
-  z.strictObject({ ...stackSchema.shape, children: childrenSchema }),
+  createStrictSchema({ ...stackSchema.entries, children: childrenSchema }),
   barSchema,
-  z.strictObject({ ...ringSchema.shape, children: childrenSchema }),
+  createStrictSchema({ ...ringSchema.entries, children: childrenSchema }),
   spacerSchema,
   imageSchema,
-]);
+];
 
-const defaultItemSchema = z.union([z.number(), createTextSchema(2000)], "text or a number");
+const canvasNodeSchema: v.GenericSchema<unknown, CanvasNode> = v.pipe(
+  nonArraySchema,
+  v.variant("type", NODE_SCHEMAS),
+);
 
-const slotDeclarationSchema = z.strictObject({
-  kind: z.enum(SLOT_KINDS),
-  label: z.optional(createTextSchema(60)),
-  default: z.optional(
-    z.union(
-      [...defaultItemSchema.def.options, z.array(defaultItemSchema)],
+const defaultItemSchema = v.union([numberSchema, createTextSchema(2000)], "text or a number");
+
+const slotDeclarationSchema = createObjectSchema({
+  kind: v.picklist(SLOT_KINDS),
+  label: v.optional(createTextSchema(60)),
+  default: v.optional(
+    v.union(
+      [...defaultItemSchema.options, v.array(defaultItemSchema)],
       "text, a number or a list of them",
     ),
   ),
-  target: z.optional(z.number()),
-  format: z.optional(createTextSchema(60)),
-  rowWindow: z.optional(z.enum(["first", "last"])),
+  target: v.optional(numberSchema),
+  format: v.optional(createTextSchema(60)),
+  rowWindow: v.optional(v.picklist(["first", "last"])),
 });
 
 const headerShape = {
   /** Read only by desktop editors. */
-  $schema: z.optional(z.string()),
-  version: z.literal(1, "1, the only version that this release of Inlay reads"),
-  slots: z.optional(
-    z.record(z.string().check(z.regex(/^[A-Za-z][\w-]{0,39}$/)), slotDeclarationSchema),
+  $schema: v.optional(v.string()),
+  version: v.literal(1, "1, the only version that this release of Inlay reads"),
+  slots: v.optional(
+    createRecordSchema(v.pipe(v.string(), v.regex(/^[A-Za-z][\w-]{0,39}$/)), slotDeclarationSchema),
   ),
 };
 
-export const canvasSchema = z.strictObject({ ...headerShape, root: canvasNodeSchema });
+export const canvasSchema = createObjectSchema({ ...headerShape, root: canvasNodeSchema });
 
 /** The other document that a template URL can serve. */
-export const layoutTemplateSchema = z.strictObject({
+export const layoutTemplateSchema = createObjectSchema({
   ...headerShape,
-  layoutId: z.enum(BUILT_IN_LAYOUT_IDS),
+  layoutId: v.picklist(BUILT_IN_LAYOUT_IDS),
 });
 
 /** The schemas that the JSON Schema defines once, by name. */
@@ -200,25 +214,25 @@ export const NAMED_SCHEMAS = {
   node: canvasNodeSchema,
   slot: slotDeclarationSchema,
   condition: conditionSchema,
-  operand: operandSchema.def.innerType,
-  color: colorSchema.def.innerType,
+  operand: operandSchema.wrapped,
+  color: colorSchema.wrapped,
   length: lengthSchema,
 };
 
-export type CanvasDocument = z.infer<typeof canvasSchema>;
-export type TemplateDocument = CanvasDocument | z.infer<typeof layoutTemplateSchema>;
-export type SlotDeclaration = z.infer<typeof slotDeclarationSchema>;
+export type CanvasDocument = v.InferOutput<typeof canvasSchema>;
+export type TemplateDocument = CanvasDocument | v.InferOutput<typeof layoutTemplateSchema>;
+export type SlotDeclaration = v.InferOutput<typeof slotDeclarationSchema>;
 export type CanvasNode =
   | CanvasStack
   | CanvasText
   | CanvasProgress
   | CanvasImage
-  | z.infer<typeof spacerSchema>;
-export type CanvasStack = z.infer<typeof stackSchema> & { children?: CanvasNode[] };
-export type CanvasText = z.infer<typeof textSchema>;
+  | v.InferOutput<typeof spacerSchema>;
+export type CanvasStack = v.InferOutput<typeof stackSchema> & { children?: CanvasNode[] };
+export type CanvasText = v.InferOutput<typeof textSchema>;
 export type CanvasProgress =
-  | z.infer<typeof barSchema>
-  | (z.infer<typeof ringSchema> & { children?: CanvasNode[] });
-export type CanvasImage = z.infer<typeof imageSchema>;
-export type CanvasColor = z.infer<typeof colorSchema>;
-export type Condition = z.infer<typeof conditionSchema>;
+  | v.InferOutput<typeof barSchema>
+  | (v.InferOutput<typeof ringSchema> & { children?: CanvasNode[] });
+export type CanvasImage = v.InferOutput<typeof imageSchema>;
+export type CanvasColor = v.InferOutput<typeof colorSchema>;
+export type Condition = v.InferOutput<typeof conditionSchema>;

@@ -1,7 +1,8 @@
+import { type JsonObject } from "../schema/fields";
 /** The slots that a canvas or a template declares. */
 import { createSlot, type Slot, type SlotDefinition } from "../schema/slot";
 import type { CanvasDocument, TemplateDocument } from "./canvasSchema";
-import { type JsonObject, listNodes } from "./listNodes";
+import { listNodes } from "./listNodes";
 import { listReferences, ROW_KINDS } from "./references";
 
 /** Writes `monthlyRevenue` or `monthly_revenue` as `Monthly revenue`. */

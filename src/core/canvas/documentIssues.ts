@@ -1,11 +1,12 @@
 /** Lists every problem of a parsed canvas or template: schema, limits and references. */
 import once from "lodash/once";
-import type * as z from "zod/mini";
+import type * as v from "valibot";
 
+import { isJsonObject, type JsonObject } from "../schema/fields";
 import { memoizeResult } from "../slots/memoize";
 import { MAX_LEVEL_COUNT, MAX_NODE_COUNT, MAX_SLOT_COUNT } from "./canvasConstants";
 import type { PathIssue } from "./canvasErrors";
-import { isJsonObject, type JsonObject, listNodes, type NodeEntry } from "./listNodes";
+import { listNodes, type NodeEntry } from "./listNodes";
 import { findReferenceIssues } from "./referenceIssues";
 import { BUILT_IN_NAMES } from "./references";
 import { findSchemaIssues } from "./schemaIssues";
@@ -41,12 +42,12 @@ function findDeclarationIssues(declarations: JsonObject): PathIssue[] {
   });
 }
 
-function findDocumentIssues(schema: z.ZodMiniType, document: unknown): PathIssue[] {
+function findDocumentIssues(schema: v.GenericSchema, document: unknown): PathIssue[] {
   const entries = listNodes(document);
   const declarations = isJsonObject(document) && isJsonObject(document.slots) ? document.slots : {};
   const issues = findSchemaIssues(schema, document);
   for (const entry of entries.slice(0, MAX_NODE_COUNT)) {
-    // zod does not descend into a node of unknown type, whose children can have problems too.
+    // valibot does not descend into a node of unknown type, whose children can have problems too.
     const typePath = issues.length > 0 && [...entry.path, "type"].join();
     if (entry.node.children && issues.some(({ path }) => path.join() === typePath)) {
       const childrenPath = [...entry.path, "children"];

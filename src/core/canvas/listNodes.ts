@@ -1,7 +1,7 @@
 /** Flattens the node tree of a canvas, valid or not. */
 import type { JSONPath } from "jsonc-parser/lib/esm/main.js";
 
-export type JsonObject = Record<string, unknown>;
+import { isJsonObject, type JsonObject } from "../schema/fields";
 
 export type NodeEntry = {
   node: JsonObject;
@@ -11,10 +11,6 @@ export type NodeEntry = {
   /** The outermost node with `repeat` among this node and its ancestors. */
   repeatedNode: JsonObject | undefined;
 };
-
-export function isJsonObject(value: unknown): value is JsonObject {
-  return typeof value === "object" && value !== null && !Array.isArray(value);
-}
 
 /** Lists the nodes in source order, and skips any value that is not an object. */
 export function listNodes(document: unknown): NodeEntry[] {

@@ -1,10 +1,11 @@
 /** Checks that every slot that a node refers to is declared, and is of a kind that fits its use. */
 import type { JSONPath } from "jsonc-parser/lib/esm/main.js";
 
+import { isJsonObject, type JsonObject } from "../schema/fields";
 import { SLOT_KINDS, type SlotKind } from "../schema/slot";
 import { COMPARISON_OPERATORS, ORDERING_OPERATORS } from "./canvasConstants";
 import { joinAlternatives, type PathIssue, quoteText, suggestName } from "./canvasErrors";
-import { isJsonObject, type JsonObject, type NodeEntry } from "./listNodes";
+import { type NodeEntry } from "./listNodes";
 import {
   BUILT_IN_NAMES,
   FIELDS_BY_KIND,

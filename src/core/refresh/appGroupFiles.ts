@@ -1,5 +1,5 @@
 /** The paths and formats of the files that the app and the widget extension share. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import {
   type Connection,
@@ -20,13 +20,13 @@ type Directory = (typeof DIRECTORIES)[number];
 type FileKind = "designs" | "fallbacks" | "values" | "connections" | "snapshots" | "templates";
 export type FileReader = { readFile: (path: string) => Promise<string | null> };
 
-const { id, name, size } = designSchema.shape;
-const indexEntrySchema = z.object({ id, name, size });
-const indexSchema = z.object({ designs: z.array(indexEntrySchema) });
-const designFileSchema = z.object({ design: designSchema, lastGoodValues: lastGoodValuesSchema });
+const { id, name, size } = designSchema.entries;
+const indexEntrySchema = v.object({ id, name, size });
+const indexSchema = v.object({ designs: v.array(indexEntrySchema) });
+const designFileSchema = v.object({ design: designSchema, lastGoodValues: lastGoodValuesSchema });
 
-export type IndexEntry = z.infer<typeof indexEntrySchema>;
-export type DesignFile = z.infer<typeof designFileSchema>;
+export type IndexEntry = v.InferOutput<typeof indexEntrySchema>;
+export type DesignFile = v.InferOutput<typeof designFileSchema>;
 
 export function getFilePath(directory: Directory, kind: FileKind, fileId: string): string {
   return `${directory}/${kind}/${fileId}.json`;

@@ -1,13 +1,13 @@
 /** Decodes JSON text that the app or the widget extension stored. */
-import type * as z from "zod/mini";
+import * as v from "valibot";
 
 /** Returns `null` when `text` is absent, malformed, or does not match `schema`. */
 export function parseJson<Output>(
   text: string | null,
-  schema: z.ZodMiniType<Output>,
+  schema: v.GenericSchema<unknown, Output>,
 ): Output | null {
   try {
-    return schema.safeParse(JSON.parse(text ?? "null")).data ?? null;
+    return text === null ? null : v.parse(schema, JSON.parse(text));
   } catch {
     return null;
   }

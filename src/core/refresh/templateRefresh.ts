@@ -1,5 +1,5 @@
 /** Refreshes a template URL and orders the results, for the app and the widget extension alike. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { parseTemplate } from "../canvas/parseCanvas";
 import { type TemplateSnapshot, templateSnapshotSchema } from "../schema/connection";
@@ -10,15 +10,15 @@ import type { RefreshHost } from "./connectionRefresh";
 import { getRequestStart, isLaterRequest } from "./requestOrder";
 
 /** A template URL with its latest attempt and its last good response. */
-export const templateLinkSchema = z.object({
-  url: z.string(),
+export const templateLinkSchema = v.object({
+  url: v.string(),
   attemptedAt: timestampSchema,
   /** The message that the user sees; `null` when the latest attempt succeeded. */
-  error: z.nullable(z.string()),
-  snapshot: z.nullable(templateSnapshotSchema),
+  error: v.nullable(v.string()),
+  snapshot: v.nullable(templateSnapshotSchema),
 });
 
-export type TemplateLink = z.infer<typeof templateLinkSchema>;
+export type TemplateLink = v.InferOutput<typeof templateLinkSchema>;
 
 type TemplateResult = TemplateLink &
   ({ error: null; snapshot: TemplateSnapshot } | { error: string; snapshot: null });

@@ -1,7 +1,7 @@
 /** A Connection to a sheet or a JSON endpoint, and the Snapshot of its last good response. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
-import { recordIdSchema, timestampSchema } from "./fields";
+import { integerSchema, recordIdSchema, timestampSchema } from "./fields";
 
 const FETCH_ERROR_CODES = [
   "offline",
@@ -23,60 +23,60 @@ const FETCH_ERROR_CODES = [
 ] as const;
 
 /** How a Snapshot is read; each `null` is inferred from the Snapshot. */
-const readOptionsSchema = z.object({
+const readOptionsSchema = v.object({
   /** Zero-based; -1 means that the sheet has no header row. */
-  headerRowIndex: z.nullable(z.int()),
-  hasTotalsRow: z.nullable(z.boolean()),
-  decimalSeparator: z.nullable(z.enum([".", ","])),
-  dateOrder: z.nullable(z.enum(["day-first", "month-first"])),
+  headerRowIndex: v.nullable(integerSchema),
+  hasTotalsRow: v.nullable(v.boolean()),
+  decimalSeparator: v.nullable(v.picklist([".", ","])),
+  dateOrder: v.nullable(v.picklist(["day-first", "month-first"])),
 });
 
-export const connectionSchema = z.object({
+export const connectionSchema = v.object({
   id: recordIdSchema,
-  name: z.string(),
-  type: z.enum(["sheet", "json"]),
-  url: z.string(),
-  sheetGid: z.nullable(z.string()),
-  sheetTabName: z.nullable(z.string()),
-  authMode: z.enum(["none", "bearer", "headers", "query"]),
-  secretRef: z.nullable(z.string()),
-  queryParamName: z.nullable(z.string()),
-  headerNames: z.array(z.string()),
+  name: v.string(),
+  type: v.picklist(["sheet", "json"]),
+  url: v.string(),
+  sheetGid: v.nullable(v.string()),
+  sheetTabName: v.nullable(v.string()),
+  authMode: v.picklist(["none", "bearer", "headers", "query"]),
+  secretRef: v.nullable(v.string()),
+  queryParamName: v.nullable(v.string()),
+  headerNames: v.array(v.string()),
   /** Rises when the URL, tab or auth changes; results of another revision are ignored. */
-  revision: z.int(),
+  revision: integerSchema,
   /** Start time of the latest completed request, successful or not. */
-  lastFetchAt: z.nullable(timestampSchema),
+  lastFetchAt: v.nullable(timestampSchema),
   /** `fetchedAt` of the stored Snapshot, so that its age is known without loading it. */
-  snapshotFetchedAt: z.nullable(timestampSchema),
-  lastStatus: z.enum(["ok", "error", "never"]),
+  snapshotFetchedAt: v.nullable(timestampSchema),
+  lastStatus: v.picklist(["ok", "error", "never"]),
   /** The message that the user sees; it never contains a secret. */
-  lastError: z.nullable(z.string()),
-  lastErrorCode: z.nullable(z.enum(FETCH_ERROR_CODES)),
-  ...readOptionsSchema.shape,
+  lastError: v.nullable(v.string()),
+  lastErrorCode: v.nullable(v.picklist(FETCH_ERROR_CODES)),
+  ...readOptionsSchema.entries,
 });
 
-export const snapshotSchema = z.object({
+export const snapshotSchema = v.object({
   connectionId: recordIdSchema,
-  revision: z.int(),
+  revision: integerSchema,
   /** Start time of the request that returned `payload`. */
   fetchedAt: timestampSchema,
-  payload: z.string(),
+  payload: v.string(),
 });
 
 /** The last good response of a template URL. */
-export const templateSnapshotSchema = z.object({
-  url: z.string(),
+export const templateSnapshotSchema = v.object({
+  url: v.string(),
   fetchedAt: timestampSchema,
-  payload: z.string(),
+  payload: v.string(),
 });
 
-export type Connection = z.infer<typeof connectionSchema>;
-export type ReadOptions = z.infer<typeof readOptionsSchema>;
+export type Connection = v.InferOutput<typeof connectionSchema>;
+export type ReadOptions = v.InferOutput<typeof readOptionsSchema>;
 export type DecimalSeparator = NonNullable<ReadOptions["decimalSeparator"]>;
 export type DateOrder = NonNullable<ReadOptions["dateOrder"]>;
 export type FetchErrorCode = (typeof FETCH_ERROR_CODES)[number];
-export type Snapshot = z.infer<typeof snapshotSchema>;
-export type TemplateSnapshot = z.infer<typeof templateSnapshotSchema>;
+export type Snapshot = v.InferOutput<typeof snapshotSchema>;
+export type TemplateSnapshot = v.InferOutput<typeof templateSnapshotSchema>;
 
 /** Returns an unauthenticated, never fetched connection with `fields` applied. */
 export function createConnection(

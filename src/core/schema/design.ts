@@ -1,7 +1,13 @@
 /** A Design: the layout, look and content of one widget. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
-import { hexColorSchema, recordIdSchema, timestampSchema } from "./fields";
+import {
+  createRecordSchema,
+  hexColorSchema,
+  numberSchema,
+  recordIdSchema,
+  timestampSchema,
+} from "./fields";
 import { slotSchema } from "./slot";
 
 export const WIDGET_SIZES = ["small", "medium", "large"] as const;
@@ -28,54 +34,54 @@ export const BUILT_IN_LAYOUT_IDS = [
 ] as const;
 export const MAX_PHOTO_ZOOM = 4;
 
-const unitIntervalSchema = z.number().check(z.gte(0), z.lte(1));
+const unitIntervalSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 
 /** Independent of the widget size, so one placement holds in all three sizes. */
-const photoPlacementSchema = z.object({
+const photoPlacementSchema = v.object({
   /** Width divided by height of the imported file. */
-  aspectRatio: z.number().check(z.positive()),
+  aspectRatio: v.pipe(numberSchema, v.gtValue(0)),
   /** Measured on import. */
-  tonalRange: z.object({ darkest: hexColorSchema, lightest: hexColorSchema }),
+  tonalRange: v.object({ darkest: hexColorSchema, lightest: hexColorSchema }),
   /** The point of the photo that is kept nearest to the widget's center, as fractions. */
   focusX: unitIntervalSchema,
   focusY: unitIntervalSchema,
   /** 1 is the smallest scale that covers the widget. */
-  zoom: z.number().check(z.gte(1), z.lte(MAX_PHOTO_ZOOM)),
+  zoom: v.pipe(v.number(), v.minValue(1), v.maxValue(MAX_PHOTO_ZOOM)),
   /** Opacity of the scrim; `null` is the least that keeps text readable. */
-  dim: z.nullable(unitIntervalSchema),
+  dim: v.nullable(unitIntervalSchema),
 });
 
-export const designSchema = z.object({
+export const designSchema = v.object({
   id: recordIdSchema,
-  name: z.string(),
-  size: z.enum(WIDGET_SIZES),
-  layoutId: z.enum([...BUILT_IN_LAYOUT_IDS, "custom"]),
-  styleId: z.enum(STYLE_IDS),
-  backgroundId: z.nullable(z.string()),
+  name: v.string(),
+  size: v.picklist(WIDGET_SIZES),
+  layoutId: v.picklist([...BUILT_IN_LAYOUT_IDS, "custom"]),
+  styleId: v.picklist(STYLE_IDS),
+  backgroundId: v.nullable(v.string()),
   /** A file name relative to the photo directory, never an absolute URI. */
-  photoUri: z.nullable(z.string().check(z.regex(/^[\w-]+\.\w+$/))),
-  photoPlacement: z.nullable(photoPlacementSchema),
-  fontId: z.string(),
-  colors: z.object({ fg: hexColorSchema, bg: hexColorSchema, accent: hexColorSchema }),
+  photoUri: v.nullable(v.pipe(v.string(), v.regex(/^[\w-]+\.\w+$/))),
+  photoPlacement: v.nullable(photoPlacementSchema),
+  fontId: v.string(),
+  colors: v.object({ fg: hexColorSchema, bg: hexColorSchema, accent: hexColorSchema }),
   /** The look fields that the user chose; a change of style or background keeps them. */
-  lookOverrides: z.array(z.enum(["fontId", "fg", "bg", "accent"])),
-  hideTitle: z.boolean(),
-  title: z.string(),
-  slots: z.array(slotSchema),
+  lookOverrides: v.array(v.picklist(["fontId", "fg", "bg", "accent"])),
+  hideTitle: v.boolean(),
+  title: v.string(),
+  slots: v.array(slotSchema),
   /** A validated canvas document; it is kept while a built-in layout is selected. */
-  canvas: z.nullable(z.record(z.string(), z.unknown())),
+  canvas: v.nullable(createRecordSchema(v.string(), v.unknown())),
   /** The source of `canvas`, with the author's formatting. */
-  canvasText: z.nullable(z.string()),
-  templateUrl: z.nullable(z.string()),
-  isStarter: z.boolean(),
-  status: z.enum(["draft", "saved"]),
+  canvasText: v.nullable(v.string()),
+  templateUrl: v.nullable(v.string()),
+  isStarter: v.boolean(),
+  status: v.picklist(["draft", "saved"]),
   createdAt: timestampSchema,
-  savedAt: z.nullable(timestampSchema),
+  savedAt: v.nullable(timestampSchema),
 });
 
-export type Design = z.infer<typeof designSchema>;
+export type Design = v.InferOutput<typeof designSchema>;
 export type DesignColors = Design["colors"];
-export type PhotoPlacement = z.infer<typeof photoPlacementSchema>;
+export type PhotoPlacement = v.InferOutput<typeof photoPlacementSchema>;
 export type PhotoProperties = Pick<PhotoPlacement, "aspectRatio" | "tonalRange">;
 export type TonalRange = PhotoPlacement["tonalRange"];
 export type WidgetSize = Design["size"];

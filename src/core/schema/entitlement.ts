@@ -1,16 +1,16 @@
 /** The subscription state that the App Store reports. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 export const PLAN_IDS = ["monthly", "yearly"] as const;
 
-export const entitlementSchema = z.object({
-  active: z.boolean(),
-  plan: z.nullable(z.enum(PLAN_IDS)),
-  inTrial: z.boolean(),
-  expiresAt: z.nullable(z.string()),
+export const entitlementSchema = v.object({
+  active: v.boolean(),
+  plan: v.nullable(v.picklist(PLAN_IDS)),
+  inTrial: v.boolean(),
+  expiresAt: v.nullable(v.string()),
 });
 
-export type Entitlement = z.infer<typeof entitlementSchema>;
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 export type PlanId = (typeof PLAN_IDS)[number];
 
 export const INACTIVE_ENTITLEMENT: Entitlement = {

@@ -1,36 +1,36 @@
 /** A Slot: one piece of a design's content, typed by the user or bound to a connection. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
-import { recordIdSchema } from "./fields";
+import { numberSchema, recordIdSchema } from "./fields";
 
 export const SLOT_KINDS = ["text", "number", "progress", "date", "list", "series"] as const;
 const SLOT_SOURCES = ["typed", "column", "cell", "fixed"] as const;
 const AGGREGATES = ["first", "last", "previous", "sum", "average", "min", "max", "count"] as const;
 
-export const slotSchema = z.object({
-  key: z.string(),
-  kind: z.enum(SLOT_KINDS),
-  source: z.enum(SLOT_SOURCES),
+export const slotSchema = v.object({
+  key: v.string(),
+  kind: v.picklist(SLOT_KINDS),
+  source: v.picklist(SLOT_SOURCES),
   /** Numbers use a decimal point, dates are ISO, and a list or series has one item per line. */
-  typedValue: z.nullable(z.string()),
+  typedValue: v.nullable(v.string()),
   /** True while `typedValue` is a template, layout or canvas default that the user has not edited. */
-  isSample: z.boolean(),
-  connectionId: z.nullable(recordIdSchema),
-  selector: z.nullable(z.string()),
-  format: z.nullable(z.string()),
+  isSample: v.boolean(),
+  connectionId: v.nullable(recordIdSchema),
+  selector: v.nullable(v.string()),
+  format: v.nullable(v.string()),
   /** In the units of the scaled value: 1 is 100% for a percent, and a duration is in days. */
-  target: z.nullable(z.number()),
+  target: v.nullable(numberSchema),
   /** `null` means `last`. */
-  aggregate: z.nullable(z.enum(AGGREGATES)),
+  aggregate: v.nullable(v.picklist(AGGREGATES)),
   /** `null` means `first` for a list and `last` for a series. */
-  rowWindow: z.nullable(z.enum(["first", "last"])),
+  rowWindow: v.nullable(v.picklist(["first", "last"])),
   /** `null` means 1. */
-  scaleFactor: z.nullable(z.number()),
+  scaleFactor: v.nullable(numberSchema),
   /** A cell, name, path or column total (`C:C`) on the same connection; `null` means that `target` applies. */
-  targetSelector: z.nullable(z.string()),
+  targetSelector: v.nullable(v.string()),
 });
 
-export type Slot = z.infer<typeof slotSchema>;
+export type Slot = v.InferOutput<typeof slotSchema>;
 export type SlotKind = Slot["kind"];
 export type SlotSource = Slot["source"];
 export type Aggregate = (typeof AGGREGATES)[number];

@@ -1,58 +1,58 @@
 /** The stored result of each bound slot, shown when its data is not loaded or is a bad response. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
-import { timestampSchema } from "../schema/fields";
+import { createRecordSchema, numberSchema, timestampSchema } from "../schema/fields";
 import type { ResolvedSlot } from "./resolvedSlot";
 
-const numberFormat = z.object({
-  pattern: z.nullable(z.string()),
-  unit: z.optional(z.string()),
-  prefix: z.optional(z.string()),
-  suffix: z.optional(z.string()),
-  decimalSeparator: z.optional(z.string()),
-  groupSeparator: z.optional(z.string()),
-  hasIndianGrouping: z.optional(z.boolean()),
-  hasParentheses: z.optional(z.boolean()),
+const numberFormat = v.object({
+  pattern: v.nullable(v.string()),
+  unit: v.optional(v.string()),
+  prefix: v.optional(v.string()),
+  suffix: v.optional(v.string()),
+  decimalSeparator: v.optional(v.string()),
+  groupSeparator: v.optional(v.string()),
+  hasIndianGrouping: v.optional(v.boolean()),
+  hasParentheses: v.optional(v.boolean()),
 });
-const textFields = { value: z.nullable(z.string()), text: z.string() };
-const numberFields = { value: z.nullable(z.number()), text: z.string(), numberFormat };
-const rowFields = { rowIndexes: z.array(z.number()), totalRowCount: z.number() };
+const textFields = { value: v.nullable(v.string()), text: v.string() };
+const numberFields = { value: v.nullable(numberSchema), text: v.string(), numberFormat };
+const rowFields = { rowIndexes: v.array(numberSchema), totalRowCount: numberSchema };
 
-const resolvedSlotSchema: z.ZodMiniType<ResolvedSlot> = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("text"), ...textFields }),
-  z.object({ kind: z.literal("date"), ...textFields }),
-  z.object({ kind: z.literal("number"), ...numberFields }),
-  z.object({
-    kind: z.literal("progress"),
+const resolvedSlotSchema: v.GenericSchema<unknown, ResolvedSlot> = v.variant("kind", [
+  v.object({ kind: v.literal("text"), ...textFields }),
+  v.object({ kind: v.literal("date"), ...textFields }),
+  v.object({ kind: v.literal("number"), ...numberFields }),
+  v.object({
+    kind: v.literal("progress"),
     ...numberFields,
-    target: z.nullable(z.number()),
-    targetText: z.string(),
-    ratio: z.nullable(z.number()),
-    percentText: z.string(),
+    target: v.nullable(numberSchema),
+    targetText: v.string(),
+    ratio: v.nullable(numberSchema),
+    percentText: v.string(),
   }),
-  z.object({ kind: z.literal("list"), value: z.nullable(z.array(z.string())), ...rowFields }),
-  z.object({
-    kind: z.literal("series"),
-    value: z.nullable(z.array(z.number())),
+  v.object({ kind: v.literal("list"), value: v.nullable(v.array(v.string())), ...rowFields }),
+  v.object({
+    kind: v.literal("series"),
+    value: v.nullable(v.array(numberSchema)),
     ...rowFields,
-    omittedPositiveSum: z.nullable(z.number()),
+    omittedPositiveSum: v.nullable(numberSchema),
     numberFormat,
-    itemTexts: z.optional(z.array(z.object({ text: z.string(), compactText: z.string() }))),
-    hasUnitConflict: z.optional(z.boolean()),
+    itemTexts: v.optional(v.array(v.object({ text: v.string(), compactText: v.string() }))),
+    hasUnitConflict: v.optional(v.boolean()),
   }),
 ]);
 
 /** Indexed by slot key. */
-export const lastGoodValuesSchema = z.record(
-  z.string(),
-  z.object({
+export const lastGoodValuesSchema = createRecordSchema(
+  v.string(),
+  v.object({
     /** Covers everything but the payload that `resolvedSlot` depends on, paired slots included. */
-    bindingHash: z.string(),
+    bindingHash: v.string(),
     fetchedAt: timestampSchema,
     /** True when a later response failed to deliver this slot. */
-    isStale: z.boolean(),
+    isStale: v.boolean(),
     resolvedSlot: resolvedSlotSchema,
   }),
 );
 
-export type LastGoodValues = z.infer<typeof lastGoodValuesSchema>;
+export type LastGoodValues = v.InferOutput<typeof lastGoodValuesSchema>;

@@ -1,7 +1,8 @@
 /** Converts a Credential to and from its two stored parts: connection fields and a keychain secret. */
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import type { Connection } from "../schema/connection";
+import { createRecordSchema } from "../schema/fields";
 
 export type Credential =
   | { authMode: "none" }
@@ -18,12 +19,13 @@ export const HEADER_NAME_PATTERN = /^[\w!#$%&'*+.^`|~-]+$/;
 export const RESERVED_HEADER_NAME_PATTERN = /^(?:host|content-length)$/i;
 export const HEADER_VALUE_PATTERN = /^[\t -~]+$/;
 
-const headersSchema = z.record(
-  z.string().check(
-    z.regex(HEADER_NAME_PATTERN),
-    z.refine((name) => !RESERVED_HEADER_NAME_PATTERN.test(name)),
+const headersSchema = createRecordSchema(
+  v.pipe(
+    v.string(),
+    v.regex(HEADER_NAME_PATTERN),
+    v.check((name) => !RESERVED_HEADER_NAME_PATTERN.test(name)),
   ),
-  z.string().check(z.regex(HEADER_VALUE_PATTERN)),
+  v.pipe(v.string(), v.regex(HEADER_VALUE_PATTERN)),
 );
 
 export function getAuthFields(credential: Credential): AuthFields {
@@ -72,7 +74,7 @@ export function decodeSecret(
     return { authMode, name: queryParamName, value: secret };
   }
   try {
-    const entries = Object.entries(headersSchema.parse(JSON.parse(secret)));
+    const entries = Object.entries(v.parse(headersSchema, JSON.parse(secret)));
     const headers = entries.map(([name, value]) => ({ name, value }));
     return headers.length > 0 ? { authMode, headers } : null;
   } catch {

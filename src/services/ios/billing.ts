@@ -1,6 +1,6 @@
 /** `Billing` on the store-billing module: validates StoreKit's values and maps products to plans. */
 import maxBy from "lodash/maxBy";
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { storeBilling } from "../../../modules/store-billing/storeBilling";
 import {
@@ -9,28 +9,29 @@ import {
   PLAN_IDS,
   type PlanId,
 } from "../../core/schema/entitlement";
+import { integerSchema, numberSchema } from "../../core/schema/fields";
 import type { Billing } from "../services";
 import identifiers from "./identifiers.json";
 
 const { productIds } = identifiers;
 
-const productSchema = z.object({
-  productId: z.string(),
-  displayPrice: z.string(),
-  trial: z.optional(
-    z.object({ unit: z.enum(["day", "week", "month", "year"]), unitCount: z.int() }),
+const productSchema = v.object({
+  productId: v.string(),
+  displayPrice: v.string(),
+  trial: v.optional(
+    v.object({ unit: v.picklist(["day", "week", "month", "year"]), unitCount: integerSchema }),
   ),
 });
 
-const subscriptionSchema = z.object({
-  productId: z.string(),
-  isIntroductoryOffer: z.boolean(),
-  expiresAtMs: z.optional(z.number()),
+const subscriptionSchema = v.object({
+  productId: v.string(),
+  isIntroductoryOffer: v.boolean(),
+  expiresAtMs: v.optional(numberSchema),
 });
 
-const purchaseResultSchema = z.union([
-  z.object({ status: z.literal("purchased"), subscription: subscriptionSchema }),
-  z.object({ status: z.enum(["pending", "cancelled"]) }),
+const purchaseResultSchema = v.union([
+  v.object({ status: v.literal("purchased"), subscription: subscriptionSchema }),
+  v.object({ status: v.picklist(["pending", "cancelled"]) }),
 ]);
 
 /** Pairs each item with its plan, in `PLAN_IDS` order, and drops the items of unknown products. */
@@ -43,7 +44,7 @@ function matchPlans<Item extends { productId: string }>(
 }
 
 /** A past `expiresAtMs` is still active: StoreKit lists a subscription during its grace period. */
-function createEntitlement(subscriptions: z.infer<typeof subscriptionSchema>[]): Entitlement {
+function createEntitlement(subscriptions: v.InferOutput<typeof subscriptionSchema>[]): Entitlement {
   const latest = maxBy(matchPlans(subscriptions), ({ expiresAtMs }) => expiresAtMs ?? Infinity);
   if (!latest) return INACTIVE_ENTITLEMENT;
   const { plan, isIntroductoryOffer, expiresAtMs } = latest;
@@ -53,19 +54,19 @@ function createEntitlement(subscriptions: z.infer<typeof subscriptionSchema>[]):
 
 async function getEntitlement(): Promise<Entitlement> {
   return createEntitlement(
-    z.array(subscriptionSchema).parse(await storeBilling.getSubscriptions()),
+    v.parse(v.array(subscriptionSchema), await storeBilling.getSubscriptions()),
   );
 }
 
 export const billing: Billing = {
   async getPlans() {
     const products = await storeBilling.getProducts(Object.values(productIds));
-    return matchPlans(z.array(productSchema).parse(products)).map(
+    return matchPlans(v.parse(v.array(productSchema), products)).map(
       ({ plan, displayPrice, trial = null }) => ({ id: plan, displayPrice, trial }),
     );
   },
   async purchase(plan) {
-    const result = purchaseResultSchema.parse(await storeBilling.purchase(productIds[plan]));
+    const result = v.parse(purchaseResultSchema, await storeBilling.purchase(productIds[plan]));
     if (result.status !== "purchased") return result;
     return { status: "purchased", entitlement: createEntitlement([result.subscription]) };
   },
