@@ -7,7 +7,7 @@
 const DELIMITER = String.raw`(?=[^\S\n]*(?:[:,}\]\n]|$))`;
 const STRAIGHT_CONTENT = String.raw`(?:\\.|[^"\\\n])*`;
 /** The lookahead prevents backtracking into a quoted phrase, so its ” never closes the string. */
-const CURLY_CONTENT = String.raw`(?:\\.|“[^"“”\n]*”|(?!“[^"“”\n]*”)[^"\\\n])*?`;
+const CURLY_CONTENT = String.raw`(?:\\.|\u201c[^"\u201c\u201d\n]*\u201d|(?!\u201c[^"\u201c\u201d\n]*\u201d)[^"\\\n])*?`;
 
 const TOKEN_PATTERN = new RegExp(
   [

@@ -11,8 +11,8 @@ export type PathSegment = string | number | { type: "all" } | MatchSegment;
 export const ALL_ELEMENTS: PathSegment = { type: "all" };
 
 const MAX_PATH_LENGTH = 20_000;
-const QUOTED = String.raw`"(?:[^"\\]|\\.)*"|'[^']*'|[“”][^“”]*[“”]`;
-const OPERAND = String.raw`(${QUOTED}|[^\s\]="'“](?:[^\]="]*[^\s\]="])?)\s*`;
+const QUOTED = String.raw`"(?:[^"\\]|\\.)*"|'[^']*'|[\u201c\u201d][^\u201c\u201d]*[\u201c\u201d]`;
+const OPERAND = String.raw`(${QUOTED}|[^\s\]="'\u201c](?:[^\]="]*[^\s\]="])?)\s*`;
 const SEGMENT_PATTERN = new RegExp(
   String.raw`\.([^.[\]]+)|\.?\[\s*${OPERAND}(?:=\s*${OPERAND})?\]`,
   "y",

@@ -18,7 +18,7 @@ const MAX_CACHED_AFFIX_COUNT = 256;
 const CURRENCY_CODES =
   "AED|ARS|AUD|BRL|BTC|CAD|CHF|CLP|CNY|COP|CZK|DKK|EGP|ETH|EUR|GBP|HKD|HUF|IDR|ILS|INR|ISK|JPY|KES|KRW|MXN|MYR|NGN|NOK|NZD|PEN|PHP|PKR|PLN|RON|RUB|SAR|SEK|SGD|THB|TRY|TWD|UAH|USD|VND|ZAR";
 const CURRENCY_PATTERN = new RegExp(
-  String.raw`^(?:[a-z]{0,3}[$¢-¥฿\u20a0-\u20c0]|${CURRENCY_CODES}|euros?|(?:kr|rs|rp|rm|s?fr|r|zł|kč|s/)\.?)$`,
+  String.raw`^(?:[a-z]{0,3}[$\u00a2-\u00a5\u0e3f\u20a0-\u20c0]|${CURRENCY_CODES}|euros?|(?:kr|rs|rp|rm|s?fr|r|z\u0142|k\u010d|s/)\.?)$`,
   "i",
 );
 const UNIT_PATTERN =
