@@ -1,5 +1,8 @@
 import fc from "fast-check";
+import dropRightWhile from "lodash/dropRightWhile";
+import isEmpty from "lodash/isEmpty";
 import range from "lodash/range";
+import Papa from "papaparse";
 
 import { parseCsv } from "../../src/core/sources/parseCsv";
 import { getRow } from "../../src/core/sources/parsedTable";
@@ -73,4 +76,25 @@ test("a line break in a cell of a long export stays in that cell", () => {
     ["2", "first\nsecond"],
     ["3", ""],
   ]);
+});
+
+test("the cells are those of a plain Papa.parse, with or without padding", () => {
+  const trimRows = (rows) =>
+    dropRightWhile(
+      rows.map((row) => dropRightWhile(row, isEmpty)),
+      (row) => row.join("").trim() === "",
+    );
+  const unit = fc.constantFrom("a", ",", ",,,,,", ",,,,\n", '"', '""', "\n");
+  fc.assert(
+    fc.property(
+      fc.constantFrom("", "\ufeff"),
+      fc.string({ unit, maxLength: 16 }),
+      (prefix, text) => {
+        const { data, errors } = Papa.parse(text, { delimiter: ",", newline: "\n" });
+        const rows = readRows(prefix + text);
+        expect(rows && trimRows(rows)).toEqual(errors.length > 0 ? null : trimRows(data));
+      },
+    ),
+    { seed: 20270601, numRuns: 3000 },
+  );
 });

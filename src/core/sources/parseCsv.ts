@@ -10,6 +10,16 @@ const MAX_ROW_ARRAY_COUNT = 16_000;
 /** A valid payload never contains it. */
 const ROW_TERMINATOR = "\0";
 const ROW_DELIMITER = `,${ROW_TERMINATOR},`;
+const MIN_PADDING = ",,,,";
+/** Captures what must be kept: a quoted cell, or commas that do not end their row. */
+const QUOTED_CELL_OR_PADDING_PATTERN =
+  /,{4,}(?=\r?\n)|(,{4,}|"(?<![^,\n\ufeff]")[^"]*(?:""[^"]*)*)/g;
+
+/** An export pads every row to the last used column, and each empty cell takes 8 bytes or more. */
+function removePadding(csv: string): string {
+  const isPadded = csv.includes(`${MIN_PADDING}\r`) || csv.includes(`${MIN_PADDING}\n`);
+  return isPadded ? csv.replace(QUOTED_CELL_OR_PADDING_PATTERN, "$1") : csv;
+}
 
 /** A file that mixes both endings is split at LF. */
 function scanLines(csv: string): { newline: Newline; lineFeedCount: number } {
@@ -42,7 +52,8 @@ function parseRowArrays(csv: string, newline: Newline): CellGrid | null {
 
 /** Parses all rows as one record, in which a `ROW_TERMINATOR` cell follows each row. */
 function parseFlatArray(csv: string, newline: Newline, lineFeedCount: number): CellGrid | null {
-  const cells = parseRecords(csv.replace(/\r?\n/g, ROW_DELIMITER), newline, false)?.[0];
+  const record = csv.replaceAll(newline === "\n" ? /\r?\n/g : newline, ROW_DELIMITER);
+  const cells = parseRecords(record, newline, false)?.[0];
   if (!cells) return null;
   cells.push(ROW_TERMINATOR);
   const rowOffsets = new Uint32Array(lineFeedCount + 2);
@@ -67,9 +78,10 @@ function parseFlatArray(csv: string, newline: Newline, lineFeedCount: number): C
   };
 }
 
-/** Returns `null` when `csv` is binary or has a malformed quote. */
-export function parseCsv(csv: string): ParsedTable | null {
-  if (csv.includes(ROW_TERMINATOR)) return null;
+/** Returns `null` when `payload` is binary or has a malformed quote. */
+export function parseCsv(payload: string): ParsedTable | null {
+  if (payload.includes(ROW_TERMINATOR)) return null;
+  const csv = removePadding(payload);
   const { newline, lineFeedCount } = scanLines(csv);
   const grid =
     lineFeedCount > MAX_ROW_ARRAY_COUNT
