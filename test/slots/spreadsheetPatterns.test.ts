@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import * as numfmt from "numfmt";
 
-import { roundDecimal } from "../../src/core/slots/arithmetic";
+import { removeFloatError, roundDecimal } from "../../src/core/slots/arithmetic";
 import { DATE_FORMAT_PRESETS, NUMBER_FORMAT_PRESETS } from "../../src/core/slots/formatPresets";
 import {
   applyPattern,
@@ -104,7 +104,7 @@ test.each([
   ["[m]:ss.0", 59.95, "1:00.0"],
   ["[h]:mm", 119, "0:01"],
 ])("%s writes %d seconds as %s", (pattern, seconds, text) => {
-  expect(applyPattern(pattern, seconds / 86_400)).toBe(text);
+  expect(applyPattern(pattern, removeFloatError(seconds / 86_400))).toBe(text);
 });
 
 test("every preset is classified as numfmt classifies it", () => {

@@ -1,9 +1,8 @@
 /** What lies behind a design's text: its image, the scrim over it, and the resulting colors. */
-import memoize from "lodash/memoize";
-
 import type { Paint } from "../render/displayList";
 import type { ImageNode } from "../render/nodes";
 import type { Design, TonalRange } from "../schema/design";
+import { memoizeResult } from "../slots/memoize";
 import { type Background, findBackground, SCENE_ASPECT_RATIO } from "./backgrounds";
 import { blendColors, findLeastFraction, getExtremes, isReadable } from "./colorMath";
 
@@ -24,12 +23,12 @@ export type Backdrop = {
 };
 
 /** Returns the representative color of a scene and both ends of its tonal range. */
-const getSceneTones = memoize(({ colors: { fg, bg } }: Background): string[] => {
+function getSceneTones({ colors: { fg, bg } }: Background): string[] {
   const unreadableAmount = findLeastFraction(
     (amount) => !isReadable(fg, [blendColors(bg, fg, amount)], SCENE_TEXT_OPACITY),
   );
   return [bg, getExtremes(bg)[0], blendColors(bg, fg, unreadableAmount - 0.01)];
-});
+}
 
 export function getPhotoTones({ darkest, lightest }: TonalRange): string[] {
   return [blendColors(darkest, lightest, 0.5), darkest, lightest];
@@ -63,9 +62,10 @@ export function getBackdrop({ photoUri, photoPlacement, backgroundId, colors }: 
   }
   const scene = findBackground(backgroundId);
   if (!scene) return { image: null, scrim: { color: colors.bg, opacity: 0 }, colors: [colors.bg] };
+  const tones = memoizeResult(scene, "tones", () => getSceneTones(scene));
   const file = { kind: "scene", name: scene.id } as const;
   return {
     image: { type: "image", file, aspectRatio: SCENE_ASPECT_RATIO, fit: "cover" },
-    ...applyScrim(colors, getSceneTones(scene), colors.bg === scene.colors.bg ? 0 : null),
+    ...applyScrim(colors, tones, colors.bg === scene.colors.bg ? 0 : null),
   };
 }

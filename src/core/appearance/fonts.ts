@@ -1,8 +1,8 @@
 /** The bundled typefaces and their decoded metrics. */
-import memoize from "lodash/memoize";
 import range from "lodash/range";
 
 import type { FontWeight } from "../render/nodes";
+import { memoizeResult } from "../slots/memoize";
 import {
   ADVANCE_UNITS_PER_EM,
   ADVANCE_ZERO_CODE,
@@ -36,15 +36,16 @@ export type FontFace = {
 export const FONT_FAMILIES = FAMILY_METRICS;
 export const FONT_IDS = FONT_FAMILIES.map(({ id }) => id);
 
-const decodeAdvances = memoize((faceName: string): Float32Array => {
-  const codePoints = CODE_POINT_RANGES.flatMap(([first, last]) => range(first, last + 1));
-  const advances = new Float32Array(Math.max(...codePoints) + 1);
-  codePoints.forEach((codePoint, index) => {
+const CODE_POINTS = CODE_POINT_RANGES.flatMap(([first, last]) => range(first, last + 1));
+
+function decodeAdvances(faceName: string): Float32Array {
+  const advances = new Float32Array(Math.max(...CODE_POINTS) + 1);
+  CODE_POINTS.forEach((codePoint, index) => {
     const units = ENCODED_ADVANCES[faceName].charCodeAt(index) - ADVANCE_ZERO_CODE;
     advances[codePoint] = units / ADVANCE_UNITS_PER_EM;
   });
   return advances;
-});
+}
 
 /** An unknown `fontId` gives the first typeface. */
 export function getFontFace(fontId: string, weight: FontWeight): FontFace {
@@ -52,5 +53,6 @@ export function getFontFace(fontId: string, weight: FontWeight): FontFace {
   const name = family.faces[weight];
   const sizeScale = CAP_HEIGHT_EM / family.capHeight;
   const descent = Math.max(MIN_DESCENT_EM, family.descent * sizeScale + DESCENT_MARGIN_EM);
-  return { name, sizeScale, descent, overhang: family.overhang, advances: decodeAdvances(name) };
+  const advances = memoizeResult(family, name, () => decodeAdvances(name));
+  return { name, sizeScale, descent, overhang: family.overhang, advances };
 }

@@ -1,13 +1,11 @@
 /** The icons that a canvas can name, decoded to path commands on first use. */
-import memoize from "lodash/memoize";
-
 import { PATH_OPCODE } from "../render/displayList";
+import { memoizeResult } from "../slots/memoize";
 import { ENCODED_ICONS } from "./icons.generated";
 
 export const ICON_NAMES = Object.keys(ENCODED_ICONS);
 
-/** Returns `PATH_OPCODE` commands with coordinates in 0..`ICON_VIEW_BOX_SIZE`. */
-export const getIconCommands = memoize((iconName: string): number[] => {
+function decodeIcon(iconName: string): number[] {
   const commands: number[] = [];
   for (const [, initial, digits] of ENCODED_ICONS[iconName].matchAll(/([A-Z])([^A-Z]*)/g)) {
     const coordinates = (digits.match(/../g) ?? []).map((pair) => parseInt(pair, 36));
@@ -24,4 +22,9 @@ export const getIconCommands = memoize((iconName: string): number[] => {
     }
   }
   return commands;
-});
+}
+
+/** Returns `PATH_OPCODE` commands with coordinates in 0..`ICON_VIEW_BOX_SIZE`. */
+export function getIconCommands(iconName: string): number[] {
+  return memoizeResult(ENCODED_ICONS, iconName, () => decodeIcon(iconName));
+}

@@ -1,6 +1,4 @@
 /** Lines up repeated rows that hold a bar; bars of unequal length would misstate their values. */
-import zip from "lodash/zip";
-
 import { measureNode } from "../render/measureNode";
 import type { LayoutNode, TextNode } from "../render/nodes";
 
@@ -16,8 +14,9 @@ export function alignBarColumns(rows: LayoutNode[]): void {
   const cellsByRow = rows
     .map((row) => (row.type === "hstack" ? row.children : []))
     .filter((cells) => cells.some(({ type }) => type === "bar"));
-  for (const cells of zip(...cellsByRow)) {
-    const texts = cells.filter(isUnsizedText);
+  const columnCount = Math.max(...cellsByRow.map((cells) => cells.length));
+  for (let index = 0; index < columnCount; index++) {
+    const texts = cellsByRow.map((cells) => cells[index]).filter(isUnsizedText);
     const width = Math.max(...texts.map((text) => measureNode(text, MAX_COLUMN_DIMENSIONS).width));
     for (const text of texts) text.width = width;
   }

@@ -1,7 +1,7 @@
 /** Lists every problem of a parsed canvas or template: schema, limits and references. */
-import once from "lodash/once";
 import type * as v from "valibot";
 
+import { createLoader } from "../libraries/createLoader";
 import { isJsonObject, type JsonObject } from "../schema/fields";
 import { memoizeResult } from "../slots/memoize";
 import { MAX_LEVEL_COUNT, MAX_NODE_COUNT, MAX_SLOT_COUNT } from "./canvasConstants";
@@ -12,7 +12,7 @@ import { BUILT_IN_NAMES } from "./references";
 import { findSchemaIssues } from "./schemaIssues";
 
 /** Built on first use, so that a widget with a built-in layout does not allocate the schemas. */
-const loadSchemas = once((): typeof import("./canvasSchema") => require("./canvasSchema"));
+const loadSchemas = createLoader((): typeof import("./canvasSchema") => require("./canvasSchema"));
 
 function findLimitIssues(entries: NodeEntry[]): PathIssue[] {
   const issues = entries

@@ -2,11 +2,16 @@
  * Evaluates each library on first use. They build tables when evaluated, which would cost the
  * widget extension megabytes in timelines that never call them.
  */
-import once from "lodash/once";
+import { createLoader } from "./createLoader";
 
-export const loadGraphemeSegmenter = once((): typeof import("./graphemeSegmenter") =>
+export const loadGraphemeSegmenter = createLoader((): typeof import("./graphemeSegmenter") =>
   require("./graphemeSegmenter"),
 );
-export const loadJsoncParser = once((): typeof import("./jsoncParser") => require("./jsoncParser"));
-export const loadLevenshtein = once((): typeof import("./levenshtein") => require("./levenshtein"));
-export const loadNumfmt = once((): typeof import("./numfmt") => require("./numfmt"));
+export const loadJsoncParser = createLoader((): typeof import("./jsoncParser") =>
+  require("./jsoncParser"),
+);
+export const loadLevenshtein = createLoader((): typeof import("./levenshtein") =>
+  require("./levenshtein"),
+);
+export const loadLodashGet = createLoader((): typeof import("lodash/get") => require("lodash/get"));
+export const loadNumfmt = createLoader((): typeof import("./numfmt") => require("./numfmt"));

@@ -27,22 +27,22 @@ export function createEmptyError({ name }: Selection): SlotError {
 
 /** Returns the indexes of up to `maxCount` cells that pass `isIncluded`, from one end, ascending. */
 export function findEndIndexes(
-  { cells }: Selection,
+  { cellCount, getCell }: Selection,
   end: "first" | "last",
   maxCount: number,
   isIncluded = isFilled,
 ): number[] {
   const indexes: number[] = [];
-  for (let offset = 0; offset < cells.length && indexes.length < maxCount; offset++) {
-    const index = end === "first" ? offset : cells.length - 1 - offset;
-    if (isIncluded(cells[index])) indexes.push(index);
+  for (let offset = 0; offset < cellCount && indexes.length < maxCount; offset++) {
+    const index = end === "first" ? offset : cellCount - 1 - offset;
+    if (isIncluded(getCell(index))) indexes.push(index);
   }
   return end === "first" ? indexes : indexes.reverse();
 }
 
 /** Returns the trimmed text of a cell; throws a SlotError unless it is one value. */
 export function readValueText(selection: Selection, index: number): string {
-  const cell = selection.cells[index];
+  const cell = selection.getCell(index);
   if (typeof cell === "number" && !Number.isFinite(cell)) {
     throw new SlotError("not-a-value", `${selection.getCellName(index)} is too large to show.`);
   }
@@ -86,16 +86,16 @@ export function checkNumberCount(selection: Selection, numbers: Numbers): SlotIs
 /** Throws a SlotError when the numbers have conflicting units. */
 export function readAllNumbers(selection: Selection): Numbers {
   return memoizeResult(selection, "numbers", () => {
-    const numbers = readNumbers(selection, 0, selection.cells.length);
+    const numbers = readNumbers(selection, 0, selection.cellCount);
     if (numbers.unitConflict) throw new SlotError("mixed-units", numbers.unitConflict);
     return numbers;
   });
 }
 
-function countValues(selection: Selection): number {
+export function countCells(selection: Selection, isCounted: (index: number) => boolean): number {
   let count = 0;
-  for (let index = 0; index < selection.cells.length; index++) {
-    if (readCellText(selection, index) !== "") count++;
+  for (let index = 0; index < selection.cellCount; index++) {
+    if (isCounted(index)) count++;
   }
   return count;
 }
@@ -114,8 +114,10 @@ export function readQuantity(selection: Selection, index: number): Quantity {
 }
 
 function computeQuantity(selection: Selection, aggregate: Aggregate): Quantity {
-  if (aggregate === "count")
-    return { value: countValues(selection), profile: createProfile(false) };
+  if (aggregate === "count") {
+    const value = countCells(selection, (index) => readCellText(selection, index) !== "");
+    return { value, profile: createProfile(false) };
+  }
   if (isPositional(aggregate)) return readQuantity(selection, findCellIndex(selection, aggregate));
   const { statistics, profile, notice } = memoizeResult(selection, "statistics", () => {
     const numbers = readAllNumbers(selection);

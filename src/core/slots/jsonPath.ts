@@ -1,6 +1,5 @@
 /** Parses, formats and evaluates JSON paths such as `data.items[id="btc"].prices[-1]`. */
-import get from "lodash/get";
-
+import { loadLodashGet } from "../libraries/lazyLibraries";
 import type { JsonValue } from "../sources/parseSnapshot";
 
 type MatchSegment = { type: "match"; key: string; value: string };
@@ -77,7 +76,7 @@ export function isContainer(node: unknown): node is JsonValue[] | Record<string,
 
 /** Reads an own property; `undefined` means that `node` lacks it. */
 export function getChild(node: JsonValue | undefined, key: string | number): JsonValue | undefined {
-  return isContainer(node) && Object.hasOwn(node, key) ? get(node, [key]) : undefined;
+  return isContainer(node) && Object.hasOwn(node, key) ? loadLodashGet()(node, [key]) : undefined;
 }
 
 /** Returns the key of the first child of `node` that `segment` selects; it may not exist. */

@@ -112,7 +112,7 @@ export function readNumbers(selection: Selection, startIndex: number, endIndex: 
   const checkedShapes = new WeakSet<ParsedNumber>();
 
   for (let index = startIndex; index < endIndex; index++) {
-    const cell = selection.cells[index];
+    const cell = selection.getCell(index);
     if (typeof cell === "number" && Number.isFinite(cell)) {
       values[index - startIndex] = cell;
       numbers.numberCount++;

@@ -6,7 +6,7 @@ import { formatDate, formatIsoDate } from "./dates";
 import { memoizeResult } from "./memoize";
 import { parseDate, parseEpochTime } from "./parseDate";
 import type { ResolvedDate } from "./resolvedSlot";
-import { describeCell, type Selection } from "./selection";
+import { describeCell, findFilledIndex, type Selection } from "./selection";
 import { getDatePattern } from "./slotFormat";
 import { SlotError } from "./slotIssues";
 
@@ -25,12 +25,12 @@ function createNotDateError(selection: Selection, index: number): SlotError {
 
 function findExtremeTime(selection: Selection, aggregate: "min" | "max"): number {
   let extremeTime: number | null = null;
-  for (let index = 0; index < selection.cells.length; index++) {
-    const time = isFilled(selection.cells[index]) ? readTime(selection, index) : null;
+  for (let index = 0; index < selection.cellCount; index++) {
+    const time = isFilled(selection.getCell(index)) ? readTime(selection, index) : null;
     if (time !== null) extremeTime = Math[aggregate](extremeTime ?? time, time);
   }
   if (extremeTime !== null) return extremeTime;
-  const firstIndex = selection.cells.findIndex(isFilled);
+  const firstIndex = findFilledIndex(selection);
   throw firstIndex < 0 ? createEmptyError(selection) : createNotDateError(selection, firstIndex);
 }
 

@@ -2,6 +2,7 @@
 import type { Slot } from "../schema/slot";
 import {
   checkNumberCount,
+  countCells,
   createEmptyError,
   findEndIndexes,
   readAllNumbers,
@@ -15,7 +16,7 @@ import { readNumbers } from "./readNumbers";
 import type { NumberText, ResolvedList, ResolvedSeries } from "./resolvedSlot";
 import { resolveNumber } from "./resolveNumber";
 import { resolveCellText } from "./resolveText";
-import type { Selection } from "./selection";
+import { type Selection, wrapCells } from "./selection";
 import { getNumberFormat, keepsSourceFormat, scaleValue } from "./slotFormat";
 import { catchSlotError, createIssue, limitLength, SlotError, type SlotIssue } from "./slotIssues";
 
@@ -27,11 +28,11 @@ const MAX_ITEM_LENGTH = 500;
 
 /** A single cell, like a typed value, holds one item per line. */
 function splitLines(selection: Selection): Selection {
-  const [cell] = selection.cells;
+  const cell = selection.getCell(0);
   if (selection.isColumn || typeof cell !== "string") return selection;
   return memoizeResult(selection, "lines", () => ({
     ...selection,
-    cells: cell.split("\n"),
+    ...wrapCells(cell.split("\n")),
     getCellName: (index) => (selection.origin === "typed" ? `Line ${index + 1}` : selection.name),
   }));
 }
@@ -43,7 +44,7 @@ export function resolveList(slot: Slot, source: Selection, sharedRows?: SharedRo
     sharedRows ??
     memoizeResult(selection, `list ${end}`, () => ({
       rowIndexes: findEndIndexes(selection, end, MAX_ROW_COUNT),
-      totalRowCount: selection.cells.filter(isFilled).length,
+      totalRowCount: countCells(selection, (index) => isFilled(selection.getCell(index))),
     }));
   if (rowIndexes.length === 0) throw createEmptyError(selection);
   const key = `items ${slot.scaleFactor} ${rowIndexes} ${slot.format}`;
@@ -72,12 +73,15 @@ function summarizeOmittedRows(
   endIndex: number,
 ): { rowCount: number; positiveSum: number; negativeSum: number; isComplete: boolean } {
   const summary = { rowCount: 0, positiveSum: 0, negativeSum: 0, isComplete: true };
-  if (endIndex - startIndex === selection.cells.length) return summary;
+  if (endIndex - startIndex === selection.cellCount) return summary;
   const numbers = catchSlotError(() => readAllNumbers(selection));
   summary.isComplete = !(numbers instanceof SlotError);
   const values =
     numbers instanceof SlotError
-      ? selection.cells.map((cell) => readLeniently(cell, selection) ?? NaN)
+      ? Array.from(
+          { length: selection.cellCount },
+          (_, index) => readLeniently(selection.getCell(index), selection) ?? NaN,
+        )
       : numbers.values;
   for (let index = 0; index < values.length; index++) {
     const value = values[index];
@@ -91,15 +95,15 @@ function summarizeOmittedRows(
 
 /** Returns the start index and the exclusive end index of the cells that hold a series' window. */
 function findSeriesRange(selection: Selection, end: "first" | "last"): [number, number] {
-  if (selection.cells.length < MAX_ROW_COUNT) return [0, selection.cells.length];
+  if (selection.cellCount < MAX_ROW_COUNT) return [0, selection.cellCount];
   return memoizeResult(selection, `range ${end}`, () => {
     const isRow = (cell: Cell): boolean =>
       isFilled(cell) && readLeniently(cell, selection) !== null;
     const indexes = findEndIndexes(selection, end, MAX_ROW_COUNT, isRow);
-    if (indexes.length < MAX_ROW_COUNT) return [0, selection.cells.length];
+    if (indexes.length < MAX_ROW_COUNT) return [0, selection.cellCount];
     return end === "first"
       ? [0, indexes[MAX_ROW_COUNT - 1] + 1]
-      : [indexes[0], selection.cells.length];
+      : [indexes[0], selection.cellCount];
   });
 }
 

@@ -16,7 +16,7 @@ export function resolveCellText(slot: Slot, selection: Selection, index: number)
     const time = readTime(selection, index);
     return time === null ? text : formatDate(time, datePattern);
   }
-  const cell = selection.cells[index];
+  const cell = selection.getCell(index);
   const isRawNumber = typeof cell === "number" && !Number.isSafeInteger(cell);
   if (!isRawNumber && keepsSourceFormat(slot)) return text;
   const { values, numberCount, profile } = readNumbers(selection, index, index + 1);

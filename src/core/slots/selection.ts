@@ -14,8 +14,9 @@ import { findFixedCell, getTableBody } from "./table";
 /** A column, or a single value as a column of one cell. */
 export type Selection = {
   origin: "sheet" | "json" | "typed";
+  cellCount: number;
   /** One per source row. A totals row is `undefined`, so equal indexes mean the same row. */
-  cells: readonly Cell[];
+  getCell: (index: number) => Cell;
   isColumn: boolean;
   locale: CellLocale;
   /** The names that messages use: `Column B`, `B7`. */
@@ -25,6 +26,16 @@ export type Selection = {
 };
 
 export type Binding = Pick<Slot, "source" | "selector">;
+
+export function wrapCells(cells: readonly Cell[]): Pick<Selection, "cellCount" | "getCell"> {
+  return { cellCount: cells.length, getCell: (index) => cells[index] };
+}
+
+/** Returns the index of the first filled cell, or -1. */
+export function findFilledIndex({ cellCount, getCell }: Selection): number {
+  for (let index = 0; index < cellCount; index++) if (isFilled(getCell(index))) return index;
+  return -1;
+}
 
 function selectTableColumn(table: ParsedTable, selector: string, options: ReadOptions): Selection {
   const columnIndex = parseColumnName(selector);
@@ -36,13 +47,13 @@ function selectTableColumn(table: ParsedTable, selector: string, options: ReadOp
     options,
     columnIndex,
   );
-  const cells: Cell[] = Array.from({ length: table.rowCount - firstRowIndex }, (_, index) =>
-    table.getCell(firstRowIndex + index, columnIndex),
-  );
-  for (const rowIndex of excludedRowIndexes) cells[rowIndex - firstRowIndex] = undefined;
   const selection: Selection = {
     origin: "sheet",
-    cells,
+    cellCount: Math.max(0, table.rowCount - firstRowIndex),
+    getCell(index) {
+      const rowIndex = firstRowIndex + index;
+      return excludedRowIndexes.has(rowIndex) ? undefined : table.getCell(rowIndex, columnIndex);
+    },
     isColumn: true,
     locale: getTableLocale(table, columnIndex, options),
     name: `Column ${formatColumnName(columnIndex)}`,
@@ -71,7 +82,7 @@ function selectTableCell(
   const name = formatCellName(address);
   return {
     origin: "sheet",
-    cells: [table.getCell(address.rowIndex, address.columnIndex)],
+    ...wrapCells([table.getCell(address.rowIndex, address.columnIndex)]),
     isColumn: false,
     locale: getTableLocale(table, address.columnIndex, options),
     name,
@@ -114,7 +125,7 @@ function selectJson(
   const columnSegments = segments.map((part) => (typeof part === "string" ? part : ALL_ELEMENTS));
   return {
     origin: "json",
-    cells: elements ?? nodes,
+    ...wrapCells(elements ?? nodes),
     isColumn: elements !== null,
     locale: getValueLocale(() => elements ?? selectNodes(root, columnSegments), options),
     name,
@@ -137,7 +148,7 @@ export function selectCells(
       source === "column"
         ? selectTableColumn(snapshot, selector, options)
         : selectTableCell(snapshot, selector, source === "fixed", options);
-    if (!selection.cells.some(isFilled)) checkImportFormula(snapshot);
+    if (findFilledIndex(selection) < 0) checkImportFormula(snapshot);
     return selection;
   });
 }
@@ -145,7 +156,7 @@ export function selectCells(
 export function selectTypedValue(typedValue: string | null): Selection {
   return {
     origin: "typed",
-    cells: [typedValue],
+    ...wrapCells([typedValue]),
     isColumn: false,
     locale: getValueLocale(() => []),
     name: "This",
@@ -154,13 +165,13 @@ export function selectTypedValue(typedValue: string | null): Selection {
 }
 
 /** Returns the trimmed text of a cell; throws a SlotError when it is a formula error. */
-export function readCellText({ cells, origin, getCellName }: Selection, index: number): string {
-  const text = getCellText(cells[index]);
+export function readCellText({ getCell, origin, getCellName }: Selection, index: number): string {
+  const text = getCellText(getCell(index));
   if (origin === "typed" || !isFormulaError(text)) return text;
   throw createFormulaError(getCellName(index), text);
 }
 
 /** Returns the start of a message about one cell: `B7 is “rest”`. */
-export function describeCell({ cells, getCellName }: Selection, index: number): string {
-  return `${getCellName(index)} is ${quoteText(getCellText(cells[index]))}`;
+export function describeCell({ getCell, getCellName }: Selection, index: number): string {
+  return `${getCellName(index)} is ${quoteText(getCellText(getCell(index)))}`;
 }

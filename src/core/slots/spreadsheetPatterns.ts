@@ -59,7 +59,8 @@ function formatDuration(pattern: string, days: number): string | null {
   const match = DURATION_PATTERN.exec(pattern);
   if (!match || days >= MAX_FAST_DURATION_DAYS) return null;
   const decimalCount = match[1]?.length ?? 0;
-  const seconds = roundDecimal(days * DAY_SECONDS, decimalCount);
+  // `days` is inexact, so a tie such as 0.55 seconds appears only after rounding to microseconds.
+  const seconds = roundDecimal(roundDecimal(days * DAY_SECONDS, 6), decimalCount);
   return pattern.replace(/"."|\[.\]|mm?|ss?|0+/g, (token) => {
     if (token[0] === '"') return token[1];
     if (token[0] === "0") return seconds.toFixed(decimalCount).slice(-decimalCount);

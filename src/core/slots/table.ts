@@ -14,8 +14,10 @@ type TableBody = {
   firstRowIndex: number;
   totalsRows: TotalsRows;
   /** The totals rows, and repetitions of the header. */
-  excludedRowIndexes: number[];
+  excludedRowIndexes: Set<number>;
 };
+
+const LOWERCASE_BIT = 0x20;
 
 /** Returns -1 for a sheet without a header. */
 export function getHeaderRowIndex(table: ParsedTable, readOptions: ReadOptions): number {
@@ -30,9 +32,10 @@ function findRepeatedHeaders(table: ParsedTable, headerRowIndex: number): number
   const rowIndexes: number[] = [];
   if (header.filter(isFilled).length < 2) return rowIndexes;
   for (let rowIndex = headerRowIndex + 1; rowIndex < table.rowCount; rowIndex++) {
-    let matchCount = 0;
-    while (table.getCell(rowIndex, matchCount) === header[matchCount]) matchCount++;
-    if (matchCount === header.length) rowIndexes.push(rowIndex);
+    const length = Math.max(header.length, table.getRowLength(rowIndex));
+    let index = 0;
+    while (index < length && table.getCell(rowIndex, index) === (header[index] ?? "")) index++;
+    if (index === length) rowIndexes.push(rowIndex);
   }
   return rowIndexes;
 }
@@ -47,7 +50,7 @@ export function getTableBodies(table: ParsedTable, readOptions: ReadOptions): Ta
     return splitSideTables(table, headerRowIndex).map(({ startColumn, table: sideTable }) => {
       const totalsRows = findTotalsRows(sideTable, firstRowIndex, readOptions);
       const repeatedHeaders = findRepeatedHeaders(sideTable, headerRowIndex);
-      const excludedRowIndexes = [...totalsRows.rowIndexes, ...repeatedHeaders];
+      const excludedRowIndexes = new Set([...totalsRows.rowIndexes, ...repeatedHeaders]);
       return { startColumn, firstRowIndex, totalsRows, excludedRowIndexes };
     });
   });
@@ -72,7 +75,13 @@ function normalizeName(text: string): string {
 export function findFixedCell(table: ParsedTable, name: string): CellAddress | null {
   const normalizedName = normalizeName(name);
   if (normalizedName === "") return null;
-  const isName = (text: string): boolean => normalizeName(text) === normalizedName;
+  const initialCode = normalizedName.charCodeAt(0) | LOWERCASE_BIT;
+  const isName = (text: string): boolean => {
+    // Normalizing allocates, so a cell that starts with another ASCII character skips it.
+    const code = text.charCodeAt(0);
+    if (code > 0x20 && code < 0x7f && (code | LOWERCASE_BIT) !== initialCode) return false;
+    return normalizeName(text) === normalizedName;
+  };
   for (let rowIndex = 0; rowIndex < table.rowCount; rowIndex++) {
     const columnIndex = findColumnIndex(table, rowIndex, isName);
     if (columnIndex >= 0) return { rowIndex, columnIndex: columnIndex + 1 };
