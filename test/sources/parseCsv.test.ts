@@ -98,3 +98,7 @@ test("the cells are those of a plain Papa.parse, with or without padding", () =>
     { seed: 20270601, numRuns: 3000 },
   );
 });
+
+test("padding is dropped, but not commas that end a line of a quoted cell", () => {
+  expect(readRows('"a,",,,,\r\n"b,,,,\nc",,,,\r\nd')).toEqual([["a,"], ["b,,,,\nc"], ["d"]]);
+});

@@ -13,7 +13,7 @@ const ROW_DELIMITER = `,${ROW_TERMINATOR},`;
 const MIN_PADDING = ",,,,";
 /** Captures what must be kept: a quoted cell, or commas that do not end their row. */
 const QUOTED_CELL_OR_PADDING_PATTERN =
-  /,{4,}(?=\r?\n)|(,{4,}|"(?<![^,\n\ufeff]")[^"]*(?:""[^"]*)*)/g;
+  /,{4,}(?=\r?\n)|(,{4,}|"(?<![^,\n\ufeff]")[^"]*(?:""[^"]*)*"?)/g;
 
 /** An export pads every row to the last used column, and each empty cell takes 8 bytes or more. */
 function removePadding(csv: string): string {
