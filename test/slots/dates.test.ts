@@ -189,3 +189,14 @@ test.each([
   environment.TZ = timeZone;
   expect(getDaysUntil(readDate(date).value, Date.parse(now))).toBe(dayCount);
 });
+
+test.each([
+  ["2027-04-25 18:05", "Apr 25, 6:05 PM"],
+  ["2027-04-26T03:59:00Z", "Apr 25, 11:59 PM"],
+  ["1808711940", "Apr 25, 11:59 PM"],
+  // This time does not exist in New York, but it is what the cell says.
+  ["2027-03-14 02:30", "Mar 14, 2:30 AM"],
+])("the label %s is written as %s", (text, expectedText) => {
+  const fields = { kind: "text", format: "mmm d, h:mm AM/PM" };
+  expect(readSlot(createColumn([text]), "A2", fields).text).toBe(expectedText);
+});

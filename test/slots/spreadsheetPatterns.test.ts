@@ -4,6 +4,7 @@ import * as numfmt from "numfmt";
 import { removeFloatError, roundDecimal } from "../../src/core/slots/arithmetic";
 import { DATE_FORMAT_PRESETS, NUMBER_FORMAT_PRESETS } from "../../src/core/slots/formatPresets";
 import {
+  applyDatePattern,
   applyPattern,
   isDatePattern,
   isValidPattern,
@@ -105,6 +106,27 @@ test.each([
   ["[h]:mm", 119, "0:01"],
 ])("%s writes %d seconds as %s", (pattern, seconds, text) => {
   expect(applyPattern(pattern, removeFloatError(seconds / 86_400))).toBe(text);
+});
+
+test("a date pattern gives numfmt's text", () => {
+  const patterns = fc
+    .tuple(
+      fc.array(fc.constantFrom("yyyy", "mmm", "d", "dd", "ddd", "h:mm", "hh:mm", "h:mm AM/PM"), {
+        minLength: 1,
+        maxLength: 4,
+      }),
+      fc.constantFrom(" ", ", "),
+    )
+    .map(([tokens, separator]) => tokens.join(separator));
+  const epochSeconds = fc.oneof(fc.integer(), fc.integer({ min: 0, max: 3e11 }));
+  fc.assert(
+    fc.property(patterns, epochSeconds, (pattern, seconds) => {
+      expect(applyDatePattern(pattern, seconds * 1000)).toBe(
+        numfmt.format(pattern, seconds / 86_400 + 25_569, { leap1900: false }),
+      );
+    }),
+    OPTIONS,
+  );
 });
 
 test("every preset is classified as numfmt classifies it", () => {

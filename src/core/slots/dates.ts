@@ -1,11 +1,7 @@
 /** Counts and writes dates in the device's time zone. */
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
-import { loadNumfmt } from "../libraries/lazyLibraries";
-
-const DAY_MS = 86_400_000;
-/** The spreadsheet day number of 1970-01-01. */
-const UNIX_EPOCH_SERIAL = 25_569;
+import { applyDatePattern } from "./spreadsheetPatterns";
 
 /** Returns the calendar days from `now` to `date` (`YYYY-MM-DD`); a past date is negative. */
 export function getDaysUntil(date: string, now: number): number {
@@ -13,11 +9,11 @@ export function getDaysUntil(date: string, now: number): number {
   return differenceInCalendarDays(new Date(year, month - 1, day), now);
 }
 
-/** Writes `time` (epoch milliseconds) with a spreadsheet date `pattern`. */
-export function formatDate(time: number, pattern = "mmm d, yyyy"): string {
+/** Returns the clock time of `time`: the epoch milliseconds whose UTC fields are its local fields. */
+export function convertToClockTime(time: number): number {
   // Milliseconds are omitted, because numfmt would round 23:59:59.999 to the next day.
   const date = new Date(time);
-  const localTime = Date.UTC(
+  return Date.UTC(
     date.getFullYear(),
     date.getMonth(),
     date.getDate(),
@@ -25,10 +21,11 @@ export function formatDate(time: number, pattern = "mmm d, yyyy"): string {
     date.getMinutes(),
     date.getSeconds(),
   );
-  return loadNumfmt().format(pattern, localTime / DAY_MS + UNIX_EPOCH_SERIAL, {
-    throws: false,
-    leap1900: false,
-  });
+}
+
+/** Writes `time` (epoch milliseconds) with a spreadsheet date `pattern`. */
+export function formatDate(time: number, pattern = "mmm d, yyyy"): string {
+  return applyDatePattern(pattern, convertToClockTime(time));
 }
 
 /** Writes the ISO time of a fetch as `Jun 10, 9:41 AM`. */

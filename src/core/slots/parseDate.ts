@@ -1,5 +1,6 @@
 /** Parses the date spellings of sheets and APIs to epoch milliseconds. */
 import type { DateOrder } from "../schema/connection";
+import { convertToClockTime } from "./dates";
 
 const MAX_DATE_LENGTH = 80;
 const MINUTE_MS = 60_000;
@@ -48,6 +49,9 @@ type DateTime = {
   offsetMs: number | null;
 };
 
+/** A local date's clock time needs no time zone data, which JavaScriptCore loads on first use. */
+export type TimeScale = "epoch" | "clock";
+
 export function isMonthName(text: string): boolean {
   return MONTHS_BY_NAME.has(text.toLowerCase());
 }
@@ -93,10 +97,15 @@ function parseInOrder(text: string, dateOrder: DateOrder): DateTime | null {
   return { parts, offsetMs: sign === "-" ? -offsetMs : offsetMs };
 }
 
-function getEpochTime(dateTime: DateTime | null): number | null {
+function getTime(dateTime: DateTime | null, scale: TimeScale): number | null {
   if (!dateTime) return null;
   const { parts, offsetMs } = dateTime;
-  return offsetMs === null ? new Date(...parts).getTime() : Date.UTC(...parts) - offsetMs;
+  if (offsetMs !== null) return convertEpochTime(Date.UTC(...parts) - offsetMs, scale);
+  return scale === "clock" ? Date.UTC(...parts) : new Date(...parts).getTime();
+}
+
+function convertEpochTime(time: number, scale: TimeScale): number {
+  return scale === "clock" ? convertToClockTime(time) : time;
 }
 
 function normalizeDateText(text: string): string {
@@ -112,17 +121,18 @@ export function isDateText(text: string): boolean {
 }
 
 /**
- * Returns epoch milliseconds, or `null` when `text` is not a date. `getDateOrder` is called only
+ * Returns milliseconds, or `null` when `text` is not a date. `getDateOrder` is called only
  * when both orders give different valid dates; if it returns `null`, the result is `ambiguous`.
  */
 export function parseDate(
   text: string,
   getDateOrder: () => DateOrder | null,
+  scale: TimeScale = "epoch",
 ): number | "ambiguous" | null {
   const dateText = normalizeDateText(text);
-  const dayFirstTime = getEpochTime(parseInOrder(dateText, "day-first"));
+  const dayFirstTime = getTime(parseInOrder(dateText, "day-first"), scale);
   if (!/(?:^| )\d\d?[/-]\d/.test(dateText)) return dayFirstTime;
-  const monthFirstTime = getEpochTime(parseInOrder(dateText, "month-first"));
+  const monthFirstTime = getTime(parseInOrder(dateText, "month-first"), scale);
   if (dayFirstTime === null || monthFirstTime === null || dayFirstTime === monthFirstTime) {
     return dayFirstTime ?? monthFirstTime;
   }
@@ -132,11 +142,13 @@ export function parseDate(
 }
 
 /** Reads `text` as seconds or milliseconds since the Unix epoch. */
-export function parseEpochTime(text: string): number | null {
+export function parseEpochTime(text: string, scale: TimeScale = "epoch"): number | null {
   if (!/^\d{9,13}(?:\.\d{1,9})?$/.test(text)) return null;
   const value = Number(text);
   const time = value < MIN_EPOCH_MS ? value * 1000 : value;
-  return time >= MIN_EPOCH_MS && time < MAX_EPOCH_MS ? Math.floor(time) : null;
+  return time >= MIN_EPOCH_MS && time < MAX_EPOCH_MS
+    ? convertEpochTime(Math.floor(time), scale)
+    : null;
 }
 
 /** Returns the order that `text` proves: `25/04/2027` and `03.04.2027` are day first. */

@@ -4,16 +4,20 @@ import { createEmptyError, findCellIndex, isPositional, readValueText } from "./
 import { isFilled } from "./cellText";
 import { formatDate, formatIsoDate } from "./dates";
 import { memoizeResult } from "./memoize";
-import { parseDate, parseEpochTime } from "./parseDate";
+import { parseDate, parseEpochTime, type TimeScale } from "./parseDate";
 import type { ResolvedDate } from "./resolvedSlot";
 import { describeCell, findFilledIndex, type Selection } from "./selection";
 import { getDatePattern } from "./slotFormat";
 import { SlotError } from "./slotIssues";
 
-/** Returns epoch milliseconds, or `null` for a cell that is no date. Throws if it is ambiguous. */
-export function readTime(selection: Selection, index: number): number | null {
+/** Returns milliseconds, or `null` for a cell that is no date. Throws if it is ambiguous. */
+export function readTime(
+  selection: Selection,
+  index: number,
+  scale: TimeScale = "epoch",
+): number | null {
   const text = readValueText(selection, index);
-  const time = parseEpochTime(text) ?? parseDate(text, selection.locale.getDateOrder);
+  const time = parseEpochTime(text, scale) ?? parseDate(text, selection.locale.getDateOrder, scale);
   if (time !== "ambiguous") return time;
   const message = `${describeCell(selection, index)}. Choose whether the day or the month comes first.`;
   throw new SlotError("ambiguous-date", message);

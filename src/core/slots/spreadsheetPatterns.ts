@@ -1,6 +1,6 @@
 /**
  * Applies spreadsheet patterns. numfmt defines the result, but evaluating it takes 3 MB of the
- * widget extension's memory, so the presets and the patterns inferred from cells have a fast path.
+ * widget extension's memory, so the patterns that Inlay infers or commonly offers have a fast path.
  */
 import { loadNumfmt } from "../libraries/lazyLibraries";
 import { DOUBLE_DIGIT_COUNT, roundDecimal } from "./arithmetic";
@@ -9,12 +9,16 @@ import { DOUBLE_DIGIT_COUNT, roundDecimal } from "./arithmetic";
 export const MAX_PATTERN_MAGNITUDE = 1e15;
 export const DAY_SECONDS = 86_400;
 const MAX_FAST_DURATION_DAYS = 1e6;
+/** The spreadsheet day number of 1970-01-01. */
+const UNIX_EPOCH_SERIAL = 25_569;
+const MAX_FAST_CLOCK_TIME = Date.UTC(10_000, 0);
 
 /** Captures the currency sign, the grouping, the required and optional decimals, and the suffix. */
 const FIXED_POINT_PATTERN = /^([$€£]?)(#,##)?0(?:\.(?=[0#])(0{0,20})(#{0,20}))?( ?%|"[^"]*")?$/;
 /** Captures the decimals of the seconds. */
 const DURATION_PATTERN =
   /^(?:(?:\[h\]:mm|\[m\]):ss(?:\.(0{1,3}))?|\[h\](?::mm|"h" m"m"(?: s"s")?))$/;
+const SHORT_DATE_PATTERN = /^(?:(?:yyyy|mmm|d{1,3}|hh?:mm|h:mm AM\/PM)(?:,? |$))+$/;
 
 /** Inserts commas into the integer part of `digits`, which can have a minus sign. */
 export function groupDigits(digits: string, leadingGroupLength = 3): string {
@@ -81,13 +85,41 @@ export function applyPattern(pattern: string, value: number, leadingGroupLength 
   );
 }
 
+function formatShortDate(pattern: string, clockTime: number): string {
+  const [ddd, dd, mmm, yyyy, hourText, mm] = new Date(clockTime).toUTCString().split(/\W+/);
+  const hour = Number(hourText);
+  const h = String(pattern.includes("AM/PM") ? hour % 12 || 12 : hour);
+  const textsByToken: Record<string, string> = {
+    yyyy,
+    mmm,
+    ddd,
+    dd,
+    d: String(Number(dd)),
+    hh: h.padStart(2, "0"),
+    h,
+    mm,
+    "AM/PM": hour < 12 ? "AM" : "PM",
+  };
+  return pattern.replace(/[\w/]+/g, (token) => textsByToken[token]);
+}
+
+/** Writes the UTC fields of `clockTime`, which must be a whole second in epoch milliseconds. */
+export function applyDatePattern(pattern: string, clockTime: number): string {
+  const isInRange = clockTime >= 0 && clockTime < MAX_FAST_CLOCK_TIME;
+  if (isInRange && SHORT_DATE_PATTERN.test(pattern)) return formatShortDate(pattern, clockTime);
+  const serial = clockTime / (DAY_SECONDS * 1000) + UNIX_EPOCH_SERIAL;
+  return loadNumfmt().format(pattern, serial, { throws: false, leap1900: false });
+}
+
 export function isValidPattern(pattern: string): boolean {
-  const hasFastPath = FIXED_POINT_PATTERN.test(pattern) || DURATION_PATTERN.test(pattern);
+  const hasFastPath = [FIXED_POINT_PATTERN, DURATION_PATTERN, SHORT_DATE_PATTERN].some(
+    (fastPattern) => fastPattern.test(pattern),
+  );
   return hasFastPath || loadNumfmt().isValidFormat(pattern);
 }
 
 /** True when `pattern`, which must be valid, writes a calendar date or a time of day. */
 export function isDatePattern(pattern: string): boolean {
   if (FIXED_POINT_PATTERN.test(pattern) || /\[[hms]+\]/i.test(pattern)) return false;
-  return loadNumfmt().isDateFormat(pattern);
+  return SHORT_DATE_PATTERN.test(pattern) || loadNumfmt().isDateFormat(pattern);
 }
