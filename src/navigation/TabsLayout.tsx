@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { AppText } from "../components/AppText";
 import { Icon, type IconName } from "../components/Icon";
 import { TAB_ROLE, Touchable } from "../components/Touchable";
+import { TransitionOverlay } from "../components/TransitionOverlay";
 import { MAX_COMPACT_FONT_SCALE, RADIUS_PT, SCREEN_MARGIN_PT } from "../styles/tokens";
 import { renderInErrorBoundary } from "./ScreenErrorBoundary";
 
@@ -46,6 +47,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           );
         })}
       </View>
+      <TransitionOverlay />
     </View>
   );
 }

@@ -68,6 +68,27 @@ test("a double tap neither skips Review nor leaves two screens", async ({ app, p
   await expect(page).toHaveURL(/reading-goal$/);
 });
 
+test("a double tap on Save stays in the Library", async ({ app, page }) => {
+  await page.clock.install();
+  // The sheet that follows the first save would take the second tap.
+  await openDesign(app, "Reading goal");
+  await saveDesign(app);
+  await openDesign(app, "Reading goal");
+  await getButton(app, "Review & Save").click();
+  await getButton(app, "Save").hover();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+  const libraryTab = app.getByRole("tab", { name: "Library" });
+  for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(100);
+    await expect(libraryTab).toBeVisible();
+  }
+  await page.clock.resume();
+  await libraryTab.hover();
+  await expect(libraryTab).toHaveAttribute("aria-selected", "true");
+});
+
 test("Back during a save stays in the Editor", async ({ app, homeScreen }) => {
   const widget = await homeScreen.addWidget("Reading goal");
   await openDesign(app, "Reading goal");
