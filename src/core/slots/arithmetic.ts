@@ -1,10 +1,18 @@
 /** Arithmetic without visible binary rounding errors. */
 
-export const DOUBLE_DIGIT_COUNT = 15;
+const DOUBLE_DIGIT_COUNT = 15;
+/** All that a double holds exactly. */
+export const POWERS_OF_TEN = Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));
 
 /** Rounds as a spreadsheet does: to 15 significant digits, then half away from zero. */
 export function roundDecimal(value: number, decimalCount: number): number {
   if (!Number.isFinite(value)) return value;
+  // Away from a tie the fifteenth digit is irrelevant, and arithmetic is faster than text.
+  const scale = POWERS_OF_TEN[decimalCount];
+  const scaled = Math.abs(value) * scale;
+  if (scaled < 1e13 && Math.abs(scaled - Math.round(scaled)) < 0.49) {
+    return (Math.sign(value) * Math.round(scaled)) / scale;
+  }
   const [mantissa, exponentText] = Math.abs(value)
     .toExponential(DOUBLE_DIGIT_COUNT - 1)
     .split("e");

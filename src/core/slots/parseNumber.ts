@@ -3,6 +3,7 @@
  * so the grammar runs once per shape and every later cell only has its digits collected.
  */
 import type { DecimalSeparator } from "../schema/connection";
+import { POWERS_OF_TEN } from "./arithmetic";
 import { type Cell, getCellText } from "./cellText";
 import { applyNumberGrammar, type ParsedNumber } from "./numberGrammar";
 import { DAY_SECONDS } from "./spreadsheetPatterns";
@@ -25,7 +26,6 @@ const ZERO_CODE = 48;
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e\uffe5\uffe6]/;
 /** Up to here an integer and a power of ten are exact, so their quotient is correctly rounded. */
 const MAX_EXACT_DIGIT_COUNT = 15;
-const POWERS_OF_TEN = Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));
 
 function createNode(): ShapeNode {
   return { afterDigit: undefined, afterCharacter: {}, withPoint: undefined, withComma: undefined };

@@ -3,7 +3,7 @@
  * widget extension's memory, so the patterns that Inlay infers or commonly offers have a fast path.
  */
 import { loadNumfmt } from "../libraries/lazyLibraries";
-import { DOUBLE_DIGIT_COUNT, roundDecimal } from "./arithmetic";
+import { roundDecimal } from "./arithmetic";
 
 /** Like a spreadsheet, a pattern writes zeros after the fifteenth digit. */
 export const MAX_PATTERN_MAGNITUDE = 1e15;
@@ -45,12 +45,10 @@ function formatFixedPoint(
   const [, prefix, grouping, requiredDecimals = "", optionalDecimals = "", suffix = ""] = match;
   const maxDecimalCount = requiredDecimals.length + optionalDecimals.length;
   const rounded = roundDecimal(suffix.endsWith("%") ? value * 100 : value, maxDecimalCount);
-  if (rounded >= MAX_PATTERN_MAGNITUDE) return null;
-  const exactDecimalCount = DOUBLE_DIGIT_COUNT - 1 - Number(rounded.toExponential().split("e")[1]);
-  const [integer, fraction = ""] = rounded
-    .toFixed(Math.min(maxDecimalCount, exactDecimalCount))
-    .split(".");
-  const decimals = fraction.replace(/0+$/, "").padEnd(requiredDecimals.length, "0");
+  const roundedText = String(rounded);
+  if (roundedText.includes("e") || rounded >= MAX_PATTERN_MAGNITUDE) return null;
+  const [integer, fraction = ""] = roundedText.split(".");
+  const decimals = fraction.padEnd(requiredDecimals.length, "0");
   const digits = maxDecimalCount > 0 ? `${integer}.${decimals}` : integer;
   return (
     prefix +

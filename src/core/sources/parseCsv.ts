@@ -17,7 +17,8 @@ const QUOTED_CELL_OR_PADDING_PATTERN =
 
 /** An export pads every row to the last used column, and each empty cell takes 8 bytes or more. */
 function removePadding(csv: string): string {
-  const isPadded = csv.includes(`${MIN_PADDING}\r`) || csv.includes(`${MIN_PADDING}\n`);
+  const isPadded =
+    csv.includes(MIN_PADDING) && ["\r", "\n"].some((end) => csv.includes(MIN_PADDING + end));
   return isPadded ? csv.replace(QUOTED_CELL_OR_PADDING_PATTERN, "$1") : csv;
 }
 
