@@ -15,14 +15,14 @@ function storeEntitlement(entitlement: Entitlement): AsyncThunk {
   return async (dispatch, _, { keyValueStorage, tasks }) => {
     tasks.entitlementSequence++;
     dispatch(entitlementChanged(entitlement));
-    // The record only caches the App Store's answer, so a failed write does not fail a purchase.
+    // The record only caches the App Store's response, so a failed write does not fail a purchase.
     await dispatch(
       runOptionalStorageTask(() => writeRecord(keyValueStorage, "entitlement", entitlement)),
     );
   };
 }
 
-/** Reads the entitlement again; an answer that a later read or purchase overtook is dropped. */
+/** Reads the entitlement again; a result superseded by a later read or purchase is discarded. */
 export function refreshEntitlement(): AsyncThunk {
   return async (dispatch, _, { billing, tasks }) => {
     const sequence = ++tasks.entitlementSequence;

@@ -49,7 +49,7 @@ function hydrateStore(): AsyncThunk<boolean> {
 function synchronizeData(): AsyncThunk<ThunkResult> {
   return async (dispatch) => {
     await dispatch(importExtensionResults());
-    // Publishing first repairs the Home Screen without waiting for the network.
+    // Publishing first reconciles the App Group without waiting for the network.
     await dispatch(publishDesigns());
     return dispatch(refreshAllSources());
   };

@@ -1,8 +1,8 @@
+/** Loads Snapshots on demand, and keeps each saved design's last good values current. */
 import { parseStoredSnapshot } from "../core/refresh/connectionRefresh";
 import type { Connection } from "../core/schema/connection";
 import type { Design } from "../core/schema/design";
 import { hashRecord } from "../publication/hashRecord";
-/** Loads Snapshots on demand, and keeps each saved design's last good values current. */
 import type { PreparedDesign } from "../publication/publicationInput";
 import type { DesignValues } from "../storage/records";
 import { readSnapshotRecord, writeRecord } from "../storage/recordStorage";
@@ -30,7 +30,7 @@ function loadSnapshot(connectionId: string): AsyncThunk {
     const snapshot = record && "data" in record ? record.data : null;
     dispatch(snapshotLoaded(connection, snapshot && parseStoredSnapshot(connection, snapshot)));
 
-    // A Snapshot is written before its connection, so a failure in between leaves the time behind.
+    // A Snapshot is written first, so a failed connection write leaves `snapshotFetchedAt` outdated.
     if (snapshot && snapshot.fetchedAt !== connection.snapshotFetchedAt) {
       const repairedConnection = { ...connection, snapshotFetchedAt: snapshot.fetchedAt };
       dispatch(connectionSaved(repairedConnection));
