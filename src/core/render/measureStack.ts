@@ -8,10 +8,8 @@ import {
   type MeasureNode,
 } from "./layoutBox";
 import type { Insets, LayoutNode, StackNode } from "./nodes";
-import { fillPanel, strokePath, traceRectangle } from "./paths";
+import { fillPanel } from "./paths";
 import { FIT_TOLERANCE } from "./textLines";
-
-const BORDER_WIDTH_PT = 0.75;
 
 type Axis = keyof Dimensions;
 type Item = { node: LayoutNode; flex: number; box: LayoutBox };
@@ -104,11 +102,9 @@ function distributeSpace(
   return [freeLength / (itemCount + 1), freeLength / (itemCount + 1)];
 }
 
-function drawDecoration(stack: StackNode, frame: Frame, { primitives }: DrawOutput): void {
-  const { background, border, cornerRadius } = stack;
+function drawBackground(stack: StackNode, frame: Frame, { primitives }: DrawOutput): void {
+  const { background, cornerRadius } = stack;
   if (background) primitives.push(fillPanel(frame, background, cornerRadius));
-  if (!border) return;
-  primitives.push(strokePath(traceRectangle(frame, cornerRadius), border, BORDER_WIDTH_PT));
 }
 
 export function measureStack(
@@ -118,7 +114,7 @@ export function measureStack(
 ): LayoutBox {
   if (stack.children.length === 0 && !stack.padding) {
     // A rule or a color block has nothing to arrange.
-    return { width: 0, height: 0, draw: (frame, output) => drawDecoration(stack, frame, output) };
+    return { width: 0, height: 0, draw: (frame, output) => drawBackground(stack, frame, output) };
   }
   const isRow = stack.type === "hstack";
   const mainAxis = isRow ? "width" : "height";
@@ -156,7 +152,7 @@ export function measureStack(
       firstBox?.baseline &&
       top + firstBox.baseline + (isRow ? getCrossOffset(firstBox, crossLength) : 0),
     draw(frame, output) {
-      drawDecoration(stack, frame, output);
+      drawBackground(stack, frame, output);
       const content = removeInsets(frame);
       const freeLength = getLength(content, mainAxis) - contentLength;
       const [startOffset, extraGap] = distributeSpace(stack, freeLength, items.length);

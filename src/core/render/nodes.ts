@@ -41,7 +41,6 @@ export type StackNode = BaseNode & {
   /** Optional children shrink to this fraction of their length before one is omitted. */
   minOptionalScale?: number;
   background?: Paint;
-  border?: Paint;
   cornerRadius?: number;
 };
 
