@@ -72,6 +72,6 @@ export function buildStyleFrame(
   };
   return createColumn([
     hasHeader ? buildHeader(theme, text, fontSize) : createColumn([], { accessibilityLabel: text }),
-    createColumn([{ flex: content.height ? 0 : 1, ...content }], { flex: 1, padding }),
+    createColumn([{ flex: 1, ...content }], { flex: 1, padding }),
   ]);
 }
