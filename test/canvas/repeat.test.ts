@@ -1,8 +1,10 @@
 import chunk from "lodash/chunk";
 import range from "lodash/range";
 
+import { createTheme } from "../../src/core/appearance/theme";
 import { buildCanvasTree } from "../../src/core/canvas/buildCanvasTree";
 import { resolveContent } from "../../src/core/design/resolveContent";
+import type { Design } from "../../src/core/schema/design";
 import { createSheet } from "../slots/readSlots";
 import { getDrawnTexts, getTextPrimitives, SAMPLE_TIME } from "../support/widgetSamples";
 import {
@@ -36,15 +38,18 @@ function renderRows(csv: string, slots: object, rowFields = {}, designFields = {
   return chunk(getDrawnTexts(renderWithData(design, createSheet(csv))), keys.length);
 }
 
+function buildRootNodes(design: Design) {
+  const content = resolveContent(design, () => undefined, {});
+  const options = { theme: createTheme(design), size: "large", now: SAMPLE_TIME } as const;
+  return buildCanvasTree(design.canvas, content, options).children;
+}
+
 function listBarRatios(fields: object, sales: number[]) {
   const slots = { ...SAMPLE_SLOTS, sales: { kind: "series", default: sales } };
   const design = applyText(
     writeCanvas({ type: "bar", repeat: "sales", slot: "sales", ...fields }, slots),
   );
-  const content = resolveContent(design, () => undefined, {});
-  return buildCanvasTree(design.canvas, content, { size: "large", now: SAMPLE_TIME }).children.map(
-    ({ ratio }) => ratio,
-  );
+  return buildRootNodes(design).map(({ ratio }) => ratio);
 }
 
 const names = { kind: "list" };
@@ -139,10 +144,7 @@ test.each([
 ])("a repeated stack of %d children is valid and has %d rows", (childCount, rowCount) => {
   const root = createStack(Array(childCount).fill(createText("a")), { repeat: "names" });
   const design = applyText(writeCanvas(root, { names: { kind: "list", default: range(50) } }));
-  const content = resolveContent(design, () => undefined, {});
-  expect(
-    buildCanvasTree(design.canvas, content, { size: "large", now: SAMPLE_TIME }).children,
-  ).toHaveLength(rowCount);
+  expect(buildRootNodes(design)).toHaveLength(rowCount);
 });
 
 test("each row of a series keeps its own unit", () => {

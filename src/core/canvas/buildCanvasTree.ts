@@ -1,5 +1,5 @@
 /** Converts a valid canvas and its resolved slots to the node tree that built-in layouts also use. */
-import { createTheme } from "../appearance/theme";
+import type { Theme } from "../appearance/theme";
 import type { WidgetContent } from "../design/widgetContent";
 import type { LayoutNode, StackNode } from "../render/nodes";
 import type { WidgetSize } from "../schema/design";
@@ -102,20 +102,13 @@ function buildNode(node: CanvasNode, context: BuildContext): LayoutNode[] {
 export function buildCanvasTree(
   document: CanvasDocument,
   content: WidgetContent,
-  { size, now }: { size: WidgetSize; now: number },
+  { theme, size, now }: { theme: Theme; size: WidgetSize; now: number },
 ): LayoutNode {
   const { root } = document;
   const inheritedPaint = hasFullBackground(root)
     ? resolveContentPaint(root, { content, now })
     : undefined;
-  const context = {
-    document,
-    content,
-    size,
-    now,
-    inheritedPaint,
-    theme: createTheme(content.design),
-  };
+  const context = { document, content, size, now, inheritedPaint, theme };
   // The wrapper gives the root a parent stack, so that `repeat`, `when` and `sizes` apply to it too.
   const flex = root.repeat === undefined && root.height === undefined ? 1 : undefined;
   const child = hasFullBackground(root) ? { ...root, background: undefined } : root;

@@ -37,9 +37,11 @@ export function renderDesign(
   const { design, isStale } = content;
   const { layoutId, hideTitle } = design;
   const canvas = layoutId === "custom" ? getCanvasDocument(design) : null;
-  const theme = createTheme(canvas ? getFrameDesign(canvas, content, now) : design);
+  const theme = createTheme(design);
+  const frameDesign = canvas ? getFrameDesign(canvas, content, now) : design;
+  const frameTheme = frameDesign === design ? theme : createTheme(frameDesign);
   const body: LayoutNode = canvas
-    ? buildCanvasTree(canvas, content, { size, now })
+    ? buildCanvasTree(canvas, content, { theme, size, now })
     : {
         type: "responsive",
         build({ width, height }) {
@@ -50,11 +52,11 @@ export function renderDesign(
         },
       };
   const title = canvas && !hideTitle && drawsOwnTitle(canvas) ? "" : design.title;
-  const frame = buildStyleFrame(theme, { title, isTitleVisible: !hideTitle, size }, body);
+  const frame = buildStyleFrame(frameTheme, { title, isTitleVisible: !hideTitle, size }, body);
   return buildDisplayList(
     {
-      background: buildBackgroundLayers(theme),
-      foreground: isStale ? [frame, buildStaleDot(theme)] : [frame],
+      background: buildBackgroundLayers(frameTheme),
+      foreground: isStale ? [frame, buildStaleDot(frameTheme)] : [frame],
     },
     dimensions,
   );
