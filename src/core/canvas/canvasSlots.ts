@@ -1,5 +1,5 @@
-import { type JsonObject } from "../schema/fields";
 /** The slots that a canvas or a template declares. */
+import { type JsonObject } from "../schema/fields";
 import { createSlot, type Slot, type SlotDefinition } from "../schema/slot";
 import type { CanvasDocument, TemplateDocument } from "./canvasSchema";
 import { listNodes } from "./listNodes";

@@ -1,5 +1,5 @@
-import { MAX_SOURCE_LENGTH } from "./canvasConstants";
 /** Parses the text of a canvas or a template into a valid document, or into errors with lines. */
+import { MAX_SOURCE_LENGTH } from "./canvasConstants";
 import { type CanvasError, createCanvasErrors, locateIssues, type PathIssue } from "./canvasErrors";
 import type { CanvasDocument, TemplateDocument } from "./canvasSchema";
 import { findCanvasIssues, findTemplateIssues } from "./documentIssues";
