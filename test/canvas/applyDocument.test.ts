@@ -32,7 +32,7 @@ describe("applyCanvas", () => {
     ]);
   });
 
-  test("a held slot keeps its binding, and a chart's series keeps its latest rows", () => {
+  test("an existing slot keeps its binding, and a chart's series keeps its latest rows", () => {
     const slots = [bindSlot("B2"), bindSlot("C", { key: "values", kind: "series" })];
     const text = writeSlots({ value: SAMPLE_SLOTS.count, values: SAMPLE_SLOTS.sales });
     expect(applyText(text, createDesign({ slots })).slots).toEqual(slots);

@@ -86,7 +86,7 @@ describe("charts", () => {
     expect((first.bottom - first.top) / (second.bottom - second.top)).toBeCloseTo(0.9);
   });
 
-  test("a negative bar hangs from the zero line", () => {
+  test("a negative bar extends down from the zero line", () => {
     const [negative, positive] = getColumnBounds([-5, 10]);
     expect(negative.top).toBe(positive.bottom);
   });

@@ -28,15 +28,15 @@ export function adoptDocument(
   text: string,
   declaredSlots: Slot[],
 ): Design {
-  const heldKeys = new Set(design.slots.map(({ key }) => key));
-  const slots = [...design.slots, ...declaredSlots.filter(({ key }) => !heldKeys.has(key))];
+  const existingKeys = new Set(design.slots.map(({ key }) => key));
+  const slots = [...design.slots, ...declaredSlots.filter(({ key }) => !existingKeys.has(key))];
   return "root" in document
     ? { ...design, slots, layoutId: "custom", canvas: document, canvasText: text }
     : { ...design, slots, layoutId: document.layoutId };
 }
 
 /**
- * `text` is the source of `document`. Slots that the design holds keep their source, and a linked
+ * `text` is the source of `document`. Existing slots keep their source, and a linked
  * template is unlinked, because it would replace this canvas.
  */
 export function applyCanvas(design: Design, document: CanvasDocument, text: string): Design {

@@ -1,4 +1,4 @@
-/** The errors that canvas validation reports, and the helpers that word and locate them. */
+/** The errors that canvas validation reports, and the helpers that format and locate them. */
 import type { JSONPath } from "jsonc-parser/lib/esm/main.js";
 
 import { loadJsoncParser, loadLevenshtein } from "../libraries/lazyLibraries";

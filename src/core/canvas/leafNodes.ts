@@ -24,7 +24,7 @@ export type LeafContext = Scope & {
   isInBarRow?: boolean;
 };
 
-/** Returns `null` for text with nothing to show, unless it holds a column open. */
+/** Returns `null` for empty text, unless the node has a `width` or `flex` or is in a bar row. */
 export function buildText(node: CanvasText, context: LeafContext): TextNode | null {
   const { fontSize = DEFAULT_FONT_SIZE_PT, letterSpacing = 0, textCase } = node;
   const sourceParts = splitPlaceholders(node.text);

@@ -1,4 +1,4 @@
-/** Reads strict JSON, and words each syntax error for the author. */
+/** Reads strict JSON, and formats each syntax error for the author. */
 import { loadJsoncParser } from "../libraries/lazyLibraries";
 import { MAX_LEVEL_COUNT } from "./canvasConstants";
 import { quoteText, type SourceIssue } from "./canvasErrors";

@@ -1,4 +1,4 @@
-/** Checks a value against a canvas schema, and words valibot's issues for the author. */
+/** Checks a value against a canvas schema, and formats valibot's issues for the author. */
 import type { JSONPath } from "jsonc-parser/lib/esm/main.js";
 import * as v from "valibot";
 

@@ -1,4 +1,4 @@
-/** Merges the last good response of a template URL into a design. It never changes a held slot. */
+/** Merges the last good response of a template URL into a design. Existing slots are unchanged. */
 import { adoptDocument } from "../canvas/applyCanvas";
 import type { TemplateDocument } from "../canvas/canvasSchema";
 import { createDeclaredSlots } from "../canvas/canvasSlots";

@@ -156,7 +156,7 @@ export function buildValueList(context: LayoutContext): LayoutNode {
   figureWidth = Math.min(figureWidth, maxFigureWidth);
   const nameWidth = getNaturalWidth(names);
   const maxValue = Math.max(...values);
-  // A bar from zero cannot show a negative value, and it must not cost a label its letters.
+  // A bar from zero cannot show a negative value, and it must not cause a label's truncation.
   const hasBars =
     size !== "small" &&
     !hasUnitConflict &&
