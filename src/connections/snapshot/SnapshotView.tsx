@@ -33,11 +33,11 @@ function EmptyMessage({ query = "" }: Pick<SnapshotViewProps, "query">): ReactNo
   );
 }
 
-function FilteredTable(props: SnapshotViewProps & { table: ParsedTable }): ReactNode {
-  const { table, readOptions, query = "", selection, scrollTarget, onSelect } = props;
+type FilteredTableProps = SnapshotViewProps & { table: ParsedTable; searchPattern: RegExp | null };
+
+function FilteredTable(props: FilteredTableProps): ReactNode {
+  const { table, readOptions, query, searchPattern, selection, scrollTarget, onSelect } = props;
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  // The React Compiler would share one cache entry with `selection`, and search again on each tap.
-  const searchPattern = useMemo(() => createSearchPattern(query), [query]);
   const rowIndexes = useMemo(() => findRowIndexes(table, searchPattern), [table, searchPattern]);
   if (rowIndexes.length === 0) return <EmptyMessage query={query} />;
 
@@ -67,16 +67,18 @@ function FilteredTable(props: SnapshotViewProps & { table: ParsedTable }): React
 
 export function SnapshotView(props: SnapshotViewProps): ReactNode {
   const { parsedSnapshot, query = "", selection, scrollTarget, onSelect } = props;
+  // The React Compiler would share one cache entry with `selection`, and search again on each tap.
+  const searchPattern = useMemo(() => createSearchPattern(query), [query]);
   return (
     <ListCard role="group" aria-label="Data" style={styles.fill}>
       {parsedSnapshot.type === "table" ? (
-        <FilteredTable {...props} table={parsedSnapshot} />
+        <FilteredTable {...props} table={parsedSnapshot} searchPattern={searchPattern} />
       ) : (
         <JsonTree
           // A new search or target starts from its own expansion and scroll offset.
           key={JSON.stringify([query, scrollTarget])}
           root={parsedSnapshot.root}
-          searchPattern={createSearchPattern(query)}
+          searchPattern={searchPattern}
           selection={selection?.type === "json" ? selection : null}
           scrollTarget={scrollTarget?.type === "json" ? scrollTarget : null}
           emptyState={<EmptyMessage query={query} />}
