@@ -1,6 +1,6 @@
 /** A sheet as a table with pinned column letters and row numbers, virtualized in both directions. */
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -48,7 +48,11 @@ export function SheetTable(props: SheetTableProps): ReactNode {
   const gutterWidth = Math.max(TOUCH_TARGET_PT, (digitCount + 1) * DIGIT_WIDTH_PT * fontScale);
   const geometry = { height: TOUCH_TARGET_PT, gutterWidth, scrollX };
   const cellsWidth = width - gutterWidth;
-  const columns = layOutColumns(table, { headerRowIndex, minTotalWidth: cellsWidth, fontScale });
+  // The React Compiler leaves this uncached, which would measure every column at each scroll step.
+  const columns = useMemo(
+    () => layOutColumns(table, { headerRowIndex, minTotalWidth: cellsWidth, fontScale }),
+    [table, headerRowIndex, cellsWidth, fontScale],
+  );
   const contentWidth = columns.reduce((sum, column) => sum + column.width, gutterWidth);
   const visibleColumns = findVisibleColumns(
     columns,
