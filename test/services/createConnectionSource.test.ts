@@ -4,6 +4,7 @@ import { gzipSync } from "node:zlib";
 
 import { MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS } from "../../src/core/sources/connectionSource";
 import { createConnectionSource } from "../../src/services/createConnectionSource";
+import { writeUnboundedBody } from "../support/writeUnboundedBody";
 
 let server;
 let receivedRequests;
@@ -26,11 +27,6 @@ function sendRequest(url, fields = {}, fetchImplementation = fetch) {
     maxBytes: MAX_RESPONSE_BYTES,
     ...fields,
   });
-}
-
-function writeUnboundedBody(response, chunk) {
-  const timer = setInterval(() => response.write(chunk), 5);
-  response.on("close", () => clearInterval(timer));
 }
 
 afterEach(() => {

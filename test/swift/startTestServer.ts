@@ -3,10 +3,7 @@ import { once } from "node:events";
 
 import express from "express";
 
-function writeUnboundedBody(response, chunk) {
-  const timer = setInterval(() => response.write(chunk), 5);
-  response.on("close", () => clearInterval(timer));
-}
+import { writeUnboundedBody } from "../support/writeUnboundedBody";
 
 export async function startTestServer() {
   const requestUrls = [];
