@@ -115,23 +115,28 @@ describe("pairing", () => {
   });
 });
 
-test("resolving again with another format reads no row", () => {
+test("resolving again reads no cell, and another format reads only the labels shown", () => {
   const sheet = createSheet(LOG_CSV);
   const slots = [
     ...bindChart(),
     bindSlot("B", { aggregate: "sum" }),
     bindSlot("absent", { key: "name", source: "fixed" }),
   ];
+  const getCell = jest.spyOn(sheet.snapshot!.parsedSnapshot, "getCell");
   resolveSlots(slots, () => sheet, {});
-  const readRows = jest.fn();
-  Object.defineProperty(sheet.snapshot!.parsedSnapshot, "rows", { get: readRows });
+  expect(getCell).toHaveBeenCalled();
+  getCell.mockClear();
+  resolveSlots(slots, () => sheet, {});
+  expect(getCell).not.toHaveBeenCalled();
   const { resolvedSlots } = resolveSlots(
     slots.map((slot) => ({ ...slot, format: "compact" })),
     () => sheet,
     {},
   );
   expect(resolvedSlots.value).toMatchObject({ text: "7.3K" });
-  expect(readRows).not.toHaveBeenCalled();
+  expect(new Set(getCell.mock.calls.map(String))).toEqual(
+    new Set(range(71, 121).map((rowIndex) => `${rowIndex},0`)),
+  );
 });
 
 test("a formula error outside the row window leaves no partial sum", () => {

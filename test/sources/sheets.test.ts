@@ -1,6 +1,7 @@
 import { createConnection } from "../../src/core/schema/connection";
 import { getFetchRemedy } from "../../src/core/sources/fetchRemedies";
 import { fetchSnapshot } from "../../src/core/sources/fetchSnapshot";
+import { getRow } from "../../src/core/sources/parsedTable";
 import { analyzePastedUrl } from "../../src/core/sources/pastedUrl";
 import { fetchSheetTabs } from "../../src/core/sources/sheetTabs";
 import {
@@ -74,10 +75,12 @@ describe("responses", () => {
     const redirect = createRedirect(
       "https://doc-0s-4k-sheets.googleusercontent.com/export/a/*/ID?format=csv",
     );
-    expect((await fetchSheet(`${SHEETS}/d/ID`, redirect)).result).toMatchObject({
+    const { result } = await fetchSheet(`${SHEETS}/d/ID`, redirect);
+    expect(result).toMatchObject({
       payload: "Users,42",
       parsedSnapshot: { rowCount: 1, columnCount: 2 },
     });
+    expect(getRow(result.parsedSnapshot, 0)).toEqual(["Users", "42"]);
   });
 
   test.each([

@@ -28,8 +28,9 @@ const MAX_ITEM_LENGTH = 500;
 
 /** A single cell, like a typed value, holds one item per line. */
 function splitLines(selection: Selection): Selection {
+  if (selection.isColumn) return selection;
   const cell = selection.getCell(0);
-  if (selection.isColumn || typeof cell !== "string") return selection;
+  if (typeof cell !== "string") return selection;
   return memoizeResult(selection, "lines", () => ({
     ...selection,
     ...wrapCells(cell.split("\n")),
