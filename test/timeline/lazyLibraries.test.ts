@@ -1,9 +1,8 @@
 /** The memory goal depends on these modules staying unevaluated; `npm run bench:runtime` measures it. */
 import { createSlot } from "../../src/core/schema/slot";
-import { saveConnection } from "../../src/store/connectionThunks";
 import { createCsvResponse } from "../support/fakeConnectionSource";
 import { createMemoryServices } from "../support/memoryServices";
-import { createConnectionInput, getTexts, launchApp, SHEET_URL } from "../support/testApp";
+import { getTexts, launchApp, SHEET_URL } from "../support/testApp";
 
 jest.useFakeTimers();
 
@@ -21,8 +20,7 @@ test("a timeline of a dated sheet evaluates no lazy module", async () => {
   const { device } = app;
   const csv = 'Date,Sales\r\n2027-03-01,"1.200,50 €"\r\n2027-03-02,"80,00 €"';
   device.network.setResponse(SHEET_URL, createCsvResponse(csv));
-  const input = createConnectionInput({ type: "sheet", url: SHEET_URL });
-  const { connectionId } = await app.dispatch(saveConnection(input));
+  const connectionId = await app.saveConnection({ type: "sheet", url: SHEET_URL });
   const binding = { source: "column", connectionId };
   const slots = [
     createSlot({ key: "values", kind: "series", selector: "B", ...binding }),

@@ -1,12 +1,17 @@
-import type { Aggregate } from "../schema/slot";
 /** Reduces a selection to one number, or to the one cell that an aggregate names. */
+import type { Aggregate } from "../schema/slot";
 import { computeStatistics, removeFloatError } from "./arithmetic";
-import { isFilled } from "./cellText";
 import { isContainer } from "./jsonPath";
 import { memoizeResult } from "./memoize";
 import { createProfile, type NumberProfile } from "./numberProfile";
 import { type Numbers, readNumbers } from "./readNumbers";
-import { describeCell, readCellText, type Selection } from "./selection";
+import {
+  countCells,
+  describeCell,
+  findEndIndexes,
+  readCellText,
+  type Selection,
+} from "./selection";
 import { catchSlotError, createIssue, SlotError, type SlotIssue } from "./slotIssues";
 
 export type Quantity = {
@@ -23,21 +28,6 @@ export function isPositional(aggregate: Aggregate): aggregate is "first" | "last
 
 export function createEmptyError({ name }: Selection): SlotError {
   return new SlotError("empty", `${name} is empty.`);
-}
-
-/** Returns the indexes of up to `maxCount` cells that pass `isIncluded`, from one end, ascending. */
-export function findEndIndexes(
-  { cellCount, getCell }: Selection,
-  end: "first" | "last",
-  maxCount: number,
-  isIncluded = isFilled,
-): number[] {
-  const indexes: number[] = [];
-  for (let offset = 0; offset < cellCount && indexes.length < maxCount; offset++) {
-    const index = end === "first" ? offset : cellCount - 1 - offset;
-    if (isIncluded(getCell(index))) indexes.push(index);
-  }
-  return end === "first" ? indexes : indexes.reverse();
 }
 
 /** Returns the trimmed text of a cell; throws a SlotError unless it is one value. */
@@ -90,14 +80,6 @@ export function readAllNumbers(selection: Selection): Numbers {
     if (numbers.unitConflict) throw new SlotError("mixed-units", numbers.unitConflict);
     return numbers;
   });
-}
-
-export function countCells(selection: Selection, isCounted: (index: number) => boolean): number {
-  let count = 0;
-  for (let index = 0; index < selection.cellCount; index++) {
-    if (isCounted(index)) count++;
-  }
-  return count;
 }
 
 export function readQuantity(selection: Selection, index: number): Quantity {

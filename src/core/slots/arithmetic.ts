@@ -1,7 +1,8 @@
 /** Arithmetic without visible binary rounding errors. */
 
 const DOUBLE_DIGIT_COUNT = 15;
-/** All that a double holds exactly. */
+export const DAY_SECONDS = 86_400;
+/** The powers of ten that a double represents exactly. */
 export const POWERS_OF_TEN = Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));
 
 /** Rounds as a spreadsheet does: to 15 significant digits, then half away from zero. */

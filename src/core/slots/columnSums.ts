@@ -1,6 +1,7 @@
 /** Tests whether a cell is the sum or the average of other cells in its column. */
 import type { ReadOptions } from "../schema/connection";
 import type { ParsedTable } from "../sources/parsedTable";
+import { DAY_SECONDS } from "./arithmetic";
 import { getTableLocale } from "./cellLocale";
 import { isDuration, type ParsedNumber } from "./numberGrammar";
 import { scanNumber } from "./parseNumber";
@@ -16,7 +17,7 @@ export type SummaryCandidate = {
 /** `minuteSum` is the same sum with `26:10` read as minutes and seconds. */
 type RunningSum = { sum: number; minuteSum: number; count: number };
 
-const SECOND_IN_DAYS = 1 / 86_400;
+const SECOND_IN_DAYS = 1 / DAY_SECONDS;
 const FLOAT_ERROR_RATIO = 1e-9;
 /** Bounds the display rounding that is accepted, relative to the summary's value. */
 const MAX_ERROR_RATIOS = { total: 0.03, average: 1, none: 0.001 };

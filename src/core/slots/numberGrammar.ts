@@ -1,7 +1,7 @@
 /** The ways in which sheets write numbers: separators, exponents, durations and accounting zeros. */
 import type { DecimalSeparator } from "../schema/connection";
+import { DAY_SECONDS } from "./arithmetic";
 import { type Affixes, parseAffixes } from "./numberAffixes";
-import { DAY_SECONDS } from "./spreadsheetPatterns";
 
 export type ParsedNumber = {
   /** A percentage is a ratio, and a duration is in days, as in a spreadsheet. */

@@ -3,10 +3,9 @@
  * so the grammar runs once per shape and every later cell only has its digits collected.
  */
 import type { DecimalSeparator } from "../schema/connection";
-import { POWERS_OF_TEN } from "./arithmetic";
+import { DAY_SECONDS, POWERS_OF_TEN } from "./arithmetic";
 import { type Cell, getCellText } from "./cellText";
 import { applyNumberGrammar, type ParsedNumber } from "./numberGrammar";
-import { DAY_SECONDS } from "./spreadsheetPatterns";
 
 type GetDecimalSeparator = () => DecimalSeparator | null;
 

@@ -1,4 +1,4 @@
-/** Resolves date slots, and writes the dates of text and list slots that have a date format. */
+/** Resolves date slots, and reads the dates of text and list slots that have a date format. */
 import type { Aggregate, Slot } from "../schema/slot";
 import { createEmptyError, findCellIndex, isPositional, readValueText } from "./aggregates";
 import { isFilled } from "./cellText";
@@ -6,7 +6,7 @@ import { formatDate, formatIsoDate } from "./dates";
 import { memoizeResult } from "./memoize";
 import { parseDate, parseEpochTime, type TimeScale } from "./parseDate";
 import type { ResolvedDate } from "./resolvedSlot";
-import { describeCell, findFilledIndex, type Selection } from "./selection";
+import { describeCell, findEndIndexes, type Selection } from "./selection";
 import { getDatePattern } from "./slotFormat";
 import { SlotError } from "./slotIssues";
 
@@ -34,8 +34,10 @@ function findExtremeTime(selection: Selection, aggregate: "min" | "max"): number
     if (time !== null) extremeTime = Math[aggregate](extremeTime ?? time, time);
   }
   if (extremeTime !== null) return extremeTime;
-  const firstIndex = findFilledIndex(selection);
-  throw firstIndex < 0 ? createEmptyError(selection) : createNotDateError(selection, firstIndex);
+  const [firstIndex] = findEndIndexes(selection, "first", 1);
+  throw firstIndex === undefined
+    ? createEmptyError(selection)
+    : createNotDateError(selection, firstIndex);
 }
 
 function aggregateTimes(selection: Selection, aggregate: Aggregate): number {

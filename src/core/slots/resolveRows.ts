@@ -1,13 +1,6 @@
 /** Resolves list and series slots: the row window, and the rows that paired slots share. */
 import type { Slot } from "../schema/slot";
-import {
-  checkNumberCount,
-  countCells,
-  createEmptyError,
-  findEndIndexes,
-  readAllNumbers,
-  readQuantity,
-} from "./aggregates";
+import { checkNumberCount, createEmptyError, readAllNumbers, readQuantity } from "./aggregates";
 import { type Cell, getCellText, isFilled, isFormulaError } from "./cellText";
 import { formatCompactNumber } from "./formatNumber";
 import { memoizeResult } from "./memoize";
@@ -16,7 +9,7 @@ import { readNumbers } from "./readNumbers";
 import type { NumberText, ResolvedList, ResolvedSeries } from "./resolvedSlot";
 import { resolveNumber } from "./resolveNumber";
 import { resolveCellText } from "./resolveText";
-import { type Selection, wrapCells } from "./selection";
+import { countCells, findEndIndexes, type Selection, wrapCells } from "./selection";
 import { getNumberFormat, keepsSourceFormat, scaleValue } from "./slotFormat";
 import { catchSlotError, createIssue, limitLength, SlotError, type SlotIssue } from "./slotIssues";
 

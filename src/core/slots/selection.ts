@@ -31,12 +31,6 @@ export function wrapCells(cells: readonly Cell[]): Pick<Selection, "cellCount" |
   return { cellCount: cells.length, getCell: (index) => cells[index] };
 }
 
-/** Returns the index of the first filled cell, or -1. */
-export function findFilledIndex({ cellCount, getCell }: Selection): number {
-  for (let index = 0; index < cellCount; index++) if (isFilled(getCell(index))) return index;
-  return -1;
-}
-
 function selectTableColumn(table: ParsedTable, selector: string, options: ReadOptions): Selection {
   const columnIndex = parseColumnName(selector);
   if (columnIndex === null) {
@@ -148,12 +142,12 @@ export function selectCells(
       source === "column"
         ? selectTableColumn(snapshot, selector, options)
         : selectTableCell(snapshot, selector, source === "fixed", options);
-    if (findFilledIndex(selection) < 0) checkImportFormula(snapshot);
+    if (findEndIndexes(selection, "first", 1).length === 0) checkImportFormula(snapshot);
     return selection;
   });
 }
 
-export function selectTypedValue(typedValue: string | null): Selection {
+export function selectTypedValue(typedValue: string): Selection {
   return {
     origin: "typed",
     ...wrapCells([typedValue]),
@@ -162,6 +156,29 @@ export function selectTypedValue(typedValue: string | null): Selection {
     name: "This",
     getCellName: () => "This",
   };
+}
+
+/** Returns the indexes of up to `maxCount` cells that pass `isIncluded`, from one end, ascending. */
+export function findEndIndexes(
+  { cellCount, getCell }: Selection,
+  end: "first" | "last",
+  maxCount: number,
+  isIncluded = isFilled,
+): number[] {
+  const indexes: number[] = [];
+  for (let offset = 0; offset < cellCount && indexes.length < maxCount; offset++) {
+    const index = end === "first" ? offset : cellCount - 1 - offset;
+    if (isIncluded(getCell(index))) indexes.push(index);
+  }
+  return end === "first" ? indexes : indexes.reverse();
+}
+
+export function countCells(selection: Selection, isCounted: (index: number) => boolean): number {
+  let count = 0;
+  for (let index = 0; index < selection.cellCount; index++) {
+    if (isCounted(index)) count++;
+  }
+  return count;
 }
 
 /** Returns the trimmed text of a cell; throws a SlotError when it is a formula error. */

@@ -3,11 +3,10 @@
  * widget extension's memory, so the patterns that Inlay infers or commonly offers have a fast path.
  */
 import { loadNumfmt } from "../libraries/lazyLibraries";
-import { roundDecimal } from "./arithmetic";
+import { DAY_SECONDS, roundDecimal } from "./arithmetic";
 
 /** Like a spreadsheet, a pattern writes zeros after the fifteenth digit. */
 export const MAX_PATTERN_MAGNITUDE = 1e15;
-export const DAY_SECONDS = 86_400;
 const MAX_FAST_DURATION_DAYS = 1e6;
 /** The spreadsheet day number of 1970-01-01. */
 const UNIX_EPOCH_SERIAL = 25_569;
