@@ -259,7 +259,7 @@ describe("properties", () => {
     );
   });
 
-  test("a remembered shape gives the same value as the grammar", () => {
+  test("a cached shape gives the same value as the grammar", () => {
     const shapes = fc.constantFrom(
       "#",
       "##.###",

@@ -31,7 +31,7 @@ describe("a pasted URL", () => {
     "appid",
     "code",
     "client_secret",
-  ])("gives up the parameter %s", (name) => {
+  ])("has the parameter %s extracted", (name) => {
     expect(analyzePastedUrl(`${API}?q=a%20b&${name}=${RANDOM_KEY}%2F+&days=7`)).toMatchObject({
       url: `${API}?q=a%20b&days=7`,
       credential: { authMode: "query", name, value: `${RANDOM_KEY}/+` },
@@ -64,7 +64,7 @@ describe("a pasted URL", () => {
     ["ana:pä ss", "ana:pä ss"],
     ["ana:密码", "ana:密码"],
     ["sk_1", "sk_1:"],
-  ])("gives up the user info %s as a Basic header", (userInfo, decodedUserInfo) => {
+  ])("has the user info %s extracted as a Basic header", (userInfo, decodedUserInfo) => {
     const value = `Basic ${Buffer.from(decodedUserInfo).toString("base64")}`;
     expect(analyzePastedUrl(API.replace("//", `//${userInfo}@`))).toMatchObject({
       url: API,

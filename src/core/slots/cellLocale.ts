@@ -40,7 +40,7 @@ function findCurrencyEvidence(text: string): DecimalSeparator | null {
 }
 
 /** Returns `undefined` without evidence and `null` when the evidence conflicts. */
-function weighEvidence<Choice>(
+function findMajorityChoice<Choice>(
   grid: CellGrid,
   columnIndex: number | null,
   findEvidence: (text: string) => Choice | null,
@@ -74,7 +74,7 @@ function inferChoice<Choice>(
 ): Choice | null | undefined {
   return memoizeResult(table, `${name} ${columnIndex}`, () => {
     const rowCount = Math.min(table.rowCount, maxRowCount);
-    const choice = weighEvidence({ ...table, rowCount }, columnIndex, findEvidence);
+    const choice = findMajorityChoice({ ...table, rowCount }, columnIndex, findEvidence);
     const needsSheet = choice === undefined && columnIndex !== null && table.columnCount > 1;
     return needsSheet ? inferChoice(table, null, name, findEvidence, maxRowCount) : choice;
   });
@@ -116,7 +116,7 @@ export function getValueLocale(
       getRowLength: () => 1,
       getCell: (rowIndex) => texts[rowIndex],
     };
-    return weighEvidence(column, 0, findDateOrderEvidence) ?? null;
+    return findMajorityChoice(column, 0, findDateOrderEvidence) ?? null;
   };
   return {
     getDecimalSeparator: () => decimalSeparator ?? ".",

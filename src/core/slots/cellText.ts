@@ -2,7 +2,7 @@
 import { isFilledText } from "../sources/parsedTable";
 import type { JsonValue } from "../sources/parseSnapshot";
 
-/** `undefined` is a cell beyond the end of its row, or a key that one element lacks. */
+/** `undefined` is an excluded row of a sheet, or a key that one element lacks. */
 export type Cell = JsonValue | undefined;
 
 /** The names that Sheets and Excel use in English, German, Spanish, French, Italian and Dutch. */

@@ -41,7 +41,7 @@ function getBody(sample: SampleRow[], index: number): SampleRow[] {
 }
 
 /** True when `row` has text above a column of values. */
-function labelsValues(row: SampleRow, body: SampleRow[]): boolean {
+function hasTextAboveValues(row: SampleRow, body: SampleRow[]): boolean {
   return row.types.some((type, column) => type === "text" && findValueType(body, column));
 }
 
@@ -94,7 +94,7 @@ function isHeaderAfterNotes(sample: SampleRow[], index: number): boolean {
       (followsGap && startsWiderTable && !lacksWords) || (hasFirstWords && row.headerWordCount > 1)
     );
   }
-  if (!hasValues && labelsValues(row, body)) {
+  if (!hasValues && hasTextAboveValues(row, body)) {
     const hasMostWords = rowsAbove.every((other) => other.headerWordCount < row.headerWordCount);
     if (startsWiderTable || (isWider && widthAbove === 1) || hasMostWords) return true;
     const followsNote = row.width === 1 || previousRow.types.includes("date");
@@ -130,6 +130,7 @@ export function inferHeaderRowIndex(table: ParsedTable): number {
     !containsTable(sample.slice(0, tableIndex), 1);
   const firstIndex = hasTitle ? tableIndex : 0;
   const [row, body] = [sample[firstIndex], getBody(sample, firstIndex)];
-  const isData = isDataRow(row, body) && (row.types.includes("date") || !labelsValues(row, body));
+  const isData =
+    isDataRow(row, body) && (row.types.includes("date") || !hasTextAboveValues(row, body));
   return isData ? row.rowIndex - 1 : row.rowIndex;
 }

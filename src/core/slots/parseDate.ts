@@ -1,4 +1,4 @@
-/** Parses the date spellings of sheets and APIs to epoch milliseconds. */
+/** Parses the date spellings of sheets and APIs to milliseconds on a `TimeScale`. */
 import type { DateOrder } from "../schema/connection";
 import { convertToClockTime } from "./dates";
 
@@ -49,7 +49,10 @@ type DateTime = {
   offsetMs: number | null;
 };
 
-/** A local date's clock time needs no time zone data, which JavaScriptCore loads on first use. */
+/**
+ * `clock` is the scale of `convertToClockTime`. On it, a date without an offset needs no time zone
+ * data, which JavaScriptCore loads on first use.
+ */
 export type TimeScale = "epoch" | "clock";
 
 export function isMonthName(text: string): boolean {

@@ -33,7 +33,7 @@ function createNode(): ShapeNode {
 let root = createNode();
 let shapeCount = 0;
 
-function rememberShape(text: string, withPoint: ParsedNumber, withComma: ParsedNumber): void {
+function cacheShape(text: string, withPoint: ParsedNumber, withComma: ParsedNumber): void {
   const { notation, digits, affixes } = withPoint;
   if (notation !== "decimal" && !digits.includes(":")) return;
   if (digits.length > MAX_EXACT_DIGIT_COUNT || /\d/.test(affixes.suffix)) return;
@@ -62,7 +62,7 @@ function parseNewShape(
   const otherReading = /[.,]\d{3}$/.test(withPoint.digits) ? applyNumberGrammar(text, ",") : null;
   const withComma =
     otherReading && otherReading.value !== withPoint.value ? otherReading : withPoint;
-  rememberShape(text, withPoint, withComma);
+  cacheShape(text, withPoint, withComma);
   return chooseReading(withPoint, withComma, getDecimalSeparator);
 }
 

@@ -1,6 +1,7 @@
 /**
  * Applies spreadsheet patterns. numfmt defines the result, but evaluating it takes 3 MB of the
  * widget extension's memory, so the patterns that Inlay infers or commonly offers have a fast path.
+ * It rounds a duration's tie up, where numfmt's result depends on the binary rounding error.
  */
 import { loadNumfmt } from "../libraries/lazyLibraries";
 import { DAY_SECONDS, roundDecimal } from "./arithmetic";

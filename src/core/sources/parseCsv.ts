@@ -40,9 +40,11 @@ function parseRecords(csv: string, newline: Newline, fastMode: boolean): string[
 function parseRowArrays(csv: string, newline: Newline): CellGrid | null {
   const rows = parseRecords(csv, newline, !csv.includes('"'));
   if (!rows) return null;
-  for (const row of newline === "\n" ? rows : []) {
-    const lastIndex = row.length - 1;
-    if (row[lastIndex].at(-1) === "\r") row[lastIndex] = row[lastIndex].slice(0, -1);
+  if (newline === "\n") {
+    for (const row of rows) {
+      const lastIndex = row.length - 1;
+      if (row[lastIndex].at(-1) === "\r") row[lastIndex] = row[lastIndex].slice(0, -1);
+    }
   }
   return {
     rowCount: rows.length,
