@@ -16,8 +16,8 @@ import { useWidgetContent } from "../store/contentHooks";
 import { saveDraft } from "../store/designThunks";
 import { selectIsDraftDirty } from "../store/draftsSlice";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { HomeScreenPreview } from "./HomeScreenPreview";
 import { ContrastBanner } from "./look/ContrastBanner";
-import { WallpaperStage } from "./WallpaperStage";
 
 function Review({ draft }: { draft: Design }): ReactNode {
   const dispatch = useAppDispatch();
@@ -82,7 +82,7 @@ function Review({ draft }: { draft: Design }): ReactNode {
         </>
       }
     >
-      <WallpaperStage content={content} />
+      <HomeScreenPreview content={content} />
     </Screen>
   );
 }

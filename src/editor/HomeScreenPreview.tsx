@@ -32,12 +32,12 @@ function IconRows({ rowCount, columnCount }: { rowCount: number; columnCount: nu
   ));
 }
 
-export function WallpaperStage({ content }: { content: WidgetContent }): ReactNode {
+export function HomeScreenPreview({ content }: { content: WidgetContent }): ReactNode {
   const { size } = content.design;
   const gridWidth = useWidgetDimensions("medium").width;
   const smallSide = useWidgetDimensions("small").width;
   return (
-    <View style={styles.stage}>
+    <View style={styles.container}>
       <Image
         source={WALLPAPER_ASSET}
         contentFit="cover"
@@ -64,7 +64,7 @@ export function WallpaperStage({ content }: { content: WidgetContent }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  container: {
     alignItems: "center",
     borderCurve: "continuous",
     borderRadius: RADIUS_PT.sheet,
