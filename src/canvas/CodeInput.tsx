@@ -76,7 +76,7 @@ export function CodeInput({ ref, state, dispatch }: CodeInputProps): ReactNode {
   // After a toolbar edit or a jump to an error, the start of the line comes into view too.
   const revealStartX = isSelectionControlled ? linePrefix.search(/\S|$/) * columnWidth : cursorX;
   const cursorY = CODE_PADDING_PT + (linesBeforeCursor.length - 1) * lineHeight;
-  // The user may be dragging either end of a range, so scrolling would fight the gesture.
+  // The user may be dragging `selection.start`, so a range does not scroll to `selection.end`.
   const isCursorFollowed = !isPlain && (isSelectionControlled || selection.start === selection.end);
   const controlledSelection = isSelectionControlled ? selection : undefined;
 

@@ -1,4 +1,4 @@
-/** What the keyboard toolbar offers at the cursor, and the edit that each offer makes. */
+/** The keyboard toolbar's suggestions for the cursor position, and the text edit of each. */
 import type { CanvasNode } from "../core/canvas/canvasSchema";
 import { FIELDS_BY_KIND, ROW_KINDS } from "../core/canvas/references";
 import { SLOT_KINDS, type SlotKind } from "../core/schema/slot";

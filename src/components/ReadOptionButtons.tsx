@@ -1,4 +1,4 @@
-/** The two answers that settle an ambiguous number, date or totals row on a connection. */
+/** Two buttons that set a connection's read option for an ambiguous number, date or totals row. */
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

@@ -5,7 +5,7 @@ import type { SlotSource } from "../core/schema/slot";
 
 export type BoundSource = Exclude<SlotSource, "typed">;
 
-/** Travels in route parameters. */
+/** Serialized as route parameters. */
 export type BindingRequest = {
   designId: string;
   slotKey: string;

@@ -1,4 +1,4 @@
-/** The read options that have two values. `answer` is the wording beside a slot that asks. */
+/** The read options that have two values. `answer` is the label in `ReadOptionButtons`. */
 export const READ_OPTION_CHOICES = {
   hasTotalsRow: {
     label: "Totals row",

@@ -33,7 +33,7 @@ export function replaceSlots(design: Design, slots: Slot[]): Design {
   return { ...design, slots: [...slotsByKey.values()] };
 }
 
-/** Returns the samples among the visible `slots` once one of them is bound: they would pass for data. */
+/** Returns the visible `slots` that hold a sample value, or none if no slot is bound. */
 export function findRemainingSamples(slots: Slot[]): Slot[] {
   if (slots.every(({ source }) => source === "typed")) return [];
   return slots.filter(

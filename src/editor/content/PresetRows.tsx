@@ -29,7 +29,7 @@ const FORMAT_PRESETS = {
 const CENTS = { scaleFactor: 0.01, format: "#,##0.00" };
 
 type PresetRowProps<Value> = ChoiceProps<Value> & {
-  /** Stands in the row for a value that is not a preset. */
+  /** The row's text when `value` is not in `options`. */
   customLabel: string;
   children: ReactNode;
 };

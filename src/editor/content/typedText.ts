@@ -78,7 +78,7 @@ export function createNumberCodec(
   };
 }
 
-/** The iOS keyboard substitutes curly quotes, which a pattern would print instead of obeying. */
+/** The iOS keyboard substitutes curly quotes, which are literal characters in a format pattern. */
 export const PATTERN_CODEC: TextCodec<string | null> = {
   formatValue: (pattern) => pattern ?? "",
   parseText: (text) => ({ value: text.trim() === "" ? null : text.replace(/[“”„]/g, '"') }),
