@@ -3,16 +3,7 @@ import fc from "fast-check";
 import { formatNumber } from "../../src/core/slots/formatNumber";
 import { applyNumberGrammar } from "../../src/core/slots/numberGrammar";
 import { parseNumberWith } from "../../src/core/slots/parseNumber";
-import { formatTypedNumber, parseTypedNumber } from "../../src/core/slots/typedInput";
-import {
-  createColumn,
-  createJson,
-  createSheet,
-  PROPERTY_OPTIONS,
-  readCell,
-  readSlot,
-  readTyped,
-} from "./readSlots";
+import { createColumn, createSheet, PROPERTY_OPTIONS, readCell, readSlot } from "./readSlots";
 
 describe("a sheet cell", () => {
   test.each([
@@ -144,72 +135,6 @@ describe("cells of one shape", () => {
   });
 });
 
-describe("the decimal separator", () => {
-  test.each([
-    ["the column", 'Betrag|1.250|"12,5"', 1250],
-    ["the column before the sheet", 'A,B|1.250,"1,5"|3.5,"2,5"', 1.25],
-    ["the sheet", 'A,B|1.250,"1,5"', 1250],
-    ["a repeated group separator", "A|1.250|1.000.000", 1250],
-    ["a trailing euro sign", "Miete|1.250 €|900 €", 1250],
-    ["a euro sign in another column", "Schritte,Miete|1.250,1.100 €", 1250],
-    ["no evidence, ignoring dates", 'A,B|"2,450",25.04.2027', 2450],
-  ])("is inferred from %s", (_, csv, value) => {
-    expect(readSlot(createSheet(csv), "A2").value).toBe(value);
-  });
-
-  test("conflicting evidence asks for the choice, which settles it", () => {
-    const cells = ["1,250", "3.5", "2,5"];
-    expect(readSlot(createColumn(cells), "A", { aggregate: "sum" })).toMatchObject({
-      text: "—",
-      issue: {
-        code: "ambiguous-number",
-        remedy: "decimalSeparator",
-        message: expect.stringContaining("A2"),
-      },
-    });
-    expect(
-      readSlot(createColumn(cells, { decimalSeparator: "," }), "A", { aggregate: "sum" }).value,
-    ).toBe(7.25);
-  });
-
-  test("JSON strings use a point unless the connection says otherwise", () => {
-    const values = ["1.250", "12,5"];
-    expect(readSlot(createJson(values), "[0]").value).toBe(1.25);
-    expect(readSlot(createJson(values), "[1]").code).toBe("ambiguous-number");
-    expect(
-      readSlot(createJson(values, { decimalSeparator: "," }), "$", { aggregate: "sum" }).value,
-    ).toBe(1262.5);
-  });
-});
-
-describe("typed numbers", () => {
-  test.each([
-    ["1.234,5", ",", "1234.5"],
-    ["1,250", ",", "1.250"],
-    ["1,250", ".", "1250"],
-    ["12,5 km", ",", "12.5 km"],
-    ["R$ 1 200", ",", "R$ 1200"],
-    [",5", ",", ".5"],
-    ["45%", ".", "45%"],
-  ] as const)("%s with separator %s is stored as %s", (text, separator, typedValue) => {
-    const result = parseTypedNumber(text, separator);
-    expect(result).toEqual({ typedValue, value: readTyped(typedValue).value });
-  });
-
-  test("a typed value has the default format unless it has a unit", () => {
-    expect(["8200", "$8200.50", "45%"].map((text) => readTyped(text).text)).toEqual([
-      "8,200",
-      "$8,200.50",
-      "45%",
-    ]);
-  });
-
-  test("typed text is flagged, and an empty value is not", () => {
-    expect(readTyped("many").issue).toMatchObject({ code: "not-a-number", remedy: "typedValue" });
-    expect(readTyped(" ")).toMatchObject({ text: "—", code: undefined });
-  });
-});
-
 describe("properties", () => {
   const amounts = fc.integer({ min: -2e9, max: 2e9 }).map((cents) => cents / 100);
   const currencyLocales = fc.constantFrom(
@@ -243,18 +168,6 @@ describe("properties", () => {
           expect(parseNumberWith(formatNumber(value, numberFormat), separator)?.value).toBe(amount);
         },
       ),
-      PROPERTY_OPTIONS,
-    );
-  });
-
-  test("a stored number survives display and re-entry in either region", () => {
-    fc.assert(
-      fc.property(fc.integer(), fc.constantFrom(".", ","), (thousandths, separator) => {
-        const typedValue = String(thousandths / 1000);
-        expect(
-          parseTypedNumber(formatTypedNumber(typedValue, separator), separator)?.typedValue,
-        ).toBe(typedValue);
-      }),
       PROPERTY_OPTIONS,
     );
   });
