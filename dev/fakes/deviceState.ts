@@ -1,5 +1,5 @@
-import type { WidgetSize } from "../../src/core/schema/design";
 /** The conditions of the fake device, which the dev page's controls and the tests change. */
+import type { WidgetSize } from "../../src/core/schema/design";
 import {
   type Entitlement,
   INACTIVE_ENTITLEMENT,

@@ -1,8 +1,8 @@
-import type { FetchImplementation } from "../../src/services/createConnectionSource";
 /**
  * A streaming `fetch` through the fixture server. A direct request would need CORS, and a browser
  * hides the status and headers of a manual redirect.
  */
+import type { FetchImplementation } from "../../src/services/createConnectionSource";
 import { getFixtureServerUrl, TUNNEL_HEADER, type TunneledRequest } from "../fixtureProtocol";
 import { getDeviceState } from "./deviceState";
 

@@ -1,3 +1,4 @@
+/** The drawing function of each scene, by background id. */
 import { LIGHT_SCENES } from "./abstract/light";
 import { PRINT_SCENES } from "./abstract/print";
 import { BRANCH_SCENES } from "./botanical/branches";
@@ -5,7 +6,6 @@ import { FLOWER_SCENES } from "./botanical/flowers";
 import { FOLIAGE_SCENES } from "./botanical/foliage";
 import { LEAF_SCENES } from "./botanical/leaves";
 import { POND_SCENES } from "./botanical/pond";
-/** The drawing function of each scene, by background id. */
 import type { Markup } from "./drawing/svg";
 import { COUNTRYSIDE_SCENES } from "./landscape/countryside";
 import { DESERT_SCENES } from "./landscape/desert";

@@ -1,7 +1,7 @@
+/** Abstract scenes of light: glows, refraction and luminous lines. */
 import clamp from "lodash/clamp";
 import meanBy from "lodash/meanBy";
 
-/** Abstract scenes of light: glows, refraction and luminous lines. */
 import { drawBlurred } from "../drawing/filters";
 import {
   createProfile,

@@ -1,3 +1,4 @@
+/** Tree branches with leaves, blossom or fruit. */
 import { drawBlurred, drawDistorted, drawElevated } from "../drawing/filters";
 import {
   createSpine,
@@ -22,7 +23,6 @@ import {
   type Markup,
   strokePath,
 } from "../drawing/svg";
-/** Tree branches with leaves, blossom or fruit. */
 import { drawLeaf, drawStem } from "./elements";
 
 const CHERRY_PETAL = "M0 0C25-48 85-52 100-12L89 0L100 12C85 52 25 48 0 0Z";

@@ -1,3 +1,4 @@
+/** Flowers and seed heads. */
 import { drawBlurred, drawElevated, drawNoise } from "../drawing/filters";
 import {
   createBlob,
@@ -23,7 +24,6 @@ import {
   type Markup,
   strokePath,
 } from "../drawing/svg";
-/** Flowers and seed heads. */
 import { drawLeaf, drawRosette, GOLDEN_ANGLE_DEGREES } from "./elements";
 
 function drawDahlia(): Markup {

@@ -1,3 +1,4 @@
+/** Ferns and tropical foliage. */
 import { drawBlurred, drawElevated, drawRelief } from "../drawing/filters";
 import { createSpine, getTaper, type Pose, traceOutline } from "../drawing/geometry";
 import { mapSteps, mixColors } from "../drawing/interpolation";
@@ -13,7 +14,6 @@ import {
   type Markup,
   strokePath,
 } from "../drawing/svg";
-/** Ferns and tropical foliage. */
 import { drawLeaf, drawStem } from "./elements";
 
 function drawFernFrond(pose: Pose, bend: number, colors: string): Markup {

@@ -1,3 +1,4 @@
+/** Eucalyptus and ginkgo leaves on pale backdrops. */
 import { drawBlurred, drawElevated, drawNoise } from "../drawing/filters";
 import {
   createSpine,
@@ -19,7 +20,6 @@ import {
   type Markup,
   strokePath,
 } from "../drawing/svg";
-/** Eucalyptus and ginkgo leaves on pale backdrops. */
 import { drawStem } from "./elements";
 
 function drawEucalyptusSprig(pose: Pose, bend: number): Markup {

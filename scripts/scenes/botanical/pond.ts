@@ -1,3 +1,4 @@
+/** A lily pond with a koi, seen from above. */
 import { drawDistorted, drawElevated, drawNoise } from "../drawing/filters";
 import {
   createBlob,
@@ -24,7 +25,6 @@ import {
   strokePath,
   traceEllipse,
 } from "../drawing/svg";
-/** A lily pond with a koi, seen from above. */
 import { drawLeaf, drawRosette, GOLDEN_ANGLE_DEGREES } from "./elements";
 
 function drawLilyPad(pose: Pose): Markup {
