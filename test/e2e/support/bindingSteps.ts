@@ -2,11 +2,11 @@
 import { expect } from "@playwright/test";
 import escapeRegExp from "lodash/escapeRegExp";
 
+import type { SampleAuth } from "../../../dev/fixtureProtocol";
 import { type App, openTab } from "./designFlows";
 import { getPreview } from "./editorSteps";
 
-type Auth = { mode: "bearer" | "headers" | "query"; name: string; secret: string };
-type NewConnection = { url: string; name?: string; auth?: Auth };
+type NewConnection = { url: string; name?: string; auth?: SampleAuth };
 type Source = "Typed" | "Column" | "Cell" | "Fixed";
 
 export function getButton(app: App, name: string) {
@@ -34,11 +34,11 @@ export async function chooseRadio(app: App, name: string) {
   await app.getByRole("radio", { name, exact: true }).click();
 }
 
-/** Opens the sheet of the row called `label` in `scope`, and picks the option starting with `option`. */
-export async function chooseOption(app: App, label: string, option: string | RegExp, scope = app) {
-  await scope.getByRole("button", { name: new RegExp(`^${label}`) }).click();
+/** Opens the sheet of the row called `label`, and picks the option starting with `option`. */
+export async function chooseOption(app: App, label: string, option: string) {
+  await app.getByRole("button", { name: new RegExp(`^${label}`) }).click();
   const sheet = app.getByRole("dialog", { name: label });
-  const name = typeof option === "string" ? new RegExp(`^${escapeRegExp(option)}`) : option;
+  const name = new RegExp(`^${escapeRegExp(option)}`);
   await sheet.getByRole("radio", { name }).first().click();
   if (label === "Format" || label === "Scale") await getButton(sheet, "Close").click();
   await sheet.waitFor({ state: "hidden" });
@@ -51,7 +51,7 @@ export async function pasteLink(app: App, url: string) {
   await button.click();
 }
 
-export async function fillAuth(app: App, { mode, name, secret }: Auth) {
+export async function fillAuth(app: App, { mode, name, secret }: SampleAuth) {
   await chooseRadio(app, { bearer: "Bearer", headers: "Headers", query: "Query key" }[mode]);
   if (mode !== "bearer")
     await getTextField(app, mode === "query" ? "Key name" : "Header name").fill(name);
@@ -117,14 +117,10 @@ export async function applySelection(app: App) {
   await getButton(app, "Review & Save").waitFor();
 }
 
-/** Taps each of `fields` (see `getField`), then each of `choices` (such as `Total`), and applies them. */
-export async function bindSlot(
-  app: App,
-  options: PickerOptions & { fields: string[]; choices?: string[] },
-) {
+/** Taps each of `fields` (see `getField`), and applies the selection. */
+export async function bindSlot(app: App, options: PickerOptions & { fields: string[] }) {
   await openFieldPicker(app, options);
   for (const name of options.fields) await getField(app, name).click();
-  for (const name of options.choices ?? []) await chooseRadio(app, name);
   await applySelection(app);
 }
 

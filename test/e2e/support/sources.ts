@@ -38,9 +38,9 @@ export async function createSources(context: BrowserContext, pageOrigin: string)
     return source.url;
   }
 
-  async function editBody(id: string, tabIndex: number, edit: (body: string) => string) {
+  async function editFirstTab(id: string, edit: (body: string) => string) {
     const source = (await fetchSources())[id];
-    await changeSource(id, createBodyChange(source, tabIndex, edit(source.tabs[tabIndex].body)));
+    await changeSource(id, createBodyChange(source, 0, edit(source.tabs[0].body)));
   }
 
   const getRequests = async (id: string) => (await fetchSources())[id].requests;
@@ -55,12 +55,10 @@ export async function createSources(context: BrowserContext, pageOrigin: string)
     addEndpoint: (id: string, content: string | object, auth?: SampleAuth) =>
       addSource(createEndpoint(id, id, `/${id}`, content, auth)),
     setBehavior: (id: string, behavior: Behavior) => changeSource(id, { behavior }),
-    setBody: (id: string, content: string | object, tabIndex = 0) =>
-      editBody(id, tabIndex, () =>
-        typeof content === "string" ? content : JSON.stringify(content),
-      ),
-    setCell: (id: string, address: string, value: string, tabIndex = 0) =>
-      editBody(id, tabIndex, (csv) => setCsvCell(csv, parseCellName(address)!, value)),
+    setBody: (id: string, content: string | object) =>
+      editFirstTab(id, () => (typeof content === "string" ? content : JSON.stringify(content))),
+    setCell: (id: string, address: string, value: string) =>
+      editFirstTab(id, (csv) => setCsvCell(csv, parseCellName(address)!, value)),
     getRequestCount: async (id: string) => (await getRequests(id)).length,
     getLastRequest: async (id: string) => (await getRequests(id)).at(-1),
   };
