@@ -1,4 +1,10 @@
-import { bindSlot, chooseRadio, getButton, getTextField } from "./support/bindingSteps";
+import {
+  bindSlot,
+  chooseRadio,
+  getButton,
+  getPreviewImage,
+  getTextField,
+} from "./support/bindingSteps";
 import {
   type App,
   getTile,
@@ -119,7 +125,7 @@ test.describe("Look tab", () => {
     await app.getByText("Hide title").click();
     await expect(app.getByRole("switch", { name: "Hide title" })).toBeChecked();
     await expect(getPreview(app)).not.toContainText("Revenue");
-    await expect(getPreview(app).getByRole("img").first()).toHaveAccessibleName(/^Revenue/);
+    await expect(getPreviewImage(app)).toHaveAccessibleName(/^Revenue/);
 
     await app.getByRole("switch", { name: "Hide title" }).click();
     await expect(getPreview(app)).toContainText("Revenue");

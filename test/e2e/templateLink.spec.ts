@@ -1,4 +1,4 @@
-import { bindSlot, getButton, getSlot, getTextField } from "./support/bindingSteps";
+import { bindSlot, getAlert, getButton, getSlot, getTextField } from "./support/bindingSteps";
 import { type App, openDesign, openTab, openTemplate, saveDesign } from "./support/designFlows";
 import { getPreview } from "./support/editorSteps";
 import { expect, test } from "./support/test";
@@ -63,9 +63,7 @@ test("follows a template that changes, drops and restores a slot, and fails", as
 
   await sources.setBehavior("template", "server-error");
   await openDesign(app, "Overview");
-  await expect(
-    app.getByRole("alert").filter({ hasText: "The template didn't update" }),
-  ).toContainText("500");
+  await expect(getAlert(app, "The template didn't update")).toContainText("500");
   await expect(getPreview(app)).toContainText("users=42");
   await homeScreen.refresh();
   await expect(widget).toContainText("users=42");
