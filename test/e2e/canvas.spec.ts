@@ -23,7 +23,7 @@ function getInput(app: App) {
   return getTextField(app, "Canvas JSON");
 }
 
-function getPreview(app: App) {
+function getCanvasPreview(app: App) {
   return app.getByTestId("canvas-preview");
 }
 
@@ -49,12 +49,12 @@ test("acceptance 11: malformed JSON disables Save, and the error names the line"
   await expect(getButton(app, "Save")).toBeDisabled();
   await expect(app.getByRole("alert")).toHaveText('Line 4: Add a colon before "Goodbye".');
   await expect(app.getByTestId("error-line-4")).toBeVisible();
-  await expect(getPreview(app)).toContainText("Hello");
+  await expect(getCanvasPreview(app)).toContainText("Hello");
 
   await app.getByRole("button", { name: /^Line 4/ }).click();
   expect(await getTextAfterCursor(getInput(app))).toMatch(/^"Goodbye"/);
   await page.keyboard.type(":");
-  await expect(getPreview(app)).toContainText("Goodbye");
+  await expect(getCanvasPreview(app)).toContainText("Goodbye");
   await expect(getButton(app, "Save")).toBeEnabled();
 });
 
@@ -113,14 +113,14 @@ test("a canvas binds its slots to a sheet and reaches the Home Screen", async ({
 test("it opens on the design's slots, and previews each size", async ({ app }) => {
   await expect(getInput(app)).toHaveValue(/"\{\{value\}\}"/);
   await expect(getInput(app)).toHaveAttribute("autocorrect", "off");
-  await expect(getPreview(app)).toContainText("books this year");
+  await expect(getCanvasPreview(app)).toContainText("books this year");
   await expect(app.getByText("5/60 nodes")).toBeVisible();
   await expect(app.getByText("2/6 levels")).toBeVisible();
 
   await getInput(app).fill(SIMPLE_CANVAS.replace('"Hello"', '"Wide", "sizes": ["medium"]'));
-  await expect(getPreview(app)).not.toContainText("Wide");
+  await expect(getCanvasPreview(app)).not.toContainText("Wide");
   await chooseRadio(app, "Medium");
-  await expect(getPreview(app)).toContainText("Wide");
+  await expect(getCanvasPreview(app)).toContainText("Wide");
 });
 
 test("a built-in layout keeps the canvas and its formatting", async ({ app }) => {
@@ -148,12 +148,12 @@ test("the toolbar builds a canvas in the space above the keyboard of a small iPh
   await page.keyboard.type(" at ");
   await getButton(app, "Show {{value.percent}}").click();
   await getButton(app, "Set textCase").click();
-  await expect(getPreview(app)).toContainText(/TEXT: AT \d+%/);
+  await expect(getCanvasPreview(app)).toContainText(/TEXT: AT \d+%/);
   await getButton(app, "Use lowercase").click();
-  await expect(getPreview(app)).toContainText(/text: at \d+%/);
+  await expect(getCanvasPreview(app)).toContainText(/text: at \d+%/);
 
   await expect(app.getByText('"lowercase"', { exact: true })).toBeInViewport();
-  await expect(getPreview(app)).toBeInViewport({ ratio: 1 });
+  await expect(getCanvasPreview(app)).toBeInViewport({ ratio: 1 });
   await expect(getButton(app, "Comma")).toBeInViewport({ ratio: 1 });
 });
 
@@ -172,7 +172,7 @@ test("Paste, Format, Copy and Undo handle a canvas with curly quotes", async ({ 
   const pastedText = "{“version”:1,“root”:{“type”:“text”,“text”:“Say “hi””}}";
   await page.evaluate((text) => navigator.clipboard.writeText(text), pastedText);
   await getButton(app, "Paste").click();
-  await expect(getPreview(app)).toContainText("Say “hi”");
+  await expect(getCanvasPreview(app)).toContainText("Say “hi”");
 
   await getButton(app, "Format").click();
   await getButton(app, "Copy").click();
@@ -194,7 +194,7 @@ test("Paste, Format, Copy and Undo handle a canvas with curly quotes", async ({ 
 test("leaving after choosing an example asks before it discards the text", async ({ app }) => {
   await getButton(app, "Examples").click();
   await app.getByRole("button", { name: /^Top five/ }).click();
-  await expect(getPreview(app)).toContainText("Lisbon");
+  await expect(getCanvasPreview(app)).toContainText("Lisbon");
 
   await getButton(app, "Back").click();
   await getButton(app, "Keep editing").click();

@@ -21,7 +21,7 @@ async function openBackgroundBrowser(app) {
 }
 
 test.describe("Template Gallery", () => {
-  test("combines the search with a category, and leads out of an empty result", async ({
+  test("combines the search with a category, and clears the filters from the empty state", async ({
     app,
     page,
   }) => {

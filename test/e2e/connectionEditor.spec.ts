@@ -114,7 +114,7 @@ test.describe("a new connection", () => {
     await expect(getButton(page, "Add a connection")).toBeVisible();
   });
 
-  test("a failed Save says so and keeps the form", async ({ page, sources, device }) => {
+  test("a failed Save shows an error and keeps the form", async ({ page, sources, device }) => {
     await pasteLink(page, sources.getUrl("stats"));
     await expect(getAlert(page, "Connected")).toBeVisible();
     await device.setState({ isStorageFull: true });

@@ -74,7 +74,7 @@ test.describe("bound slots", () => {
     await expect(getPreviewImage(app)).toHaveAccessibleName("Ausgaben, 2.773,00 €");
   });
 
-  test("an ambiguous date is flagged until the user settles the order", async ({
+  test("an ambiguous date is flagged until the user selects the date order", async ({
     app,
     sources,
   }) => {
