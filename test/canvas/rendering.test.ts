@@ -185,4 +185,21 @@ describe("the Look tab", () => {
       expect(displayList.foreground).toMatchObject([{ type: "text", color: textColor }]);
     },
   );
+
+  test.each([
+    [{ when: { slot: "count", lt: 10 } }, colors.bg],
+    [{ when: { slot: "count", gt: 10 } }, "#c62828"],
+    [{ sizes: ["small"] }, colors.bg],
+    [{ sizes: ["large"] }, "#c62828"],
+  ])("a red root with %j gives the widget the background %s", (fields, expectedColor) => {
+    const root = createStack([createText("Low")], { background: "#c62828", ...fields });
+    expect(renderRoot(root, { colors }).background[0].fill.color).toBe(expectedColor);
+  });
+
+  test("a repeated root draws the background of each row", () => {
+    const background = [{ slot: "sales", lt: 15, color: "#c62828" }];
+    const root = createStack([createText("{{sales}}")], { repeat: "sales", background });
+    const { foreground } = renderRoot(root, { colors });
+    expect(foreground.filter(({ fill }) => fill?.color === "#c62828")).toHaveLength(1);
+  });
 });

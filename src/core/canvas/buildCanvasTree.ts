@@ -105,12 +105,12 @@ export function buildCanvasTree(
   { theme, size, now }: { theme: Theme; size: WidgetSize; now: number },
 ): LayoutNode {
   const { root } = document;
-  const inheritedPaint = hasFullBackground(root)
-    ? resolveContentPaint(root, { content, now })
-    : undefined;
-  const context = { document, content, size, now, inheritedPaint, theme };
+  const scope = { content, size, now };
+  const isBackgroundFull = hasFullBackground(root, scope);
+  const inheritedPaint = isBackgroundFull ? resolveContentPaint(root, scope) : undefined;
+  const context = { ...scope, document, inheritedPaint, theme };
   // The wrapper gives the root a parent stack, so that `repeat`, `when` and `sizes` apply to it too.
   const flex = root.repeat === undefined && root.height === undefined ? 1 : undefined;
-  const child = hasFullBackground(root) ? { ...root, background: undefined } : root;
+  const child = isBackgroundFull ? { ...root, background: undefined } : root;
   return buildStack({ type: "vstack", children: [{ flex, ...child }] }, context);
 }

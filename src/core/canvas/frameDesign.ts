@@ -1,28 +1,33 @@
 /** The parts of the look that a canvas changes for the background and the title header around it. */
 import { blendColors } from "../appearance/colorMath";
 import type { WidgetContent } from "../design/widgetContent";
-import type { Design } from "../schema/design";
+import type { Design, WidgetSize } from "../schema/design";
 import { resolveColor, resolveContentPaint } from "./canvasColors";
 import type { CanvasDocument, CanvasNode, CanvasStack } from "./canvasSchema";
 import { listNodes } from "./listNodes";
+import { evaluateCondition } from "./referenceValues";
 
-/** The background of a root stack covers the whole widget, unless a corner radius makes it a card. */
+type RootScope = { content: WidgetContent; size: WidgetSize; now: number };
+
+/** The background of a visible root stack covers the widget, unless the root is a card or a row. */
 export function hasFullBackground(
   root: CanvasNode,
+  scope: RootScope,
 ): root is CanvasStack & { background: object | string } {
-  return "background" in root && root.cornerRadius === undefined;
+  return (
+    "background" in root &&
+    root.cornerRadius === undefined &&
+    root.repeat === undefined &&
+    (!root.sizes || root.sizes.includes(scope.size)) &&
+    (!root.when || evaluateCondition(root.when, scope))
+  );
 }
 
-export function getFrameDesign(
-  document: CanvasDocument,
-  content: WidgetContent,
-  now: number,
-): Design {
-  const { design } = content;
+export function getFrameDesign(document: CanvasDocument, scope: RootScope): Design {
+  const { design } = scope.content;
   const { root } = document;
-  const scope = { content, now };
   const fill =
-    hasFullBackground(root) && resolveColor(root.background, scope, root.backgroundOpacity);
+    hasFullBackground(root, scope) && resolveColor(root.background, scope, root.backgroundOpacity);
   if (fill) {
     const bg = blendColors(design.colors.bg, fill.color, fill.opacity);
     const fg = resolveContentPaint(root, scope)?.color;

@@ -38,7 +38,7 @@ export function renderDesign(
   const { layoutId, hideTitle } = design;
   const canvas = layoutId === "custom" ? getCanvasDocument(design) : null;
   const theme = createTheme(design);
-  const frameDesign = canvas ? getFrameDesign(canvas, content, now) : design;
+  const frameDesign = canvas ? getFrameDesign(canvas, { content, size, now }) : design;
   const frameTheme = frameDesign === design ? theme : createTheme(frameDesign);
   const body: LayoutNode = canvas
     ? buildCanvasTree(canvas, content, { theme, size, now })
