@@ -19,6 +19,7 @@ import {
   createMemoryServices,
   type MemoryDevice,
 } from "./memoryServices";
+import { getDrawnTexts } from "./widgetSamples";
 
 export const ENDPOINT_URL = "https://api.example.com/stats";
 export const SHEET_URL = `https://docs.google.com/spreadsheets/d/${"a".repeat(44)}/`;
@@ -100,10 +101,6 @@ export async function launchBoundApp(connectionFields: Partial<ConnectionInput> 
   return { app, device, network: device.network, connectionId, designId, setValue };
 }
 
-export function getTexts(displayList): string[] {
-  return displayList.foreground.flatMap((primitive) => primitive.text ?? []);
-}
-
 /** Builds a timeline as the extension does: from the App Group and the keychain alone. */
 export async function loadWidget(
   device: MemoryDevice,
@@ -119,7 +116,7 @@ export async function loadWidget(
   return {
     timeline,
     displayList,
-    texts: getTexts(displayList),
+    texts: getDrawnTexts(displayList),
     isStale: /out of date/i.test(displayList.accessibilityLabel),
   };
 }

@@ -7,12 +7,12 @@ import { createMemoryDevice } from "../support/memoryServices";
 import {
   createBoundSlot,
   ENDPOINT_URL,
-  getTexts,
   launchApp,
   launchBoundApp,
   loadWidget,
   MINUTE_MS,
 } from "../support/testApp";
+import { getDrawnTexts } from "../support/widgetSamples";
 
 jest.useFakeTimers();
 
@@ -65,7 +65,7 @@ describe("states", () => {
       app.device.now,
       ...[11, 12, 13].map((day) => new Date(2027, 2, day).getTime()),
     ]);
-    expect(timeline.entries.map((entry) => getTexts(entry.displayList))).toEqual(
+    expect(timeline.entries.map((entry) => getDrawnTexts(entry.displayList))).toEqual(
       ["2", "1", "Today", "0"].map((text) => expect.arrayContaining([text])),
     );
   });

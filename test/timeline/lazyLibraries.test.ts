@@ -2,7 +2,8 @@
 import { createSlot } from "../../src/core/schema/slot";
 import { createCsvResponse } from "../support/fakeConnectionSource";
 import { createMemoryServices } from "../support/memoryServices";
-import { getTexts, launchApp, SHEET_URL } from "../support/testApp";
+import { launchApp, SHEET_URL } from "../support/testApp";
+import { getDrawnTexts } from "../support/widgetSamples";
 
 jest.useFakeTimers();
 
@@ -40,6 +41,8 @@ test("a timeline of a dated sheet evaluates no lazy module", async () => {
     { ...services.widgetBridge, ...services.device, ...device.network },
     { designId, size: "medium", width: 338, height: 158, refreshPolicy: "always" },
   );
-  expect(getTexts(entries[0].displayList)).toEqual(expect.arrayContaining(["Mar 1", "1.200,50 €"]));
+  expect(getDrawnTexts(entries[0].displayList)).toEqual(
+    expect.arrayContaining(["Mar 1", "1.200,50 €"]),
+  );
   expect(entries[0].displayList.accessibilityLabel).not.toMatch(/out of date/);
 });

@@ -9,7 +9,12 @@ import {
   parseColumnName,
 } from "../../core/slots/a1Notation";
 import { getCellText } from "../../core/slots/cellText";
-import { findFixedName, findNodePath, getPathChoices } from "../../core/slots/fieldChoices";
+import {
+  findFixedName,
+  findNodePath,
+  getPathChoices,
+  type NodePath,
+} from "../../core/slots/fieldChoices";
 import {
   getChild,
   isAllSegment,
@@ -21,7 +26,7 @@ import { classifyCell } from "../../core/slots/rowSample";
 import { findFixedCell, getHeaderRowIndex } from "../../core/slots/table";
 import type { ParsedTable } from "../../core/sources/parsedTable";
 import type { JsonValue, ParsedSnapshot } from "../../core/sources/parseSnapshot";
-import type { NodePath, SnapshotLocation, TableLocation } from "../snapshot/snapshotLocation";
+import type { SnapshotLocation, TableLocation } from "../snapshot/snapshotLocation";
 import { isColumnTotal } from "./isColumnTotal";
 
 export type Field = { source: BoundSource; selector: string };

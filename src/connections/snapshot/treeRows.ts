@@ -1,8 +1,9 @@
-/** Flattens the expanded part of a JSON tree into the rows of a virtualized list. */
 import { formatCount } from "../../components/formatCount";
+/** Flattens the expanded part of a JSON tree into the rows of a virtualized list. */
+import type { NodePath } from "../../core/slots/fieldChoices";
 import { isContainer } from "../../core/slots/jsonPath";
 import type { JsonValue } from "../../core/sources/parseSnapshot";
-import { truncateText, type NodePath } from "./snapshotLocation";
+import { truncateText } from "./snapshotLocation";
 
 /** Containers start expanded, breadth first, while the tree has at most this many rows. */
 const MAX_INITIAL_ROW_COUNT = 30;

@@ -16,7 +16,7 @@ import {
 import { classifyCell } from "./rowSample";
 import { findFixedCell } from "./table";
 
-type NodePath = (string | number)[];
+export type NodePath = (string | number)[];
 
 type PathChoice = {
   type: "this" | "last" | "all" | "match";
