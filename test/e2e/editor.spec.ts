@@ -1,8 +1,27 @@
+import type { Locator } from "@playwright/test";
+
 import { bindSlot, chooseRadio, getButton, getTextField } from "./support/bindingSteps";
 import { getTile, openDesign, openTab, openTemplate, saveDesign } from "./support/designFlows";
 import { getPreview } from "./support/editorSteps";
 import { createHomeScreen } from "./support/homeScreen";
 import { expect, test } from "./support/test";
+
+/**
+ * Taps the position of `target` twice at one instant of the clock that `page.clock.install()`
+ * installed. After each tap it waits until `isExpectedScreen` is true, and meanwhile fires the
+ * zero-delay timers on which a publication yields.
+ */
+async function sendDoubleTap(target: Locator, isExpectedScreen: () => boolean | Promise<boolean>) {
+  const page = target.page();
+  await target.hover();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+  for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await expect.poll(() => page.clock.runFor(0).then(isExpectedScreen)).toBe(true);
+  }
+  await page.clock.resume();
+}
 
 test("acceptance 9: the Home Screen changes only after Save", async ({ app, homeScreen }) => {
   const widget = await homeScreen.addWidget("Reading goal");
@@ -55,14 +74,7 @@ test("a double tap neither skips Review nor leaves two screens", async ({ app, p
     ["Review & Save", /review$/],
     ["Back", /reading-goal$/],
   ] as const) {
-    await getButton(app, buttonName).hover();
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
-    for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
-      await page.mouse.down();
-      await page.mouse.up();
-      await expect(page).toHaveURL(expectedUrl);
-    }
-    await page.clock.resume();
+    await sendDoubleTap(getButton(app, buttonName), () => expectedUrl.test(page.url()));
   }
   await getButton(app, "Review & Save").hover();
   await expect(page).toHaveURL(/reading-goal$/);
@@ -75,16 +87,8 @@ test("a double tap on Save stays in the Library", async ({ app, page }) => {
   await saveDesign(app);
   await openDesign(app, "Reading goal");
   await getButton(app, "Review & Save").click();
-  await getButton(app, "Save").hover();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
   const libraryTab = app.getByRole("tab", { name: "Library" });
-  for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
-    await page.mouse.down();
-    await page.mouse.up();
-    await page.clock.runFor(100);
-    await expect(libraryTab).toBeVisible();
-  }
-  await page.clock.resume();
+  await sendDoubleTap(getButton(app, "Save"), () => libraryTab.isVisible());
   await libraryTab.hover();
   await expect(libraryTab).toHaveAttribute("aria-selected", "true");
 });
