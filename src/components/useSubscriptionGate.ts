@@ -1,26 +1,34 @@
-/** Defers an action that creates a design until the user may create one. */
-import { router, useFocusEffect } from "expo-router";
-import { useRef } from "react";
+/** Opens the Paywall for an action that needs a subscription, and repeats the action afterwards. */
+import { router, useFocusEffect, useNavigation } from "expo-router";
+import { useCallback, useRef } from "react";
 
 import { selectCanCreateDesign } from "../store/billingSlice";
-import { useAppSelector } from "../store/hooks";
+import { useAppStore } from "../store/hooks";
+import type { PaywallResult, ThunkResult } from "../store/thunkTypes";
+
+export type GatedResult = ThunkResult | PaywallResult;
+type GatedAction = () => GatedResult | Promise<GatedResult>;
 
 /**
- * Returns a function that runs `action` now, or opens the Paywall and runs `action` when the
- * calling screen regains focus with an entitlement.
+ * Returns a function that runs `action`. After a `paywall` result it opens the Paywall, and runs
+ * `action` once more when the calling screen regains focus with an entitlement.
  */
-export function useSubscriptionGate(): (action: () => void) => void {
-  const canCreateDesign = useAppSelector(selectCanCreateDesign);
-  const pendingActionRef = useRef<(() => void) | null>(null);
+export function useSubscriptionGate(): (action: GatedAction) => Promise<void> {
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const pendingActionRef = useRef<GatedAction | null>(null);
 
-  useFocusEffect(() => {
-    const pendingAction = pendingActionRef.current;
-    pendingActionRef.current = null;
-    if (canCreateDesign) pendingAction?.();
-  });
+  useFocusEffect(
+    useCallback(() => {
+      const pendingAction = pendingActionRef.current;
+      pendingActionRef.current = null;
+      if (selectCanCreateDesign(store.getState())) void pendingAction?.();
+    }, [store]),
+  );
 
-  return (action) => {
-    if (canCreateDesign) return action();
+  return async (action) => {
+    const { status } = await action();
+    if (status !== "paywall" || !navigation.isFocused()) return;
     pendingActionRef.current = action;
     router.navigate("/paywall");
   };

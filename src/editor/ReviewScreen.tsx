@@ -10,7 +10,7 @@ import { DraftRoute } from "../components/DraftRoute";
 import { goBack } from "../components/goBack";
 import { SampleBanner } from "../components/SampleBanner";
 import { Screen } from "../components/Screen";
-import { useSubscriptionGate } from "../components/useSubscriptionGate";
+import { type GatedResult, useSubscriptionGate } from "../components/useSubscriptionGate";
 import type { Design } from "../core/schema/design";
 import { useWidgetContent } from "../store/contentHooks";
 import { saveDraft } from "../store/designThunks";
@@ -22,7 +22,7 @@ import { ContrastBanner } from "./look/ContrastBanner";
 function Review({ draft }: { draft: Design }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const runWhenAllowed = useSubscriptionGate();
+  const runGatedAction = useSubscriptionGate();
   const content = useWidgetContent(draft);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -38,8 +38,7 @@ function Review({ draft }: { draft: Design }): ReactNode {
     Object.values(content.slotIssues).at(0)?.message ??
     (isTargetMissing ? "Set a target to show progress." : null);
 
-  /** Resolves to false when saving needs a subscription. */
-  async function submitDraft(): Promise<boolean> {
+  async function submitDraft(): Promise<GatedResult> {
     setIsSaving(true);
     const result = await dispatch(saveDraft(draft.id));
     setIsSaving(false);
@@ -51,11 +50,7 @@ function Review({ draft }: { draft: Design }): ReactNode {
       if (hasOtherDirtyDraft) router.dismiss(2);
       else router.dismissTo({ pathname: "/", params: { savedDesignId: draft.id } });
     }
-    return result.status !== "paywall";
-  }
-
-  async function saveDesign(): Promise<void> {
-    if (!(await submitDraft())) runWhenAllowed(() => void submitDraft());
+    return result;
   }
 
   return (
@@ -78,7 +73,7 @@ function Review({ draft }: { draft: Design }): ReactNode {
           )}
           <SampleBanner design={content.design} />
           <ContrastBanner design={content.design} />
-          <Button label="Save" isBusy={isSaving} onPress={() => void saveDesign()} />
+          <Button label="Save" isBusy={isSaving} onPress={() => void runGatedAction(submitDraft)} />
         </>
       }
     >

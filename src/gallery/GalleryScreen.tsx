@@ -25,16 +25,17 @@ export function GalleryScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { device } = useServices();
-  const runWhenAllowed = useSubscriptionGate();
+  const runGatedAction = useSubscriptionGate();
   const [size, setSize] = useState<WidgetSize>("small");
 
   function openTemplate(template: Template): void {
     // The second tap of a double tap must not open a second draft.
     if (!navigation.isFocused()) return;
-    runWhenAllowed(() => {
+    void runGatedAction(() => {
       const design = createTemplateDesign(template, size, device.getCurrentTime());
       const result = dispatch(createDraft(design));
       if (result.status === "ok") router.push(`/design/${result.designId}`);
+      return result;
     });
   }
 

@@ -5,12 +5,11 @@ import { ListCard } from "../components/Card";
 import { ConfirmSheet } from "../components/ConfirmSheet";
 import { ListRow } from "../components/ListRow";
 import { Sheet } from "../components/Sheet";
-import { useSubscriptionGate } from "../components/useSubscriptionGate";
+import { type GatedResult, useSubscriptionGate } from "../components/useSubscriptionGate";
 import type { Design } from "../core/schema/design";
 import { selectCanCreateDesign, selectEntitlement } from "../store/billingSlice";
 import { deleteDesign, duplicateDesign } from "../store/designThunks";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
-import type { PaywallResult, ThunkResult } from "../store/thunkTypes";
 
 type DesignActionsSheetProps = {
   design: Design;
@@ -27,7 +26,7 @@ export function DesignActionsSheet({
   onComplete,
 }: DesignActionsSheetProps): ReactNode {
   const dispatch = useAppDispatch();
-  const runWhenAllowed = useSubscriptionGate();
+  const runGatedAction = useSubscriptionGate();
   const isSubscribed = useAppSelector(selectEntitlement).active;
   const canCreateDesign = useAppSelector(selectCanCreateDesign);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -38,8 +37,9 @@ export function DesignActionsSheet({
   const allowanceNote =
     isSubscribed || design.isStarter ? "" : " Deleting it doesn't give back your free design.";
 
-  function reportResult(result: ThunkResult | PaywallResult): void {
+  function reportResult(result: GatedResult): GatedResult {
     onComplete(result.status === "error" ? result.message : null);
+    return result;
   }
 
   return (
@@ -53,7 +53,7 @@ export function DesignActionsSheet({
             trailing={null}
             onPress={() => {
               onClose();
-              runWhenAllowed(() => void dispatch(duplicateDesign(design.id)).then(reportResult));
+              void runGatedAction(() => dispatch(duplicateDesign(design.id)).then(reportResult));
             }}
           />
           <ListRow

@@ -1,8 +1,10 @@
 /** The react-redux hooks, typed for this store. */
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch, useSelector, useStore } from "react-redux";
 
+import type { AppStore } from "./createStore";
 import type { RootState } from "./rootReducer";
 import type { AppDispatch } from "./thunkTypes";
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();

@@ -1,3 +1,4 @@
+import { INACTIVE_ENTITLEMENT } from "../../src/core/schema/entitlement";
 import { getButton, getTextField } from "./support/bindingSteps";
 import { getTile, openDesign, openTab, openTemplate, saveDesign } from "./support/designFlows";
 import { chooseDesignAction, getPreview } from "./support/editorSteps";
@@ -129,6 +130,32 @@ test("an expiry before Save opens the Paywall and keeps the draft", async ({ pag
   await getButton(page, "Subscribe").click();
   await getButton(page, "Got it").click();
   await expect(getTile(page, "Monthly revenue")).toContainText("618");
+});
+
+test.describe("an expiry without a transaction event", () => {
+  test.beforeEach(async ({ page, device }) => {
+    await device.subscribe();
+    await page.goto("/");
+    await openTemplate(page);
+    await saveDesign(page);
+  });
+
+  test("opens the Paywall at the first Save", async ({ page, device }) => {
+    await openTemplate(page, "Daily steps");
+    await getButton(page, "Review & Save").click();
+    await device.setState({ entitlement: INACTIVE_ENTITLEMENT });
+    await getButton(page, "Save").click();
+    await getButton(page, "Subscribe").click();
+    await getButton(page, "New").waitFor();
+    await expect(getTile(page, "Daily steps")).toContainText("7,420");
+  });
+
+  test("opens the Paywall at the first Duplicate", async ({ page, device }) => {
+    await device.setState({ entitlement: INACTIVE_ENTITLEMENT });
+    await chooseDesignAction(page, "Monthly revenue", "Duplicate");
+    await getButton(page, "Subscribe").click();
+    await expect(getTile(page, "Monthly revenue copy")).toBeVisible();
+  });
 });
 
 test("an unavailable store disables Subscribe until a retry succeeds", async ({ page, device }) => {
