@@ -66,6 +66,13 @@ describe.each(BUILT_IN_LAYOUT_IDS)("%s", (layoutId) => {
     }
   });
 
+  test("draws a title without visible characters as no title", () => {
+    const design = createSampleDesign({ layoutId }, SAMPLE_VALUES.ordinary);
+    for (const title of [" ", " \n ", "\u200b"]) {
+      expect(renderSample({ ...design, title })).toEqual(renderSample({ ...design, title: "" }));
+    }
+  });
+
   test("reflows when the title is hidden, and VoiceOver still reads the title", () => {
     for (const variant of VARIANTS) {
       const design = createSampleDesign(
