@@ -77,6 +77,13 @@ test.each([
   ["tax", "fixed tax", CSV],
   ["Q1", "fixed Q1", CSV],
   ["Profit", null, CSV],
+  ["B3", "cell B3", CSV],
+  ["B4", null, CSV],
+  ["B12", "fixed B12", "Vitamin,Dose\nB12,2.4"],
+  ["runs[0]", null, JSON_CONTENT],
+  ["$", null, JSON_CONTENT],
+  ["totals", null, { totals: { km: 5 } }],
+  ["runs", "column runs", JSON_CONTENT],
   ["", null, CSV],
   ["runs[-1].km", "cell runs[-1].km", JSON_CONTENT],
   ["runs[*].km", "column runs[*].km", JSON_CONTENT],
@@ -87,6 +94,14 @@ test.each([
   expect(describeField(parseTypedField(createContext(content, "number", "cell"), text))).toBe(
     expectedField,
   );
+});
+
+test.each([
+  ["fixed", "column days"],
+  ["target", null],
+])("in %s mode, the typed name of an array is read as %s", (mode, expectedField) => {
+  const field = parseTypedField(createContext(JSON_CONTENT, "progress", mode), "days");
+  expect(describeField(field)).toBe(expectedField);
 });
 
 test("a saved field is selected among the choices of its node", () => {

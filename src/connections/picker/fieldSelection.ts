@@ -179,8 +179,9 @@ export function parseTypedField(context: PickerContext, text: string): Field | n
   if (parsedSnapshot.type === "table") {
     const address = parseCellName(selector);
     const columnIndex = address?.columnIndex ?? parseColumnName(selector);
-    // Short words, such as `Tax`, are also the names of columns far outside the sheet.
-    if (columnIndex !== null && columnIndex < parsedSnapshot.columnCount) {
+    const { columnCount, rowCount } = parsedSnapshot;
+    // Names such as `Tax` and `B12` are also those of columns and cells outside the sheet.
+    if (columnIndex !== null && columnIndex < columnCount && (address?.rowIndex ?? 0) < rowCount) {
       fields.push(
         address
           ? { source: "cell", selector: formatCellName(address) }
@@ -191,11 +192,14 @@ export function parseTypedField(context: PickerContext, text: string): Field | n
     const segments = parseJsonPath(selector);
     const nodes = segments ? selectNodes(parsedSnapshot.root, segments) : [];
     const isColumn = segments?.some(isAllSegment) || Array.isArray(nodes[0]);
-    if (nodes.some((node) => node !== undefined))
+    if (nodes.some((node) => node !== undefined && (isColumn || !isContainer(node)))) {
       fields.push({ source: isColumn ? "column" : "cell", selector });
+    }
   }
   const canBeFixed =
-    mode !== "target" || (parsedSnapshot.type === "table" && !parseCellName(selector));
+    parsedSnapshot.type === "table"
+      ? mode !== "target" || !parseCellName(selector)
+      : mode !== "target" && !isContainer(getChild(parsedSnapshot.root, selector));
   if (canBeFixed && findFieldLocation(parsedSnapshot, fixed)) {
     if (mode === "fixed") return fixed;
     fields.push(fixed);
