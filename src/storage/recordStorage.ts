@@ -16,7 +16,7 @@ import {
 export class NewerVersionError extends Error {}
 
 /** Resolves to `null` when the record does not exist. */
-async function readRecord<Kind extends RecordKind>(
+export async function readRecord<Kind extends RecordKind>(
   storage: KeyValueStorage,
   kind: Kind,
   id: string,

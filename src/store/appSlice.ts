@@ -1,7 +1,8 @@
 /** The state of the app as a whole: hydration, connectivity, and problems to report. */
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import isMatch from "lodash/isMatch";
 
-import type { UnreadableRecord } from "../storage/records";
+import type { RecordAddress, UnreadableRecord } from "../storage/records";
 import { storedDataLoaded } from "./sharedActions";
 
 type AppState = {
@@ -46,6 +47,11 @@ export const appSlice = createSlice({
     unreadableRecordFound(state, action: PayloadAction<UnreadableRecord>) {
       state.unreadableRecords.push(action.payload);
     },
+    unreadableRecordCleared(state, { payload }: PayloadAction<RecordAddress>) {
+      state.unreadableRecords = state.unreadableRecords.filter(
+        (record) => !isMatch(record, payload),
+      );
+    },
     missingPhotosChanged(state, action: PayloadAction<string[]>) {
       state.missingPhotos = action.payload;
     },
@@ -70,6 +76,7 @@ export const {
   appStatusChanged,
   connectivityChanged,
   unreadableRecordFound,
+  unreadableRecordCleared,
   missingPhotosChanged,
   publicationErrorChanged,
 } = appSlice.actions;

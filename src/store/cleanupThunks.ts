@@ -1,11 +1,12 @@
-/** Removes the photos, secrets and cached records that nothing refers to. The next run retries. */
+/** Removes obsolete photos, secrets, cached records and storage warnings. The next run retries. */
 import { getTemplateId } from "../core/refresh/templateRefresh";
 import type { Connection } from "../core/schema/connection";
 import type { Design } from "../core/schema/design";
 import type { RecordAddress } from "../storage/records";
-import { deleteRecord } from "../storage/recordStorage";
+import { deleteRecord, readRecord } from "../storage/recordStorage";
 import { deleteSecrets, getSecretConnectionId } from "../storage/secrets";
 import { getIdsOfKind, listRecords } from "../storage/storedData";
+import { unreadableRecordCleared } from "./appSlice";
 import { selectConnection } from "./connectionsSlice";
 import { selectDesigns } from "./designsSlice";
 import { selectDraftVersions } from "./draftsSlice";
@@ -46,6 +47,18 @@ export function deleteUnusedRecords(): AsyncThunk {
       if (ownerIds[kind]?.includes(id) ?? true) continue;
       await deleteRecord(keyValueStorage, kind, id);
       if (kind === "template") dispatch(templateDeleted(id));
+    }
+  });
+}
+
+/** Stops reporting each unreadable record that has since been replaced or deleted. */
+export function clearObsoleteWarnings(): AsyncThunk {
+  return runOptionalStorageTask(async (dispatch, getState, { keyValueStorage }) => {
+    for (const { kind, id } of getState().app.unreadableRecords) {
+      // These are never replaced, and their entries protect their photos, secrets and files.
+      if (kind === "design" || kind === "connection") continue;
+      const record = await readRecord(keyValueStorage, kind, id);
+      if (!record || "data" in record) dispatch(unreadableRecordCleared({ kind, id }));
     }
   });
 }

@@ -4,7 +4,12 @@ import isEqual from "lodash/isEqual";
 import type { Design } from "../core/schema/design";
 import { reconcilePublication } from "../publication/reconcilePublication";
 import { missingPhotosChanged, publicationErrorChanged, selectAppStatus } from "./appSlice";
-import { deleteUnusedPhotos, deleteUnusedRecords, deleteUnusedSecrets } from "./cleanupThunks";
+import {
+  clearObsoleteWarnings,
+  deleteUnusedPhotos,
+  deleteUnusedRecords,
+  deleteUnusedSecrets,
+} from "./cleanupThunks";
 import { selectConnections } from "./connectionsSlice";
 import { omitMissingPhoto } from "./contentSelectors";
 import { selectDesigns } from "./designsSlice";
@@ -57,6 +62,7 @@ export function publishDesigns(): AsyncThunk<ThunkResult> {
       await dispatch(deleteUnusedSecrets(isComplete ? selectConnections(state) : []));
       await dispatch(deleteUnusedPhotos());
       await dispatch(deleteUnusedRecords());
+      await dispatch(clearObsoleteWarnings());
       return isComplete ? OK : PUBLICATION_FAILURE;
     });
 }

@@ -6,6 +6,7 @@ import { deleteAllData, runBackgroundRefresh, startApp } from "../../src/store/l
 import { selectHasSeenAddWidgetSheet, selectRecentColors } from "../../src/store/preferencesSlice";
 import { addRecentColor, markAddWidgetSheetSeen } from "../../src/store/preferenceThunks";
 import { publishDesigns } from "../../src/store/publicationThunks";
+import { refreshConnection } from "../../src/store/refreshThunks";
 import { loadSnapshots } from "../../src/store/valueThunks";
 import versionOneFixture from "../fixtures/storageVersion1.json";
 import { createMemoryDevice } from "../support/memoryServices";
@@ -99,6 +100,36 @@ test("a corrupt Snapshot is backed up, so that a refresh can replace it", async 
   setValue(43);
   expect((await launchApp(device)).getContent(designId).resolvedSlots.value.value).toBe(43);
   expect([...device.storage.values()]).toContain("corrupt text");
+});
+
+test.each(["snapshot", "values"])(
+  "the warning about a corrupt %s record ends when a refresh replaces it",
+  async (kind) => {
+    const { device, connectionId, designId, setValue } = await launchBoundApp();
+    device.storage.set(`inlay/${kind}/${kind === "values" ? designId : connectionId}`, "corrupt");
+    device.shouldFailWrite = () => true;
+    const app = await launchApp(device);
+    await app.dispatch(loadSnapshots(selectConnections(app.getState())));
+    await app.dispatch(publishDesigns());
+    expect(selectStorageWarning(app.getState())).toMatch(/couldn't be opened/);
+
+    device.shouldFailWrite = () => false;
+    setValue(43);
+    await app.dispatch(refreshConnection(connectionId));
+    expect(selectStorageWarning(app.getState())).toBeNull();
+  },
+);
+
+test("records that are unreadable only at launch keep their photos and secrets", async () => {
+  const app = createApp(createVersionOneDevice());
+  const expectedKeys = [...app.device.keychain.keys(), ...app.device.photos.keys()];
+  jest
+    .spyOn(app.services.keyValueStorage, "multiGet")
+    .mockImplementation(async (keys) => keys.map((key) => [key, null]));
+  await Promise.all([app.dispatch(startApp()), waitUntilIdle()]);
+  await app.dispatch(publishDesigns());
+  expect([...app.device.keychain.keys(), ...app.device.photos.keys()]).toEqual(expectedKeys);
+  expect(selectStorageWarning(app.getState())).toMatch(/^6 designs and /);
 });
 
 test.each(Object.keys(versionOneFixture.storage))(
