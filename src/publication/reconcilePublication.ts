@@ -1,5 +1,10 @@
 /** Makes the App Group match the saved state. Idempotent; callers serialize it. */
-import { getFilePath, INDEX_PATH, readDesignIndex } from "../core/refresh/appGroupFiles";
+import {
+  getFilePath,
+  INDEX_PATH,
+  readConnectionFile,
+  readDesignIndex,
+} from "../core/refresh/appGroupFiles";
 import { getTemplateId } from "../core/refresh/templateRefresh";
 import type { Connection } from "../core/schema/connection";
 import type { Services } from "../services/services";
@@ -14,19 +19,30 @@ import { publishDesign } from "./publishDesign";
 /** Half a frame, so that a long reconciliation leaves the interface responsive. */
 const TIME_SLICE_MS = 8;
 
-async function publishConnection(
+async function publishSnapshot(
   connection: Connection,
   writer: FileWriter,
   { keyValueStorage, widgetBridge }: Services,
 ): Promise<void> {
+  const path = getFilePath("published", "snapshots", connection.id);
+  const published = writer.existingPaths.has(path)
+    ? await readConnectionFile(widgetBridge, "published", connection.id).catch(() => null)
+    : null;
+  const { revision, snapshotFetchedAt } = connection;
+  if (published?.revision === revision && published.snapshotFetchedAt === snapshotFetchedAt) return;
+  const record = await readSnapshotRecord(keyValueStorage, connection);
+  if (record && "data" in record) await widgetBridge.writeFile(path, JSON.stringify(record.data));
+}
+
+async function publishConnection(
+  connection: Connection,
+  writer: FileWriter,
+  services: Services,
+): Promise<void> {
   const path = getFilePath("published", "connections", connection.id);
   await writer.writeJson(path, hashRecord(connection), async () => {
     // The connection's file is written last, so its fingerprint also covers the large Snapshot.
-    const snapshot = await readSnapshotRecord(keyValueStorage, connection);
-    if (snapshot && "data" in snapshot) {
-      const snapshotPath = getFilePath("published", "snapshots", connection.id);
-      await widgetBridge.writeFile(snapshotPath, JSON.stringify(snapshot.data));
-    }
+    await publishSnapshot(connection, writer, services);
     return connection;
   });
 }

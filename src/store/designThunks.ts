@@ -15,6 +15,7 @@ import { commitChange } from "./publicationThunks";
 import { designDeleted } from "./sharedActions";
 import { OK } from "./storageTask";
 import type { AsyncThunk, Failure, PaywallResult, ThunkResult } from "./thunkTypes";
+import { selectDesignValues, valuesResolved } from "./valuesSlice";
 
 const DESIGN_NOT_FOUND: Failure = { status: "error", message: "This design no longer exists." };
 
@@ -75,6 +76,17 @@ export function saveDraft(designId: string): AsyncThunk<ThunkResult | PaywallRes
   };
 }
 
+/** Copies the last good values too, since the Snapshot can lack them. Publication stores them. */
+function storeDuplicate(source: Design, designId: string): AsyncThunk<ThunkResult | PaywallResult> {
+  return async (dispatch, getState) => {
+    const duplicate = { ...source, id: designId, name: `${source.name} copy` };
+    const result = await dispatch(storeDesign(duplicate));
+    const values = selectDesignValues(getState(), source.id);
+    if (result.status === "ok" && values) dispatch(valuesResolved({ ...values, designId }));
+    return result;
+  };
+}
+
 export function duplicateDesign(
   sourceId: string,
 ): AsyncThunk<ThunkResult<{ designId: string }> | PaywallResult> {
@@ -85,7 +97,7 @@ export function duplicateDesign(
       commitChange("This design couldn't be duplicated.", async () => {
         const source = selectDesign(getState(), sourceId);
         if (!source) return DESIGN_NOT_FOUND;
-        return dispatch(storeDesign({ ...source, id: designId, name: `${source.name} copy` }));
+        return dispatch(storeDuplicate(source, designId));
       }),
     );
     return result.status === "ok" ? { ...result, designId } : result;

@@ -5,6 +5,7 @@ import { selectConnection, selectIsConnectionRefreshing } from "../../src/store/
 import { deleteConnection } from "../../src/store/connectionThunks";
 import { selectContent, selectDesignStatus } from "../../src/store/contentSelectors";
 import { selectDesign } from "../../src/store/designsSlice";
+import { duplicateDesign } from "../../src/store/designThunks";
 import { selectDraft } from "../../src/store/draftsSlice";
 import { openDraft } from "../../src/store/draftThunks";
 import { deleteAllData, runBackgroundRefresh, startApp } from "../../src/store/lifecycleThunks";
@@ -57,6 +58,26 @@ test("a failure keeps the values and marks them stale, until connectivity return
   await waitUntilIdle();
   expect([getValue(app, designId), getStatus()]).toEqual([43, "ok"]);
   expect(await loadWidget(device, designId)).toMatchObject({ texts: ["43"], isStale: false });
+});
+
+test("a failed refresh publishes the status without rewriting the Snapshot", async () => {
+  const { app, device, network, connectionId } = await launchBoundApp();
+  network.setResponse(ENDPOINT_URL, createFailure("timeout"));
+  device.writeLog.length = 0;
+  await app.dispatch(refreshConnection(connectionId));
+  expect(device.writeLog.join()).toContain("published/connections/");
+  expect(device.writeLog.join()).not.toContain("snapshot");
+});
+
+test("a duplicate keeps a last good value that the Snapshot lacks", async () => {
+  const { app, device, network, connectionId, designId } = await launchBoundApp();
+  network.setResponse(ENDPOINT_URL, createJsonResponse({ message: "Rate limit exceeded" }));
+  await app.dispatch(refreshConnection(connectionId));
+  const duplicateId = (await app.dispatch(duplicateDesign(designId))).designId;
+
+  expect(getValue(app, duplicateId)).toBe(42);
+  expect(getValue(await launchApp(device), duplicateId)).toBe(42);
+  expect(await loadWidget(device, duplicateId)).toMatchObject({ texts: ["42"], isStale: true });
 });
 
 test("the background task refreshes and publishes in a process that shows no screen", async () => {
