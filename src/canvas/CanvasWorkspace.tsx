@@ -1,6 +1,6 @@
 /** Arranges the preview, the code, the errors and the toolbar in the height that the keyboard leaves. */
 import { type ReactNode, useRef, useState } from "react";
-import { type TextInput, useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, type TextInput, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "../components/Button";
@@ -24,8 +24,8 @@ import { KeyboardToolbar } from "./KeyboardToolbar";
 import { applySuggestion, listSuggestions } from "./suggestions";
 import { TextActions } from "./TextActions";
 
-/** Every iPhone has more height than this without the keyboard, and less with it. */
-const COMPACT_HEIGHT_PT = 560;
+/** Less than any on-screen keyboard, and more than the bar of a hardware keyboard. */
+const MIN_KEYBOARD_HEIGHT_PT = 150;
 const PREVIEW_HEIGHT_FRACTIONS = { regular: 0.2, compact: 0.11 };
 const MIN_PREVIEW_HEIGHT_PT = 72;
 
@@ -42,6 +42,12 @@ export function CanvasWorkspace({ design, state, dispatch }: CanvasWorkspaceProp
   const [isCompact, setIsCompact] = useState(false);
   const [areExamplesOpen, setAreExamplesOpen] = useState(false);
   const inputRef = useRef<TextInput>(null);
+  const maxHeightRef = useRef(0);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    maxHeightRef.current = Math.max(maxHeightRef.current, layout.height);
+    setIsCompact(maxHeightRef.current - layout.height >= MIN_KEYBOARD_HEIGHT_PT);
+  }
 
   function applyEdit(edit: TextEdit): void {
     dispatch({ type: "edited", edit });
@@ -66,10 +72,7 @@ export function CanvasWorkspace({ design, state, dispatch }: CanvasWorkspaceProp
   );
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.height < COMPACT_HEIGHT_PT)}
-      style={styles.workspace}
-    >
+    <View onLayout={handleLayout} style={styles.workspace}>
       <View style={styles.previewRow(previewHeight)}>
         <Touchable
           testID="canvas-preview"

@@ -115,7 +115,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 5,
   },
   keys: { flexDirection: "row", paddingHorizontal: 4 },
-  keyTarget: { flex: 1, paddingHorizontal: 3 },
+  // Eight full touch targets are wider than a zoomed display.
+  keyTarget: { flex: 1, minWidth: 0, paddingHorizontal: 3 },
   key: {
     alignItems: "center",
     backgroundColor: theme.surface.selected,

@@ -1,6 +1,6 @@
 /** The frame of every screen: the canvas, the safe areas, the header and an optional footer. */
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -9,6 +9,9 @@ import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { goBack } from "./goBack";
 import { TransitionOverlay } from "./TransitionOverlay";
+
+/** Only a display with Display Zoom is narrower. */
+const MIN_REGULAR_WIDTH_PT = 375;
 
 type ScreenProps = {
   title: string;
@@ -29,19 +32,20 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH_PT;
   return (
     <View style={styles.screen(insets.top, isTab ? 0 : insets.bottom)}>
-      <View style={styles.header}>
+      <View style={styles.header(isNarrow)}>
         {!isTab && <IconButton label="Back" icon="chevron-left" onPress={goBack} />}
         <AppText
           role="heading"
           variant={isTab ? "display" : "title"}
           numberOfLines={1}
-          style={styles.title}
+          style={[styles.title, isNarrow && !isTab && styles.narrowTitle]}
         >
           {title}
         </AppText>
-        <View style={styles.actions}>{actions}</View>
+        <View style={styles.actions(isNarrow)}>{actions}</View>
       </View>
       <View style={styles.content}>{children}</View>
       {!!footer && <View style={styles.footer}>{footer}</View>}
@@ -57,15 +61,20 @@ const styles = StyleSheet.create((theme) => ({
     paddingBottom,
     paddingTop,
   }),
-  header: {
+  header: (isNarrow: boolean) => ({
     alignItems: "center",
     flexDirection: "row",
-    gap: 12,
+    gap: isNarrow ? 7 : 12,
     minHeight: 60,
     paddingHorizontal: SCREEN_MARGIN_PT,
-  },
+  }),
   title: { flex: 1 },
-  actions: { alignItems: "center", flexDirection: "row", gap: 8 },
+  narrowTitle: { fontSize: 17 },
+  actions: (isNarrow: boolean) => ({
+    alignItems: "center",
+    flexDirection: "row",
+    gap: isNarrow ? 4 : 8,
+  }),
   content: { flex: 1 },
   footer: {
     borderTopColor: theme.border.hairline,

@@ -90,6 +90,5 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     justifyContent: "center",
     minHeight: TOUCH_TARGET_PT,
-    paddingHorizontal: 6,
   },
 }));

@@ -157,6 +157,23 @@ test("the toolbar builds a canvas in the space above the keyboard of a small iPh
   await expect(getButton(app, "Comma")).toBeInViewport({ ratio: 1 });
 });
 
+test.describe("on the smallest zoomed display", () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test("every control is available without the keyboard", async ({ app }) => {
+    for (const name of ["Examples", "Format", "Copy", "Paste", "Comma", "Save"]) {
+      await expect(getButton(app, name)).toBeInViewport({ ratio: 1 });
+    }
+    await expect(getButton(app, "Hide keyboard")).toBeHidden();
+  });
+
+  test("the keyboard can be dismissed", async ({ app, page }) => {
+    await getButton(app, "Examples").hover();
+    await page.setViewportSize({ width: 320, height: 568 - 216 });
+    await expect(getButton(app, "Hide keyboard")).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test("tapping an error scrolls to a distant line", async ({ app }) => {
   await getInput(app).fill(
     SIMPLE_CANVAS.replace("1,", `1,${"\n".repeat(300)}"slotz": {},${"\n".repeat(300)}`),
