@@ -109,9 +109,10 @@ test.each([
 });
 
 test("a date pattern gives numfmt's text", () => {
+  const dateTokens = ["yyyy", "mmm", "mmmm", "d", "dd", "ddd", "dddd"];
   const patterns = fc
     .tuple(
-      fc.array(fc.constantFrom("yyyy", "mmm", "d", "dd", "ddd", "h:mm", "hh:mm", "h:mm AM/PM"), {
+      fc.array(fc.constantFrom(...dateTokens, "h:mm", "hh:mm", "h:mm AM/PM"), {
         minLength: 1,
         maxLength: 4,
       }),

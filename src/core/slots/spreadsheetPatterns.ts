@@ -1,6 +1,6 @@
 /**
  * Applies spreadsheet patterns. numfmt defines the result, but evaluating it takes 3 MB of the
- * widget extension's memory, so the patterns that Inlay infers or commonly offers have a fast path.
+ * widget extension's memory, so the patterns that Inlay infers or offers have a fast path.
  * It rounds a duration's tie up, where numfmt's result depends on the binary rounding error.
  */
 import { loadNumfmt } from "../libraries/lazyLibraries";
@@ -18,7 +18,12 @@ const FIXED_POINT_PATTERN = /^([$€£]?)(#,##)?0(?:\.(?=[0#])(0{0,20})(#{0,20})
 /** Captures the decimals of the seconds. */
 const DURATION_PATTERN =
   /^(?:(?:\[h\]:mm|\[m\]):ss(?:\.(0{1,3}))?|\[h\](?::mm|"h" m"m"(?: s"s")?))$/;
-const SHORT_DATE_PATTERN = /^(?:(?:yyyy|mmm|d{1,3}|hh?:mm|h:mm AM\/PM)(?:,? |$))+$/;
+const COMMON_DATE_PATTERN = /^(?:(?:yyyy|m{3,4}|d{1,4}|hh?:mm|h:mm AM\/PM)(?:,? |$))+$/;
+const WEEKDAY_NAMES = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
+const MONTH_NAMES =
+  "January February March April May June July August September October November December".split(
+    " ",
+  );
 
 /** Inserts commas into the integer part of `digits`, which can have a minus sign. */
 export function groupDigits(digits: string, leadingGroupLength = 3): string {
@@ -83,13 +88,16 @@ export function applyPattern(pattern: string, value: number, leadingGroupLength 
   );
 }
 
-function formatShortDate(pattern: string, clockTime: number): string {
-  const [ddd, dd, mmm, yyyy, hourText, mm] = new Date(clockTime).toUTCString().split(/\W+/);
+function formatCommonDate(pattern: string, clockTime: number): string {
+  const date = new Date(clockTime);
+  const [ddd, dd, mmm, yyyy, hourText, mm] = date.toUTCString().split(/\W+/);
   const hour = Number(hourText);
   const h = String(pattern.includes("AM/PM") ? hour % 12 || 12 : hour);
   const textsByToken: Record<string, string> = {
     yyyy,
+    mmmm: MONTH_NAMES[date.getUTCMonth()],
     mmm,
+    dddd: WEEKDAY_NAMES[date.getUTCDay()],
     ddd,
     dd,
     d: String(Number(dd)),
@@ -104,13 +112,13 @@ function formatShortDate(pattern: string, clockTime: number): string {
 /** Writes the UTC fields of `clockTime`, which must be a whole second in epoch milliseconds. */
 export function applyDatePattern(pattern: string, clockTime: number): string {
   const isInRange = clockTime >= 0 && clockTime < MAX_FAST_CLOCK_TIME;
-  if (isInRange && SHORT_DATE_PATTERN.test(pattern)) return formatShortDate(pattern, clockTime);
+  if (isInRange && COMMON_DATE_PATTERN.test(pattern)) return formatCommonDate(pattern, clockTime);
   const serial = clockTime / (DAY_SECONDS * 1000) + UNIX_EPOCH_SERIAL;
   return loadNumfmt().format(pattern, serial, { throws: false, leap1900: false });
 }
 
 export function isValidPattern(pattern: string): boolean {
-  const hasFastPath = [FIXED_POINT_PATTERN, DURATION_PATTERN, SHORT_DATE_PATTERN].some(
+  const hasFastPath = [FIXED_POINT_PATTERN, DURATION_PATTERN, COMMON_DATE_PATTERN].some(
     (fastPattern) => fastPattern.test(pattern),
   );
   return hasFastPath || loadNumfmt().isValidFormat(pattern);
@@ -119,5 +127,5 @@ export function isValidPattern(pattern: string): boolean {
 /** True when `pattern`, which must be valid, writes a calendar date or a time of day. */
 export function isDatePattern(pattern: string): boolean {
   if (FIXED_POINT_PATTERN.test(pattern) || /\[[hms]+\]/i.test(pattern)) return false;
-  return SHORT_DATE_PATTERN.test(pattern) || loadNumfmt().isDateFormat(pattern);
+  return COMMON_DATE_PATTERN.test(pattern) || loadNumfmt().isDateFormat(pattern);
 }
