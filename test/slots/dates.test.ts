@@ -4,7 +4,7 @@ import { format } from "date-fns/format";
 import fc from "fast-check";
 
 import { getDaysUntil } from "../../src/core/slots/dates";
-import { isDateText } from "../../src/core/slots/parseDate";
+import { isDateText, parseDate } from "../../src/core/slots/parseDate";
 import { parseTypedDate } from "../../src/core/slots/typedInput";
 import { createColumn, createJson, createSheet, PROPERTY_OPTIONS, readSlot } from "./readSlots";
 
@@ -110,6 +110,30 @@ describe("spellings", () => {
         expect(isDateText(format(date, pattern))).toBe(true);
       }),
       PROPERTY_OPTIONS,
+    );
+  });
+
+  test("a date in digits reads as it does through the grammar, which a leading space selects", () => {
+    const field = fc
+      .oneof(fc.nat(13), fc.nat(32))
+      .chain((value) => fc.constantFrom(String(value), String(value).padStart(2, "0")));
+    const texts = fc
+      .tuple(
+        fc.constantFrom("2027", "2028", "1900", "0999"),
+        fc.tuple(field, field),
+        fc.boolean(),
+        fc.constantFrom("/", "-", "."),
+        fc.stringMatching(/^([T ][0-2]?\d:[0-6]\d(:[0-5]\d(\.\d{1,3})?)?Z?)?$/),
+      )
+      .map(
+        ([year, fields, isYearFirst, separator, time]) =>
+          (isYearFirst ? [year, ...fields] : [...fields, year]).join(separator) + time,
+      );
+    fc.assert(
+      fc.property(texts, fc.constantFrom("day-first", "month-first", null), (text, dateOrder) => {
+        expect(parseDate(text, () => dateOrder)).toBe(parseDate(` ${text}`, () => dateOrder));
+      }),
+      { ...PROPERTY_OPTIONS, numRuns: 3000 },
     );
   });
 

@@ -1,6 +1,8 @@
 /** Arithmetic without visible binary rounding errors. */
 
 const DOUBLE_DIGIT_COUNT = 15;
+/** The character code of the digit 0. */
+export const ZERO_CODE = 48;
 export const DAY_SECONDS = 86_400;
 /** The powers of ten that a double represents exactly. */
 export const POWERS_OF_TEN = Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));

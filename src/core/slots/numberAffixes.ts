@@ -1,5 +1,5 @@
 /** Interprets the text before and after a number's digits: sign, currency, magnitude and unit. */
-import { isMonthName } from "./parseDate";
+import { isMonthName } from "./dateGrammar";
 
 export type Affixes = {
   /** The currency or unit as written, without the sign and the magnitude. */

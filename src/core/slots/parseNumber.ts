@@ -3,7 +3,7 @@
  * so the grammar runs once per shape and every later cell only has its digits collected.
  */
 import type { DecimalSeparator } from "../schema/connection";
-import { DAY_SECONDS, POWERS_OF_TEN } from "./arithmetic";
+import { DAY_SECONDS, POWERS_OF_TEN, ZERO_CODE } from "./arithmetic";
 import { type Cell, getCellText } from "./cellText";
 import { applyNumberGrammar, type ParsedNumber } from "./numberGrammar";
 
@@ -20,7 +20,6 @@ type ShapeNode = {
 
 const MAX_NUMBER_LENGTH = 80;
 const MAX_SHAPE_COUNT = 200;
-const ZERO_CODE = 48;
 /** The digits, punctuation and currency signs of East Asian keyboards. */
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e\uffe5\uffe6]/;
 /** Up to here an integer and a power of ten are exact, so their quotient is correctly rounded. */
