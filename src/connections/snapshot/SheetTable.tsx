@@ -98,17 +98,18 @@ export function SheetTable(props: SheetTableProps): ReactNode {
     return (
       <TableRow geometry={geometry} gutter={rowNumber}>
         {visibleColumns.map((column) => {
-          const location = { type: "table", rowIndex, columnIndex: column.index } as const;
+          const name = formatCellName({ rowIndex, columnIndex: column.index });
           const text = table.getCell(rowIndex, column.index);
           return (
             <TableCell
               key={column.index}
+              rowIndex={rowIndex}
               column={column}
-              label={`${formatCellName(location)}, ${truncateText(text) || "empty"}`}
+              label={`${name}, ${truncateText(text) || "empty"}`}
               text={truncateText(text)}
               fill={getCellFill(rowIndex, column.index, text)}
               isEmphasized={rowIndex === headerRowIndex}
-              onPress={onSelect && (() => onSelect(location))}
+              onSelect={onSelect}
             />
           );
         })}
@@ -141,17 +142,17 @@ export function SheetTable(props: SheetTableProps): ReactNode {
           {visibleColumns.map((column) => {
             const letter = formatColumnName(column.index);
             const name = truncateText(table.getCell(headerRowIndex, column.index));
-            const location = { type: "table", rowIndex: null, columnIndex: column.index } as const;
             return (
               <TableCell
                 key={column.index}
+                rowIndex={null}
                 column={column}
                 label={name ? `Column ${letter}, ${name}` : `Column ${letter}`}
                 prefix={letter}
                 text={isPastHeaderRow || searchPattern ? name : ""}
                 fill={column.index === selectedColumnIndex ? "selected" : "header"}
                 isEmphasized
-                onPress={onSelect && (() => onSelect(location))}
+                onSelect={onSelect}
               />
             );
           })}

@@ -1,11 +1,12 @@
 /** One row of the table: its pinned leading cell and the cells of the visible columns. */
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "../../components/AppText";
 import { Touchable } from "../../components/Touchable";
+import type { TableLocation } from "./snapshotLocation";
 import { CELL_PADDING_PT, type TableColumn } from "./tableLayout";
 
 type RowGeometry = { height: number; gutterWidth: number; scrollX: SharedValue<number> };
@@ -33,6 +34,8 @@ export function TableRow({ geometry, gutter, children }: TableRowProps): ReactNo
 export type CellFill = "none" | "header" | "match" | "column" | "selected";
 
 type TableCellProps = {
+  /** `null` for the header of `column`. */
+  rowIndex: number | null;
   column: TableColumn;
   /** The VoiceOver label. */
   label: string;
@@ -41,11 +44,12 @@ type TableCellProps = {
   text: string;
   fill: CellFill;
   isEmphasized: boolean;
-  onPress?: () => void;
+  onSelect?: (location: TableLocation) => void;
 };
 
-export function TableCell(props: TableCellProps): ReactNode {
-  const { column, label, prefix, text, fill, isEmphasized, onPress } = props;
+/** Memoized, so that scrolling sideways renders only the columns that enter. */
+export const TableCell = memo(function TableCell(props: TableCellProps): ReactNode {
+  const { rowIndex, column, label, prefix, text, fill, isEmphasized, onSelect } = props;
   const isSelected = fill === "selected";
   const style = [styles.cell(fill), { left: column.x, width: column.width }];
   const content = (
@@ -65,8 +69,13 @@ export function TableCell(props: TableCellProps): ReactNode {
       </AppText>
     </>
   );
-  return onPress ? (
-    <Touchable aria-label={label} aria-selected={isSelected} onPress={onPress} style={style}>
+  return onSelect ? (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onSelect({ type: "table", rowIndex, columnIndex: column.index })}
+      style={style}
+    >
       {content}
     </Touchable>
   ) : (
@@ -74,7 +83,7 @@ export function TableCell(props: TableCellProps): ReactNode {
       {content}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: "row" },
