@@ -1,5 +1,5 @@
 /** The Canvas JSON Editor, and a Custom canvas from its text to the Home Screen. */
-import type { Locator } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import { bindSlot, chooseRadio, getButton, getTextField } from "./support/bindingSteps";
 import { type App, openDesign, openTab, saveDesign } from "./support/designFlows";
@@ -17,6 +17,12 @@ async function openCanvasEditor(app: App) {
   await openTab(app, "Layout");
   await app.getByRole("button", { name: /^Custom/ }).click();
   await getInput(app).waitFor();
+}
+
+/** Shrinks the viewport as a keyboard would. Hovering waits until the screen has been laid out. */
+async function emulateKeyboard(page: Page, remainingSize: { width: number; height: number }) {
+  await getButton(page, "Examples").hover();
+  await page.setViewportSize(remainingSize);
 }
 
 function getInput(app: App) {
@@ -140,7 +146,7 @@ test("the toolbar builds a canvas in the space above the keyboard of a small iPh
   app,
   page,
 }) => {
-  await page.setViewportSize({ width: 375, height: 667 - 260 });
+  await emulateKeyboard(page, { width: 375, height: 667 - 260 });
   await getButton(app, "Hide keyboard").waitFor();
   await getButton(app, "Add hstack").click();
   await getButton(app, "Add text").click();
@@ -168,8 +174,7 @@ test.describe("on the smallest zoomed display", () => {
   });
 
   test("the keyboard can be dismissed", async ({ app, page }) => {
-    await getButton(app, "Examples").hover();
-    await page.setViewportSize({ width: 320, height: 568 - 216 });
+    await emulateKeyboard(page, { width: 320, height: 568 - 216 });
     await expect(getButton(app, "Hide keyboard")).toBeInViewport({ ratio: 1 });
   });
 });
