@@ -13,6 +13,16 @@ describe("the decimal separator", () => {
     expect(readSlot(createSheet(csv), "A2").value).toBe(value);
   });
 
+  test.each([300, 3000])(
+    "is inferred from a euro sign below %i rows without evidence",
+    (rowCount) => {
+      const sheet = createSheet(`Miete,Schritte|${"10 €,10|".repeat(rowCount)}1.250 €,1.250`);
+      for (const column of ["A", "B"]) {
+        expect(readSlot(sheet, column, { aggregate: "sum" }).value).toBe(10 * rowCount + 1250);
+      }
+    },
+  );
+
   test("conflicting evidence asks for the choice, which settles it", () => {
     const cells = ["1,250", "3.5", "2,5"];
     expect(readSlot(createColumn(cells), "A", { aggregate: "sum" })).toMatchObject({

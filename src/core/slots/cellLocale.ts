@@ -12,13 +12,14 @@ export type CellLocale = {
 };
 
 const MAX_EVIDENCE_COUNT = 100;
-const MAX_CURRENCY_ROW_COUNT = 200;
 /** Other columns hold notes and codes, so the sheet decides by majority; a column must agree. */
 const MIN_SHEET_MAJORITY_RATIO = 0.8;
 
 /** Rejects prose, dates, whole numbers and the ambiguous `1,250` more cheaply than a parse. */
 const SEPARATED_DIGITS_PATTERN =
   /^[^\d,]{0,8}?(?![1-9]\d{0,2}[.,]\d{3}(?![\d.,E]))(?:\d[\d\s'’]{0,30})?[.,](?!\d\d?\.\d)\d/;
+const GROUPED_CURRENCY_PATTERN =
+  /^[-−( ]?(?:(?:R\$|Rp)\s?\d{1,3}\.\d{3}|\d{1,3}\.\d{3}\s?(?:€|₫|kr|EUR))/;
 
 function findSeparatorEvidence(text: string): DecimalSeparator | null {
   // In JavaScriptCore, `includes` allocates for each cell and `indexOf` does not.
@@ -34,9 +35,7 @@ function findSeparatorEvidence(text: string): DecimalSeparator | null {
 
 /** Only locales with a decimal comma write `1.250 €` or `R$ 1.250`; prices have two decimals. */
 function findCurrencyEvidence(text: string): DecimalSeparator | null {
-  return /^[-−( ]?(?:(?:R\$|Rp)\s?\d{1,3}\.\d{3}|\d{1,3}\.\d{3}\s?(?:€|₫|kr|EUR))/.test(text)
-    ? ","
-    : null;
+  return text.indexOf(".") >= 0 && GROUPED_CURRENCY_PATTERN.test(text) ? "," : null;
 }
 
 /** Returns `undefined` without evidence and `null` when the evidence conflicts. */
@@ -70,13 +69,11 @@ function inferChoice<Choice>(
   columnIndex: number | null,
   name: string,
   findEvidence: (text: string) => Choice | null,
-  maxRowCount = Infinity,
 ): Choice | null | undefined {
   return memoizeResult(table, `${name} ${columnIndex}`, () => {
-    const rowCount = Math.min(table.rowCount, maxRowCount);
-    const choice = findMajorityChoice({ ...table, rowCount }, columnIndex, findEvidence);
+    const choice = findMajorityChoice(table, columnIndex, findEvidence);
     const needsSheet = choice === undefined && columnIndex !== null && table.columnCount > 1;
-    return needsSheet ? inferChoice(table, null, name, findEvidence, maxRowCount) : choice;
+    return needsSheet ? inferChoice(table, null, name, findEvidence) : choice;
   });
 }
 
@@ -86,9 +83,7 @@ function inferDecimalSeparator(
 ): DecimalSeparator | null {
   const separator = inferChoice(table, columnIndex, "separator", findSeparatorEvidence);
   if (separator !== undefined) return separator;
-  return (
-    inferChoice(table, columnIndex, "currency", findCurrencyEvidence, MAX_CURRENCY_ROW_COUNT) ?? "."
-  );
+  return inferChoice(table, columnIndex, "currency", findCurrencyEvidence) ?? ".";
 }
 
 /** A `columnIndex` of `null` gives the locale of the whole sheet. */
