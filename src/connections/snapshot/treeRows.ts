@@ -1,5 +1,5 @@
-import { formatCount } from "../../components/formatCount";
 /** Flattens the expanded part of a JSON tree into the rows of a virtualized list. */
+import { formatCount } from "../../components/formatCount";
 import type { NodePath } from "../../core/slots/fieldChoices";
 import { isContainer } from "../../core/slots/jsonPath";
 import type { JsonValue } from "../../core/sources/parseSnapshot";

@@ -52,7 +52,7 @@ export function renderDesign(
         },
       };
   const title = canvas && !hideTitle && drawsOwnTitle(canvas) ? "" : design.title;
-  const frame = buildStyleFrame(frameTheme, { title, isTitleVisible: !hideTitle, size }, body);
+  const frame = buildStyleFrame(frameTheme, { title, hideTitle, size }, body);
   return buildDisplayList(
     {
       background: buildBackgroundLayers(frameTheme),

@@ -2,9 +2,10 @@
 import { MIN_TEXT_CONTRAST, raiseContrast } from "../appearance/colorMath";
 import type { Theme } from "../appearance/theme";
 import { createColumn, createLabel, createRow } from "../layouts/elements";
+import { hasVisibleTitle } from "../layouts/layoutContext";
 import { sanitizeText } from "../render/graphemes";
 import type { LayoutNode, TextNode } from "../render/nodes";
-import type { WidgetSize } from "../schema/design";
+import type { Design } from "../schema/design";
 
 function buildHeader(theme: Theme, title: string, fontSize: number): LayoutNode {
   const { style, primary, accent, accentText } = theme;
@@ -57,12 +58,12 @@ function buildHeader(theme: Theme, title: string, fontSize: number): LayoutNode 
 /** Without a visible title, `content` takes the whole area; VoiceOver still reads the title. */
 export function buildStyleFrame(
   theme: Theme,
-  { title, isTitleVisible, size }: { title: string; isTitleVisible: boolean; size: WidgetSize },
+  { title, hideTitle, size }: Pick<Design, "title" | "hideTitle" | "size">,
   content: LayoutNode,
 ): LayoutNode {
   const { margin } = theme.style;
   const text = sanitizeText(title);
-  const hasHeader = isTitleVisible && text !== "";
+  const hasHeader = hasVisibleTitle({ title, hideTitle });
   const [fontSize, headerGap] = size === "large" ? [15, 12] : [13.5, 8];
   const padding = {
     top: hasHeader ? headerGap : margin,

@@ -2,6 +2,7 @@
 import range from "lodash/range";
 
 import type { LayoutNode } from "../render/nodes";
+import { DAY_SECONDS } from "../slots/arithmetic";
 import { isDurationFormat } from "../slots/formatNumber";
 import {
   drawColumns,
@@ -29,7 +30,7 @@ type Tick = { value: number; text: string };
 
 /** Returns an hour, a minute or a second, in days, so that ticks `stepDays` apart are round times. */
 function getDurationUnit(stepDays: number): number {
-  return [1 / 24, 1 / 1440].find((unit) => stepDays > unit / 3) ?? 1 / 86_400;
+  return [1 / 24, 1 / 1440].find((unit) => stepDays > unit / 3) ?? 1 / DAY_SECONDS;
 }
 
 /** Returns round values that enclose `domain`, or none when their labels would not be distinct. */

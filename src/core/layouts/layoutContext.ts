@@ -2,7 +2,8 @@
 import type { Theme } from "../appearance/theme";
 import type { WidgetContent } from "../design/widgetContent";
 import type { Dimensions } from "../render/displayList";
-import type { WidgetSize } from "../schema/design";
+import { sanitizeText } from "../render/graphemes";
+import type { Design, WidgetSize } from "../schema/design";
 import {
   allowDecimals,
   DEFAULT_NUMBER_FORMAT,
@@ -25,6 +26,13 @@ export type { NumberText };
 export type NumberValue = NumberText & Pick<ResolvedNumber, "value" | "numberFormat">;
 
 export type Series = Omit<ResolvedSeries, "kind" | "value" | "rowIndexes"> & { values: number[] };
+
+export function hasVisibleTitle({
+  title,
+  hideTitle,
+}: Pick<Design, "title" | "hideTitle">): boolean {
+  return !hideTitle && sanitizeText(title) !== "";
+}
 
 export function selectBySize<T>({ size }: LayoutContext, small: T, medium: T, large: T): T {
   return { small, medium, large }[size];

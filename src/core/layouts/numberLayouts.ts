@@ -1,9 +1,8 @@
+/** Layouts of plain numbers with captions, and the message layout. */
 import chunk from "lodash/chunk";
 import clamp from "lodash/clamp";
 import range from "lodash/range";
 
-/** Layouts of plain numbers with captions, and the message layout. */
-import { sanitizeText } from "../render/graphemes";
 import type { Alignment, LayoutNode } from "../render/nodes";
 import { formatUpdateTime } from "../slots/dates";
 import {
@@ -18,12 +17,18 @@ import {
   getPanelFields,
   joinNodes,
 } from "./elements";
-import { type LayoutContext, readNumber, readText, selectBySize } from "./layoutContext";
+import {
+  hasVisibleTitle,
+  type LayoutContext,
+  readNumber,
+  readText,
+  selectBySize,
+} from "./layoutContext";
 import { getIndexedKey } from "./layouts";
 
 /** Content sits at the bottom, opposite a title, except in a centered style or a large widget. */
 export function getAnchorDistribution({ design, theme, size }: LayoutContext): Alignment {
-  const hasHeader = !design.hideTitle && sanitizeText(design.title) !== "";
+  const hasHeader = hasVisibleTitle(design);
   return hasHeader && theme.style.alignment === "start" && size !== "large" ? "end" : "center";
 }
 

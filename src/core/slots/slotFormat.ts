@@ -7,7 +7,7 @@ import type { NumberFormat } from "./resolvedSlot";
 import { createIssue, quoteText, SlotError, type SlotIssue } from "./slotIssues";
 import { isDatePattern } from "./spreadsheetPatterns";
 
-export function isScaled({ scaleFactor }: Slot): boolean {
+function isScaled({ scaleFactor }: Slot): boolean {
   return scaleFactor !== null && scaleFactor !== 1;
 }
 
@@ -19,7 +19,7 @@ export function scaleValue(value: number, slot: Slot): number {
 }
 
 /** Returns the slot's `format`, or `null` when it is blank or invalid. */
-export function getSlotPattern({ format }: Slot): string | null {
+function getSlotPattern({ format }: Slot): string | null {
   return format?.trim() && isValidFormat(format) ? format : null;
 }
 

@@ -90,20 +90,22 @@ export function applyPattern(pattern: string, value: number, leadingGroupLength 
 
 function formatCommonDate(pattern: string, clockTime: number): string {
   const date = new Date(clockTime);
-  const [ddd, dd, mmm, yyyy, hourText, mm] = date.toUTCString().split(/\W+/);
-  const hour = Number(hourText);
-  const h = String(pattern.includes("AM/PM") ? hour % 12 || 12 : hour);
+  const monthName = MONTH_NAMES[date.getUTCMonth()];
+  const weekdayName = WEEKDAY_NAMES[date.getUTCDay()];
+  const dayText = String(date.getUTCDate());
+  const hour = date.getUTCHours();
+  const hourText = String(pattern.includes("AM/PM") ? hour % 12 || 12 : hour);
   const textsByToken: Record<string, string> = {
-    yyyy,
-    mmmm: MONTH_NAMES[date.getUTCMonth()],
-    mmm,
-    dddd: WEEKDAY_NAMES[date.getUTCDay()],
-    ddd,
-    dd,
-    d: String(Number(dd)),
-    hh: h.padStart(2, "0"),
-    h,
-    mm,
+    yyyy: String(date.getUTCFullYear()),
+    mmmm: monthName,
+    mmm: monthName.slice(0, 3),
+    dddd: weekdayName,
+    ddd: weekdayName.slice(0, 3),
+    dd: dayText.padStart(2, "0"),
+    d: dayText,
+    hh: hourText.padStart(2, "0"),
+    h: hourText,
+    mm: String(date.getUTCMinutes()).padStart(2, "0"),
     "AM/PM": hour < 12 ? "AM" : "PM",
   };
   return pattern.replace(/[\w/]+/g, (token) => textsByToken[token]);

@@ -60,7 +60,7 @@ export function getTableBodies(table: ParsedTable, readOptions: ReadOptions): Ta
 export function getTableBody(
   table: ParsedTable,
   readOptions: ReadOptions,
-  columnIndex = 0,
+  columnIndex: number,
 ): TableBody {
   const bodies = getTableBodies(table, readOptions);
   return bodies.findLast(({ startColumn }) => startColumn <= columnIndex) ?? bodies[0];

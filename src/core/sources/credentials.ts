@@ -1,6 +1,7 @@
 /** Converts a Credential to and from its two stored parts: connection fields and a keychain secret. */
 import * as v from "valibot";
 
+import { parseJson } from "../refresh/parseJson";
 import type { Connection } from "../schema/connection";
 import { createRecordSchema } from "../schema/fields";
 
@@ -73,11 +74,7 @@ export function decodeSecret(
     if (!queryParamName || /\p{Cs}/u.test(`${queryParamName}=${secret}`)) return null;
     return { authMode, name: queryParamName, value: secret };
   }
-  try {
-    const entries = Object.entries(v.parse(headersSchema, JSON.parse(secret)));
-    const headers = entries.map(([name, value]) => ({ name, value }));
-    return headers.length > 0 ? { authMode, headers } : null;
-  } catch {
-    return null;
-  }
+  const entries = Object.entries(parseJson(secret, headersSchema) ?? {});
+  const headers = entries.map(([name, value]) => ({ name, value }));
+  return headers.length > 0 ? { authMode, headers } : null;
 }
