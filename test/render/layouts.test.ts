@@ -220,6 +220,6 @@ test.each([
   ["value-list", { values: ["$1,200", "4%"], labels: [..."AB"] }, "A $1,200 B 4%"],
   ["bar-chart", { values: ["$1,200", "4%"] }, "No values yet"],
   ["donut-chart", { values: ["3 mi", ...Array(50).fill("5 km")] }, "No shares to show"],
-])("%s, case %#, draws the right figures", (layoutId, values, expectedText) => {
+])("%s, case %#, draws the expected numbers", (layoutId, values, expectedText) => {
   expect(getLayoutTexts(layoutId, "large", values).join(" ")).toContain(expectedText);
 });

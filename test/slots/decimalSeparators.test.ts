@@ -23,7 +23,7 @@ describe("the decimal separator", () => {
     },
   );
 
-  test("conflicting evidence asks for the choice, which settles it", () => {
+  test("conflicting evidence is ambiguous until the read option is set", () => {
     const cells = ["1,250", "3.5", "2,5"];
     expect(readSlot(createColumn(cells), "A", { aggregate: "sum" })).toMatchObject({
       text: "—",

@@ -47,7 +47,7 @@ type TableCellProps = {
   onSelect?: (location: TableLocation) => void;
 };
 
-/** Memoized, so that scrolling sideways renders only the columns that enter. */
+/** Memoized, so that horizontal scrolling renders only the columns that enter. */
 export const TableCell = memo(function TableCell(props: TableCellProps): ReactNode {
   const { rowIndex, column, label, prefix, text, fill, isEmphasized, onSelect } = props;
   const isSelected = fill === "selected";

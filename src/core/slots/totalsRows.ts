@@ -101,7 +101,7 @@ export function findTotalsRows(
   const summarizesRowsAbove = createRowTest(firstRowIndex);
   for (let rowIndex = firstRowIndex + 1; rowIndex <= lastRowIndex; rowIndex++) {
     const isFooter = rowIndex >= firstFooterRowIndex;
-    // Above the footer only the first filled cell can be a label, so that a long sheet stays cheap.
+    // Above the footer only the first filled cell can be a label, which avoids scanning every cell.
     if (!isFooter && !hasLeadingTotalLabel(table, rowIndex)) continue;
     const row = getRow(table, rowIndex);
     const isFinal = isFooter && rowIndex >= firstFinalRowIndex;
